@@ -1,0 +1,41 @@
+import { oc } from '@orpc/contract';
+import { openapi } from '@orpc/openapi';
+import * as z from 'zod';
+import { Email, Id } from '../text';
+import { Profile } from './profile';
+
+export const CODE_MINUTES = 10;
+
+export const Code = z
+  .string()
+  .overwrite((code) => code.normalize('NFKC').replace(/[\s.-]/g, ''))
+  .regex(/^\d{8}$/, 'The code has 8 digits. Please check the email and try again.');
+
+/** A browser gets its refresh token as an HttpOnly cookie instead. */
+export const SignedIn = z.object({
+  accessToken: z.string(),
+  refreshToken: z.string().optional(),
+  profile: Profile,
+});
+export type SignedIn = z.infer<typeof SignedIn>;
+
+const Refresh = z.object({ refreshToken: z.string().max(200).optional() });
+
+export const auth = {
+  startEmail: oc
+    .meta(openapi({ method: 'POST', path: '/auth/email/start' }))
+    .input(z.object({ email: Email }))
+    .output(z.object({ challengeId: Id })),
+  verifyEmail: oc
+    .meta(openapi({ method: 'POST', path: '/auth/email/verify' }))
+    .input(z.object({ challengeId: Id, code: Code }))
+    .output(SignedIn),
+  refresh: oc
+    .meta(openapi({ method: 'POST', path: '/auth/refresh' }))
+    .input(Refresh)
+    .output(SignedIn),
+  signOut: oc
+    .meta(openapi({ method: 'POST', path: '/auth/sign-out' }))
+    .input(Refresh)
+    .output(z.void()),
+};

@@ -1,0 +1,43 @@
+import * as z from 'zod';
+
+const DAY_MS = 86_400_000;
+
+/** A calendar day, YYYY-MM-DD. It stays a string everywhere, so that no time zone can move it. */
+export const Day = z.iso
+  .date('Please give a day, a month and a year.')
+  .refine((day) => day >= '1800', 'Please give the year in full, such as 1952.');
+
+export const Instant = z.iso.datetime();
+
+export const TimeOfDay = z.iso.time({ precision: -1, error: 'Please give a time, such as 14:30.' });
+
+export const TimeZone = z.string().max(64).refine(isTimeZone, 'That is not a known time zone.');
+
+function isTimeZone(timeZone: string): boolean {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+  } catch {
+    return false;
+  }
+}
+
+/** The day on this device's own calendar. */
+export function localDay(at: Date = new Date()): string {
+  return new Date(at.getTime() - at.getTimezoneOffset() * 60_000).toISOString().slice(0, 10);
+}
+
+export function addDays(day: string, days: number): string {
+  return new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
+}
+
+export function daysBetween(from: string, to: string): number {
+  return Math.round((Date.parse(to) - Date.parse(from)) / DAY_MS);
+}
+
+export function formatDay(
+  day: string,
+  parts: Intl.DateTimeFormatOptions = { day: 'numeric', month: 'long', year: 'numeric' },
+  locale?: string,
+): string {
+  return new Date(day).toLocaleDateString(locale, { ...parts, timeZone: 'UTC' });
+}
