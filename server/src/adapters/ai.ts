@@ -1,0 +1,5 @@
+import type { Logger } from 'pino';
+import type { Config } from '../config';
+import type { AiPorts } from '../ports/ai';
+
+export const aiAdapters: (config: Config, log: Logger) => AiPorts = () => ({});

@@ -1,0 +1,46 @@
+import { contract } from '@grief/shared/contract';
+import { SmartCoercionHandlerPlugin } from '@orpc/json-schema';
+import { OpenAPIGenerator } from '@orpc/openapi';
+import { OpenAPIHandler } from '@orpc/openapi/fastify';
+import { onError, ORPCError, ValidationError } from '@orpc/server';
+import type { FastifyInstance } from 'fastify';
+import { describeError } from './core/logging';
+import type { Services } from './core/services';
+import { router } from './features';
+
+const MAX_BODY_BYTES = 8 * 1024 * 1024;
+
+/** Serves the contract's routes under /api. */
+export function serveApi(http: FastifyInstance, services: Services): void {
+  const handler = new OpenAPIHandler(router, {
+    plugins: [new SmartCoercionHandlerPlugin()],
+    clientInterceptors: [
+      onError((error, { path }) => {
+        if (!(error instanceof ORPCError) || error.code === 'INTERNAL_SERVER_ERROR') {
+          services.log.error({ route: path.join('.'), ...describeError(error) }, 'a request failed');
+        } else if (error.cause instanceof ValidationError) {
+          // The schemas' messages are written for people, so the app shows the first as it is.
+          throw new ORPCError('BAD_REQUEST', { message: error.cause.issues[0]?.message, data: error.data });
+        }
+      }),
+    ],
+  });
+
+  let document: Promise<unknown> | undefined;
+  const base = { info: { title: 'Grief Support Companion', version: '1' }, servers: [{ url: '/api' }] };
+  http.get('/api/openapi.json', () => (document ??= new OpenAPIGenerator().generate(contract, { base })));
+
+  http.get('/api/health', (_request, reply) =>
+    services.pool.query('select 1').then(
+      () => ({ status: 'ok' }),
+      () => reply.code(503).send({ status: 'no database' }),
+    ),
+  );
+
+  http.all('/api/*', { bodyLimit: MAX_BODY_BYTES }, async (request, reply) => {
+    reply.header('cache-control', 'no-store');
+    const context = { ...services, request, reply };
+    const { matched } = await handler.handle(request, reply, { prefix: '/api', context });
+    return matched ? reply : reply.code(404).send(new ORPCError('NOT_FOUND').toJSON());
+  });
+}

@@ -1,0 +1,32 @@
+create table records (
+  user_id uuid not null references users on delete cascade,
+  id uuid not null,
+  kind text not null,
+  revs uuid[] not null,
+  seq bigint not null,
+  twin boolean not null,
+  data jsonb,
+  primary key (user_id, id)
+);
+create index on records (user_id, seq);
+create index on records (user_id, kind);
+
+create table sync_heads (
+  user_id uuid primary key references users on delete cascade,
+  seq bigint not null,
+  tag uuid
+);
+
+create table sync_log (
+  user_id uuid not null references users on delete cascade,
+  seq bigint not null,
+  tag uuid not null,
+  primary key (user_id, seq)
+);
+
+create table sync_receipts (
+  user_id uuid not null references users on delete cascade,
+  mid uuid not null,
+  record_id uuid not null,
+  primary key (user_id, mid)
+);

@@ -1,0 +1,18 @@
+import type { Kind } from '@grief/shared/records/kinds';
+import type { Json } from '../columns';
+
+export interface RecordTables {
+  records: {
+    userId: string;
+    id: string;
+    kind: Kind;
+    revs: string[];
+    seq: number;
+    twin: boolean;
+    /** Null once deleted. */
+    data: Json<unknown> | null;
+  };
+  syncHeads: { userId: string; seq: number; tag: string | null };
+  syncLog: { userId: string; seq: number; tag: string };
+  syncReceipts: { userId: string; mid: string; recordId: string };
+}

@@ -1,0 +1,1 @@
+export type SpaceTables = object;

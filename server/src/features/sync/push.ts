@@ -1,0 +1,106 @@
+import { randomUUID } from 'node:crypto';
+import type { Head, Mutation, Result, Row } from '@grief/shared/contract/sync';
+import type { Db } from '../../db/connect';
+import { merge } from './merge';
+import { validate } from './validate';
+
+interface Known {
+  rows: Map<string, Row>;
+  /** The record that each earlier mutation went to. */
+  receipts: Map<string, string>;
+}
+
+async function readKnown(trx: Db, userId: string, mutations: Mutation[]): Promise<Known> {
+  const mids = mutations.map(({ mid }) => mid);
+  const receipts = await trx
+    .selectFrom('syncReceipts')
+    .select(['mid', 'recordId'])
+    .where('userId', '=', userId)
+    .where('mid', 'in', mids)
+    .execute();
+  const rows = await trx
+    .selectFrom('records')
+    .select(['id', 'kind', 'revs', 'twin', 'data'])
+    .where('userId', '=', userId)
+    .where('id', 'in', [
+      ...mids,
+      ...mutations.map(({ id }) => id),
+      ...receipts.map(({ recordId }) => recordId),
+    ])
+    .execute();
+  return {
+    rows: new Map(rows.map((row) => [row.id, row])),
+    receipts: new Map(receipts.map(({ mid, recordId }) => [mid, recordId])),
+  };
+}
+
+/** The row that a mutation has already made, if it has been here before. */
+function earlierOutcome({ rows, receipts }: Known, { mid, id }: Mutation): Row | undefined {
+  const row = rows.get(id);
+  return rows.get(receipts.get(mid) ?? mid) ?? (row?.revs.includes(mid) ? row : undefined);
+}
+
+async function writeRows(trx: Db, userId: string, after: number, rows: Row[]): Promise<Head> {
+  const head = { seq: after + rows.length, tag: randomUUID() };
+  const values = rows.map(({ data, ...row }, index) => ({
+    ...row,
+    userId,
+    seq: after + index + 1,
+    data: data === null ? null : JSON.stringify(data),
+  }));
+  await trx
+    .with('moved', (db) => db.updateTable('syncHeads').set(head).where('userId', '=', userId))
+    .with('logged', (db) => db.insertInto('syncLog').values({ userId, ...head }))
+    .insertInto('records')
+    .values(values)
+    .onConflict((conflict) =>
+      conflict.columns(['userId', 'id']).doUpdateSet(({ ref }) => ({
+        revs: ref('excluded.revs'),
+        seq: ref('excluded.seq'),
+        data: ref('excluded.data'),
+      })),
+    )
+    .execute();
+  return head;
+}
+
+/** Applies a batch in order, in four statements whatever its size. The caller holds the lock on the user's head. */
+export async function push(
+  trx: Db,
+  userId: string,
+  head: Head | null,
+  mutations: Mutation[],
+  now: Date,
+): Promise<{ results: Result[]; head: Head | null }> {
+  if (mutations.length === 0) return { results: [], head };
+  const known = await readKnown(trx, userId, mutations);
+  const changed = new Map<string, Row>();
+  const receipts: { userId: string; mid: string; recordId: string }[] = [];
+
+  const results = mutations.map((mutation): Result => {
+    const { mid, id, kind } = mutation;
+    const earlier = earlierOutcome(known, mutation);
+    if (earlier) return { mid, status: 'saved', row: earlier };
+
+    const current = known.rows.get(id);
+    if (current && current.kind !== kind)
+      return { mid, status: 'invalid', problem: 'This has the id of something else.' };
+    const checked = validate(userId, mutation);
+    if ('problem' in checked) return { mid, status: 'invalid', ...checked };
+
+    const written = merge(current, { ...mutation, ...checked }, now);
+    const [own] = written;
+    if (!own) return { mid, status: 'deleteRefused', row: current as Row };
+    for (const row of written) {
+      known.rows.set(row.id, row);
+      changed.set(row.id, row);
+    }
+    known.receipts.set(mid, own.id);
+    receipts.push({ userId, mid, recordId: own.id });
+    return { mid, status: 'saved', row: own };
+  });
+
+  if (changed.size === 0) return { results, head };
+  await trx.insertInto('syncReceipts').values(receipts).execute();
+  return { results, head: await writeRows(trx, userId, head?.seq ?? 0, [...changed.values()]) };
+}
