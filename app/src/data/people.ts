@@ -1,0 +1,45 @@
+import { formatDay } from '@grief/shared/dates';
+import { RELATIONSHIPS, type Person } from '@grief/shared/records/person';
+import { useMemo } from 'react';
+import { useRecords } from './records/hooks';
+import type { Saved } from './records/shelf';
+
+/** The people whom the user remembers, in the order that they were added. */
+export function usePeople(): Saved<'person'>[] | undefined {
+  const people = useRecords('person');
+  return useMemo(
+    () => people && [...people].sort((a, b) => (a.data.createdAt < b.data.createdAt ? -1 : 1)),
+    [people],
+  );
+}
+
+export function blankPerson(): Person {
+  return {
+    name: '',
+    relationship: null,
+    birthDate: null,
+    deathDate: null,
+    photoId: null,
+    createdAt: new Date().toISOString(),
+  };
+}
+
+/** A heading for someone whose name may not have been given. */
+export function nameOf({ name, relationship }: Person): string {
+  if (name) return name;
+  return relationship && relationship !== 'other' ? RELATIONSHIPS[relationship] : 'Someone I remember';
+}
+
+/** Their dates in words. A baby who died at or before birth has the one date. */
+export function datesOf({
+  birthDate,
+  deathDate,
+}: Pick<Person, 'birthDate' | 'deathDate'>): string | undefined {
+  if (birthDate && deathDate) {
+    return deathDate <= birthDate
+      ? formatDay(birthDate)
+      : `${formatDay(birthDate)} to ${formatDay(deathDate)}`;
+  }
+  if (deathDate) return `Died ${formatDay(deathDate)}`;
+  return birthDate ? `Born ${formatDay(birthDate)}` : undefined;
+}

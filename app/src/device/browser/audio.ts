@@ -1,0 +1,3 @@
+import type { AudioAbilities } from '../abilities/audio';
+
+export const audioAbilities: AudioAbilities = {};

@@ -1,0 +1,3 @@
+import type { ReminderAbilities } from '../abilities/reminders';
+
+export const reminderAbilities: ReminderAbilities = {};

@@ -1,0 +1,43 @@
+import { useEffect, type ReactNode } from 'react';
+import { toast as show, Toaster } from 'sonner';
+import { useTheme } from '../../ui/theme';
+
+export function toast(message: string): void {
+  show(message, { id: message });
+}
+
+export function Shell({ children }: { children: ReactNode }): ReactNode {
+  const { colors, scheme, type } = useTheme();
+  const { fontFamily, fontSize } = type('body');
+
+  useEffect(() => {
+    const { style } = document.documentElement;
+    style.colorScheme = scheme;
+    for (const [name, value] of Object.entries(colors)) style.setProperty(`--${name}`, value);
+  }, [colors, scheme]);
+
+  const look = { fontFamily, fontSize, background: colors.text, color: colors.canvas, border: 'none' };
+  return (
+    <>
+      {children}
+      {/* A toast never takes a tap that was meant for the button under it. */}
+      <Toaster
+        position="bottom-center"
+        duration={6000}
+        toastOptions={{ style: { ...look, pointerEvents: 'none' } }}
+      />
+    </>
+  );
+}
+
+/** When the control that had focus has gone with the last screen, a screen reader would otherwise say nothing. */
+export function onScreenChange(): void {
+  const isShown = (element: Element | null): boolean =>
+    element instanceof HTMLElement && element.offsetParent !== null;
+  requestAnimationFrame(() => {
+    if (isShown(document.activeElement)) return;
+    const main = [...document.querySelectorAll('main')].find(isShown);
+    main?.setAttribute('tabindex', '-1');
+    main?.focus();
+  });
+}

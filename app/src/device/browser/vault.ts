@@ -1,0 +1,3 @@
+import type { VaultAbilities } from '../abilities/vault';
+
+export const vaultAbilities: VaultAbilities = {};

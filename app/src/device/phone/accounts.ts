@@ -1,0 +1,3 @@
+import type { AccountAbilities } from '../abilities/accounts';
+
+export const accountAbilities: AccountAbilities = {};

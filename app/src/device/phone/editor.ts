@@ -1,0 +1,3 @@
+import type { EditorAbilities } from '../abilities/editor';
+
+export const editorAbilities: EditorAbilities = {};

@@ -1,0 +1,3 @@
+import type { FinderAbilities } from '../abilities/finder';
+
+export const finderAbilities: FinderAbilities = {};

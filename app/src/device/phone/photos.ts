@@ -1,0 +1,3 @@
+import type { PhotoAbilities } from '../abilities/photos';
+
+export const photoAbilities: PhotoAbilities = {};

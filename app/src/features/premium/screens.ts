@@ -1,0 +1,9 @@
+import type { Screens } from '../../routes';
+
+declare module '../../routes' {
+  interface Routes {
+    Paywall: { reason?: 'messages' | 'audio' | 'session' } | undefined;
+  }
+}
+
+export const premiumScreens: Screens = {};

@@ -1,0 +1,28 @@
+import { CODE_MINUTES } from '@grief/shared/contract/auth';
+import { useApi, usePreference } from '../../data/app-services';
+
+interface Challenge {
+  challengeId: string;
+  email: string;
+  sentAt: number;
+}
+
+interface Challenging {
+  challenge: Challenge | null;
+  sendCode(email: string): Promise<void>;
+  forget(): void;
+}
+
+/** The code that is on its way. It is remembered, because people leave the app to read their email. */
+export function useChallenge(): Challenging {
+  const api = useApi();
+  const [challenge, setChallenge] = usePreference<Challenge | null>('challenge', null);
+  // Kept for longer than the code works, so that a slow typist is offered a new one instead of starting over.
+  const recent = challenge !== null && Date.now() - challenge.sentAt < 6 * CODE_MINUTES * 60_000;
+  return {
+    challenge: recent ? challenge : null,
+    sendCode: async (email) =>
+      setChallenge({ ...(await api.auth.startEmail({ email })), email, sentAt: Date.now() }),
+    forget: () => setChallenge(undefined),
+  };
+}

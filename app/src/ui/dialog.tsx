@@ -1,0 +1,89 @@
+import { createContext, use, useCallback, useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from './button';
+import { Card } from './card';
+import { Stack } from './layout';
+import { Text } from './text';
+
+/** Shown for as long as it is rendered. Give it a button that calls `onClose`. */
+export function Dialog({
+  title,
+  onClose,
+  children,
+}: {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}): ReactNode {
+  const { top, bottom } = useSafeAreaInsets();
+  const margins = { padding: 16, paddingTop: top + 16, paddingBottom: bottom + 16 };
+  return (
+    <Modal transparent statusBarTranslucent animationType="fade" aria-label={title} onRequestClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: 'rgba(18, 16, 14, 0.66)' }}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[margins, { flexGrow: 1, justifyContent: 'center', alignItems: 'center' }]}
+        >
+          <Card style={{ width: '100%', maxWidth: 480, gap: 16, paddingVertical: 24 }}>
+            <Text variant="heading" level={2}>
+              {title}
+            </Text>
+            {children}
+          </Card>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+interface Question {
+  title: string;
+  text?: string;
+  /** The words on the button that goes ahead. */
+  action: string;
+  cancel?: string;
+  danger?: boolean;
+}
+
+type Confirm = (question: Question) => Promise<boolean>;
+
+const ConfirmContext = createContext<Confirm>(async () => false);
+
+/** Asks before something that cannot be undone. `Alert.alert` would do nothing in a browser. */
+export function useConfirm(): Confirm {
+  return use(ConfirmContext);
+}
+
+export function ConfirmProvider({ children }: { children: ReactNode }): ReactNode {
+  const [asked, setAsked] = useState<Question & { resolve: (yes: boolean) => void }>();
+  const confirm = useCallback<Confirm>(
+    (question) => new Promise((resolve) => setAsked({ ...question, resolve })),
+    [],
+  );
+
+  function answer(yes: boolean): void {
+    asked?.resolve(yes);
+    setAsked(undefined);
+  }
+
+  return (
+    <ConfirmContext value={confirm}>
+      {children}
+      {asked && (
+        <Dialog title={asked.title} onClose={() => answer(false)}>
+          {asked.text ? <Text>{asked.text}</Text> : null}
+          {/* The harmless button comes first, so that it is the one that the keyboard lands on. */}
+          <Stack style={{ flexDirection: 'column-reverse' }}>
+            <Button label={asked.cancel ?? 'Cancel'} onPress={() => answer(false)} />
+            <Button
+              kind={asked.danger ? 'danger' : 'main'}
+              label={asked.action}
+              onPress={() => answer(true)}
+            />
+          </Stack>
+        </Dialog>
+      )}
+    </ConfirmContext>
+  );
+}

@@ -1,0 +1,158 @@
+import directory from '@grief/content/helplines.json';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import Phone from 'lucide-react-native/icons/phone';
+import { useState, type ReactNode } from 'react';
+import { Linking } from 'react-native';
+import { Button } from './button';
+import { Choice } from './choice';
+import { Dialog } from './dialog';
+import { Inline, Stack } from './layout';
+import { Text } from './text';
+
+interface Line {
+  name: string;
+  display?: string;
+  dial?: string;
+  sms?: { to: string; keyword?: string };
+  hours?: string;
+}
+
+export interface Country {
+  name: string;
+  emergency: string[];
+  /** The first is the main one. */
+  crisis: Line[];
+  /** These keep office hours, so they never go on the crisis card. */
+  bereavement?: Line[];
+}
+
+const COUNTRIES: Record<string, Country> = directory.countries;
+/** ISO 3166's code for "no country in particular". */
+const ELSEWHERE = 'ZZ';
+
+export function countryOf(region: string | null): Country | undefined {
+  return COUNTRIES[region ?? ELSEWHERE];
+}
+
+/** A tablet or laptop may have nothing to dial with, which is why every button spells its number out. */
+function open(address: string): void {
+  Linking.openURL(address).catch(() => undefined);
+}
+
+export function Helpline({
+  line: { name, display, dial, sms, hours },
+  main,
+}: {
+  line: Line;
+  main?: boolean;
+}): ReactNode {
+  return (
+    <Stack>
+      <Stack gap={0}>
+        <Text variant="name">{name}</Text>
+        {hours ? (
+          <Text variant="small" color="textSoft">
+            {hours === '24/7' ? 'Open all day and all night' : hours}
+          </Text>
+        ) : null}
+      </Stack>
+      {dial ? (
+        <Button
+          kind={main ? 'help' : 'helpOutline'}
+          icon={Phone}
+          label={`Call ${display}`}
+          onPress={() => open(`tel:${dial}`)}
+        />
+      ) : null}
+      {sms && (
+        <Button
+          kind="helpOutline"
+          icon={MessageSquare}
+          label={sms.keyword ? `Text ${sms.keyword} to ${sms.to}` : `Text ${sms.to}`}
+          onPress={() => open(`sms:${sms.to}${sms.keyword ? `?body=${sms.keyword}` : ''}`)}
+        />
+      )}
+    </Stack>
+  );
+}
+
+/** A country's crisis lines, or the way to find one where none is listed. */
+export function CrisisLines({ country }: { country: Country | undefined }): ReactNode {
+  if (!country)
+    return (
+      <Button kind="help" label="Find a helpline in your country" onPress={() => open(directory.directory)} />
+    );
+  return (
+    <Stack gap={20}>
+      {country.crisis.map((line, index) => (
+        <Helpline key={line.name} line={line} main={index === 0} />
+      ))}
+    </Stack>
+  );
+}
+
+export function EmergencyCall({
+  country,
+  main,
+}: {
+  country: Country | undefined;
+  main?: boolean;
+}): ReactNode {
+  const number = country?.emergency[0];
+  if (!number)
+    return <Text variant="label">If a life is in danger now, call your local emergency number.</Text>;
+  return (
+    <Stack>
+      <Text variant="label">If a life is in danger now</Text>
+      <Button
+        kind={main ? 'help' : 'helpOutline'}
+        icon={Phone}
+        label={`Call ${number}`}
+        onPress={() => open(`tel:${number}`)}
+      />
+    </Stack>
+  );
+}
+
+const COUNTRY_OPTIONS = Object.entries(COUNTRIES)
+  .map(([value, { name }]) => ({ value, label: name }))
+  .sort((a, b) => (a.label < b.label ? -1 : 1))
+  .concat({ value: ELSEWHERE, label: 'Somewhere else' });
+
+/** Names the country whose numbers are showing, and lets the user change it. */
+export function CountryPicker({
+  region,
+  onChange,
+}: {
+  region: string | null;
+  onChange: (region: string) => void;
+}): ReactNode {
+  const [choosing, setChoosing] = useState(false);
+  const country = countryOf(region);
+
+  function choose(chosen: string): void {
+    onChange(chosen);
+    setChoosing(false);
+  }
+
+  return (
+    <Inline gap={0} style={{ justifyContent: 'space-between', columnGap: 16 }}>
+      <Text color="textSoft">
+        {country ? `Numbers for: ${country.name}` : 'We have no numbers for where you are.'}
+      </Text>
+      <Button kind="quiet" label="Change country" onPress={() => setChoosing(true)} />
+      {choosing && (
+        <Dialog title="Where are you now?" onClose={() => setChoosing(false)}>
+          <Button label="Close" onPress={() => setChoosing(false)} />
+          <Choice
+            label="Country"
+            labelHidden
+            options={COUNTRY_OPTIONS}
+            value={country ? region : ELSEWHERE}
+            onChange={choose}
+          />
+        </Dialog>
+      )}
+    </Inline>
+  );
+}

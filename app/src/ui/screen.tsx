@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Header } from './header';
+import { Stack } from './layout';
+import { Text } from './text';
+import { useTheme } from './theme';
+import { COLUMN, PAGE_MARGIN } from './tokens';
+
+/** Side padding that centres the column. It goes inside what scrolls, so that the whole window scrolls. */
+export function usePageMargins(wide = false): ViewStyle {
+  const { width } = useWindowDimensions();
+  const { left, right } = useSafeAreaInsets();
+  const spare = (width - COLUMN[wide ? 'wide' : 'reading']) / 2;
+  return { paddingHorizontal: Math.max(PAGE_MARGIN + Math.max(left, right), spare) };
+}
+
+interface TitleProps {
+  title: string;
+  /** Small words above the title. */
+  eyebrow?: string;
+  intro?: string;
+}
+
+export function Title({ title, eyebrow, intro }: TitleProps): ReactNode {
+  return (
+    <Stack gap={8}>
+      {eyebrow ? (
+        <Text variant="small" color="textSoft" style={{ marginBottom: -4 }}>
+          {eyebrow}
+        </Text>
+      ) : null}
+      <Text variant="title" level={1}>
+        {title}
+      </Text>
+      {intro ? <Text color="textSoft">{intro}</Text> : null}
+    </Stack>
+  );
+}
+
+interface FrameProps {
+  wide?: boolean;
+  headerStart?: ReactNode;
+  children: ReactNode;
+}
+
+/** The header and the room under it, for a screen that does its own scrolling: a long list, a chat, an editor. */
+export function Frame({ wide, headerStart, children }: FrameProps): ReactNode {
+  const { colors } = useTheme();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={{ flex: 1, backgroundColor: colors.canvas, paddingTop: top }}
+    >
+      <View style={usePageMargins(wide)}>
+        <Header start={headerStart} />
+      </View>
+      <View role="main" style={{ flex: 1, paddingBottom: bottom }}>
+        {children}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A titled page that scrolls. */
+export function Screen({ wide, headerStart, children, ...title }: FrameProps & TitleProps): ReactNode {
+  return (
+    <Frame wide={wide} headerStart={headerStart}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[usePageMargins(wide), { gap: 24, paddingTop: 16, paddingBottom: 48 }]}
+      >
+        <Title {...title} />
+        {children}
+      </ScrollView>
+    </Frame>
+  );
+}
