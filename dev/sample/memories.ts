@@ -1,0 +1,3 @@
+import type { SampleFamily } from './family';
+
+export const seedMemories: (family: SampleFamily) => Promise<void> = async () => {};

@@ -1,0 +1,47 @@
+import { fileURLToPath } from 'node:url';
+import { readConfig, type Config } from '@grief/server/config';
+import { createServer, type Server } from '@grief/server/server';
+import { pino } from 'pino';
+import { createDatabaseIfMissing, LOCAL_DATABASE_URL } from './database';
+import { seedSample } from './sample/seed';
+import { devAccountPorts } from './stand-ins/accounts';
+import { devAiPorts } from './stand-ins/ai';
+import { devFinderPorts } from './stand-ins/finder';
+import { logMailer } from './stand-ins/log-mailer';
+import { devScreeningPorts } from './stand-ins/screening';
+
+export function devConfig(defaults: Record<string, string> = {}): Config {
+  return readConfig({
+    DATABASE_URL: LOCAL_DATABASE_URL,
+    PUBLIC_URL: `http://localhost:${process.env.PORT || 3000}`,
+    DATA_DIR: fileURLToPath(new URL('../.data', import.meta.url)),
+    SESSION_SECRET: 'a secret for development, and no secret at all',
+    SMTP_URL: 'smtp://unused.invalid',
+    MAIL_FROM: 'companion@example.com',
+    OPERATOR_EMAIL: 'operator@example.com',
+    ...defaults,
+  });
+}
+
+/** The log as lines for a person at a terminal. */
+function printPlainly(line: string): void {
+  const { level, msg, ...details } = JSON.parse(line);
+  console.log(msg ?? '', Object.keys(details).length > 0 ? details : '');
+}
+
+/** The real server with stand-ins for what a laptop lacks, and a sample account. */
+export async function createDevServer(config: Config): Promise<Server> {
+  await createDatabaseIfMissing(config.DATABASE_URL);
+  const log = pino({ base: null, timestamp: false }, { write: printPlainly });
+  const ports = {
+    mailer: logMailer,
+    clock: { now: () => new Date() },
+    ...devAiPorts(config, log),
+    ...devScreeningPorts(config, log),
+    ...devAccountPorts(config, log),
+    ...devFinderPorts(config, log),
+  };
+  const server = await createServer(config, ports, log);
+  await seedSample(server);
+  return server;
+}

@@ -1,0 +1,91 @@
+import { join } from 'node:path';
+import { AxeBuilder } from '@axe-core/playwright';
+import { test as base, expect } from '@playwright/test';
+import { LAPTOP, newDevice, PHONE, WEB_DIR } from '../support/browser';
+import { spawnServer } from '../support/server';
+
+export { expect };
+
+export const test = base.extend({
+  server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
+    async ({}, provide) => {
+      const server = await spawnServer({ WEB_DIR, TZ: 'Asia/Tokyo' });
+      await provide(server);
+      await server.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  /** `open(user, path, options)` gives a page on a new device, signed in as `user` unless that is null. */
+  open: async ({ browser, server }, provide) => {
+    const contexts = [];
+    const errors = [];
+    await provide(async (user, path = '/', options = {}) => {
+      const context = await newDevice(browser, server, user, options);
+      contexts.push(context);
+      context.on('weberror', (event) => errors.push(event.error().stack));
+      const page = await context.newPage();
+      await page.goto(path);
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(errors, 'uncaught errors in the page').toEqual([]);
+  },
+});
+
+/** Whatever sticks out of the window sideways. */
+function overflowing() {
+  return [...document.querySelectorAll('a, button, input, textarea, h1, h2, h3, [dir], [tabindex="0"]')]
+    .filter(
+      (element) =>
+        element.checkVisibility() && !element.closest('[aria-hidden="true"], [data-sonner-toaster]'),
+    )
+    .filter(
+      (element) =>
+        element.getBoundingClientRect().right > innerWidth + 1 || element.getBoundingClientRect().left < -1,
+    )
+    .map((element) => element.textContent.slice(0, 60) || element.outerHTML.slice(0, 120));
+}
+
+/**
+ * Checks the screen as it stands: WCAG 2.2 AA in light and dark, and nothing off the side at 320 by 568 with
+ * 200% text. With SCREENSHOTS set to a folder, it also saves pictures there.
+ */
+export async function checkScreen(page, name) {
+  const viewport = page.viewportSize();
+  async function show(look, size, colorScheme, textSize = '') {
+    await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
+    await page.evaluate((fontSize) => void (document.documentElement.style.fontSize = fontSize), textSize);
+    await page.setViewportSize(size);
+    await page.evaluate(() =>
+      document.fonts.ready.then(
+        () => new Promise((drawn) => setTimeout(() => requestAnimationFrame(drawn), 60)),
+      ),
+    );
+    if (process.env.SCREENSHOTS)
+      await page.screenshot({ path: join(process.env.SCREENSHOTS, `${name}.${look}.png`) });
+  }
+  async function expectAccessible(axe) {
+    const { violations } = await axe.setLegacyMode().analyze();
+    expect(
+      violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)} ${nodes[0].failureSummary}`),
+      name,
+    ).toEqual([]);
+  }
+
+  const tall = { ...PHONE, height: 1400 };
+  await show('light', tall, 'light');
+  await expectAccessible(
+    new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa']),
+  );
+  await show('dark', PHONE, 'dark');
+  await expectAccessible(new AxeBuilder({ page }).withRules('color-contrast'));
+  await show('large-text', { width: 320, height: 568 }, 'light', '200%');
+  await expect.poll(() => page.evaluate(overflowing), `${name} at 200% text`).toEqual([]);
+  if (process.env.SCREENSHOTS) await show('laptop', LAPTOP, 'light');
+
+  await page.emulateMedia({ colorScheme: null, reducedMotion: null });
+  await page.evaluate(() => void (document.documentElement.style.fontSize = ''));
+  await page.setViewportSize(viewport);
+}

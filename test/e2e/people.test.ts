@@ -1,0 +1,52 @@
+import { checkScreen, expect, test } from './fixtures';
+
+test('a date of death saved three times in Los Angeles, with the server in Tokyo, stays put', async ({
+  server,
+  open,
+}) => {
+  const user = await server.signUp();
+  const page = await open(user, '/people', { timezoneId: 'America/Los_Angeles' });
+  await expect(page.getByText('Who are you remembering?')).toBeVisible();
+  await checkScreen(page, 'people-empty');
+  await page.getByRole('link', { name: 'Add someone' }).click();
+  await page.getByLabel('The day they died').fill('2025-11-08');
+  await checkScreen(page, 'person');
+
+  for (const name of ['T', 'To', 'Tom']) {
+    await page.getByRole('textbox', { name: 'Their name' }).fill(name);
+    await page.getByRole('button', { name: 'Save' }).click();
+    await page.getByRole('link', { name: `${name} Died 8 November 2025` }).click();
+  }
+  const stored = () =>
+    server.db
+      .selectFrom('records')
+      .select('data')
+      .where('userId', '=', user.id)
+      .where('kind', '=', 'person')
+      .execute();
+  await expect.poll(stored).toMatchObject([{ data: { name: 'Tom', deathDate: '2025-11-08' } }]);
+
+  await page.getByRole('button', { name: 'Remove these details' }).click();
+  await expect(page.getByRole('heading', { name: "Remove Tom's details from the app?" })).toBeVisible();
+  await checkScreen(page, 'confirm');
+  await page.getByRole('button', { name: 'Remove details' }).click();
+  await expect(page.getByText('Who are you remembering?')).toBeVisible();
+  await expect.poll(stored).toEqual([{ data: null }]);
+});
+
+test('a baby needs no name, and may be born and die on one day', async ({ server, open }) => {
+  const page = await open(await server.signUp(), '/people');
+  await page.getByRole('link', { name: 'Add someone' }).click();
+  await page.getByRole('radio', { name: 'My baby' }).click();
+  await page.getByLabel('The day they were born').fill('2026-03-02');
+  await page.getByLabel('The day they died').fill('2016-03-02');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByRole('alert')).toContainText('Please check both dates');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Stay' }).click();
+  await page.getByLabel('The day they died').fill('2026-03-02');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByRole('link', { name: 'My baby 2 March 2026', exact: true })).toBeVisible();
+  await checkScreen(page, 'people');
+});
