@@ -5,6 +5,7 @@ import { accountPlugin } from './features/account/plugin';
 import { account } from './features/account/router';
 import { applePlugin } from './features/apple/plugin';
 import { apple } from './features/apple/router';
+import { articles } from './features/articles/router';
 import { audioPlugin } from './features/audio/plugin';
 import { audio } from './features/audio/router';
 import { authPlugin } from './features/auth/plugin';
@@ -38,6 +39,7 @@ import { webPlugin } from './features/web/plugin';
 export const router = open.router({
   account,
   apple,
+  articles,
   audio,
   auth,
   carePlan,

@@ -1,5 +1,6 @@
 import { account } from './contract/account';
 import { apple } from './contract/apple';
+import { articles } from './contract/articles';
 import { audio } from './contract/audio';
 import { auth } from './contract/auth';
 import { carePlan } from './contract/care-plan';
@@ -22,6 +23,7 @@ import { vault } from './contract/vault';
 export const contract = {
   account,
   apple,
+  articles,
   audio,
   auth,
   carePlan,
