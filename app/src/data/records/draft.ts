@@ -3,9 +3,11 @@ import { createSignal, type Signal } from '../signal';
 import type { Version } from './changes';
 import type { RecordStore } from './store';
 
+export type DraftStatus = 'untouched' | 'saving' | 'saved' | 'failed';
+
 export interface DraftState<K extends Kind> {
   value: DataOf<K>;
-  status: 'untouched' | 'saving' | 'saved' | 'failed';
+  status: DraftStatus;
 }
 
 /** A record that is open for writing. Nothing that arrives from another device changes what it shows. */

@@ -1,1 +1,16 @@
-export type EditorAbilities = object;
+import type { RichText } from '@grief/shared/rich-text';
+import type { ComponentType } from 'react';
+
+export interface RichTextEditorProps {
+  label: string;
+  /** Read once. To show other words, give the editor a new `key`. */
+  initial: RichText;
+  /** Called with the whole text after each edit, and never for opening it or moving the caret. */
+  onChange(body: RichText): void;
+  placeholder?: string;
+}
+
+export interface EditorAbilities {
+  /** A field, to go inside a `Screen`. */
+  RichTextEditor: ComponentType<RichTextEditorProps>;
+}

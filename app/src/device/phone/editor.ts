@@ -1,3 +1,0 @@
-import type { EditorAbilities } from '../abilities/editor';
-
-export const editorAbilities: EditorAbilities = {};
