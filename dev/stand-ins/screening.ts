@@ -1,5 +1,2 @@
-import type { Config } from '@grief/server/config';
-import type { ScreeningPorts } from '@grief/server/ports/screening';
-import type { Logger } from 'pino';
-
-export const devScreeningPorts: (config: Config, log: Logger) => ScreeningPorts = () => ({});
+// The classifier is small enough for a laptop, so development uses the real one.
+export { screeningAdapters as devScreeningPorts } from '@grief/server/adapters/screening';

@@ -29,6 +29,7 @@ export interface Country {
 const COUNTRIES: Record<string, Country> = directory.countries;
 /** ISO 3166's code for "no country in particular". */
 const ELSEWHERE = 'ZZ';
+const ALWAYS_OPEN = '24/7';
 
 export function countryOf(region: string | null): Country | undefined {
   return COUNTRIES[region ?? ELSEWHERE];
@@ -39,49 +40,67 @@ function open(address: string): void {
   Linking.openURL(address).catch(() => undefined);
 }
 
-export function Helpline({
-  line: { name, display, dial, sms, hours },
-  main,
-}: {
+interface LineProps {
   line: Line;
+  /** Makes its call the screen's main action. */
   main?: boolean;
-}): ReactNode {
+}
+
+function CallButton({ line: { display, dial }, main }: LineProps): ReactNode {
+  if (!dial) return null;
+  return (
+    <Button
+      kind={main ? 'help' : 'helpOutline'}
+      icon={Phone}
+      label={`Call ${display}`}
+      onPress={() => open(`tel:${dial}`)}
+    />
+  );
+}
+
+function TextButton({ line: { sms } }: LineProps): ReactNode {
+  if (!sms) return null;
+  return (
+    <Button
+      kind="helpOutline"
+      icon={MessageSquare}
+      label={sms.keyword ? `Text ${sms.keyword} to ${sms.to}` : `Text ${sms.to}`}
+      onPress={() => open(`sms:${sms.to}${sms.keyword ? `?body=${sms.keyword}` : ''}`)}
+    />
+  );
+}
+
+function DirectoryButton(): ReactNode {
+  return (
+    <Button kind="help" label="Find a helpline in your country" onPress={() => open(directory.directory)} />
+  );
+}
+
+export function Helpline({ line, main }: LineProps): ReactNode {
   return (
     <Stack>
       <Stack gap={0}>
-        <Text variant="name">{name}</Text>
-        {hours ? (
+        <Text variant="name">{line.name}</Text>
+        {line.hours ? (
           <Text variant="small" color="textSoft">
-            {hours === '24/7' ? 'Open all day and all night' : hours}
+            {line.hours === ALWAYS_OPEN ? 'Open all day and all night' : line.hours}
           </Text>
         ) : null}
       </Stack>
-      {dial ? (
-        <Button
-          kind={main ? 'help' : 'helpOutline'}
-          icon={Phone}
-          label={`Call ${display}`}
-          onPress={() => open(`tel:${dial}`)}
-        />
-      ) : null}
-      {sms && (
-        <Button
-          kind="helpOutline"
-          icon={MessageSquare}
-          label={sms.keyword ? `Text ${sms.keyword} to ${sms.to}` : `Text ${sms.to}`}
-          onPress={() => open(`sms:${sms.to}${sms.keyword ? `?body=${sms.keyword}` : ''}`)}
-        />
-      )}
+      <CallButton line={line} main={main} />
+      <TextButton line={line} />
     </Stack>
   );
 }
 
+interface CountryProps {
+  country: Country | undefined;
+  main?: boolean;
+}
+
 /** A country's crisis lines, or the way to find one where none is listed. */
-export function CrisisLines({ country }: { country: Country | undefined }): ReactNode {
-  if (!country)
-    return (
-      <Button kind="help" label="Find a helpline in your country" onPress={() => open(directory.directory)} />
-    );
+export function CrisisLines({ country }: CountryProps): ReactNode {
+  if (!country) return <DirectoryButton />;
   return (
     <Stack gap={20}>
       {country.crisis.map((line, index) => (
@@ -91,13 +110,29 @@ export function CrisisLines({ country }: { country: Country | undefined }): Reac
   );
 }
 
-export function EmergencyCall({
-  country,
-  main,
-}: {
-  country: Country | undefined;
-  main?: boolean;
-}): ReactNode {
+/** One number to call and one to text. It may be the middle of the night, so a line that never closes comes first. */
+export function FirstLines({ country, main }: CountryProps): ReactNode {
+  if (!country) return <DirectoryButton />;
+  const phones = country.crisis.filter(({ dial }) => dial);
+  const call = phones.find(({ hours }) => hours === ALWAYS_OPEN) ?? phones[0];
+  const text = country.crisis.find(({ sms }) => sms);
+  return [...new Set([call, text])].map(
+    (line) =>
+      line && (
+        <Stack key={line.name} gap={4}>
+          <Text variant="small" color="textSoft">
+            {line.hours === ALWAYS_OPEN ? `${line.name}, day or night` : line.name}
+          </Text>
+          <Stack>
+            {line === call && <CallButton line={line} main={main} />}
+            {line === text && <TextButton line={line} />}
+          </Stack>
+        </Stack>
+      ),
+  );
+}
+
+export function EmergencyCall({ country, main }: CountryProps): ReactNode {
   const number = country?.emergency[0];
   if (!number)
     return <Text variant="label">If a life is in danger now, call your local emergency number.</Text>;

@@ -1,1 +1,11 @@
-export type ScreeningPorts = object;
+/** Who a message suggests is at risk of suicide or self-harm. */
+export type AtRisk = 'nobody' | 'writer' | 'someoneElse';
+
+export interface RiskClassifier {
+  /** Null while it has no weights to judge with. Work that has not begun when `signal` aborts is dropped. */
+  classify(text: string, signal: AbortSignal): Promise<AtRisk | null>;
+}
+
+export interface ScreeningPorts {
+  riskClassifier: RiskClassifier | null;
+}

@@ -1,1 +1,3 @@
-export type CrisisTables = object;
+export interface CrisisTables {
+  crisisReferrals: { year: number; count: number };
+}

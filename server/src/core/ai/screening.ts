@@ -1,0 +1,47 @@
+import { once } from 'node:events';
+import { showsCard, type Risk } from '@grief/shared/crisis/risk';
+import { crisisLevel, screenText } from '@grief/shared/crisis/rules';
+import type { AtRisk } from '../../ports/screening';
+import type { BaseServices } from '../base-services';
+import { describeError } from '../logging';
+
+const PATIENCE_MS = 5000;
+
+type Screening = Pick<BaseServices, 'riskClassifier' | 'log'>;
+
+async function askClassifier({ riskClassifier, log }: Screening, text: string): Promise<AtRisk | null> {
+  if (!riskClassifier) return null;
+  const signal = AbortSignal.timeout(PATIENCE_MS);
+  const tooLate = once(signal, 'abort').then(() => Promise.reject(signal.reason));
+  try {
+    return await Promise.race([tooLate, riskClassifier.classify(text, signal)]);
+  } catch (error) {
+    log.warn(describeError(error), 'the crisis classifier gave no answer, so the rules decided alone');
+    return null;
+  }
+}
+
+/** Screens a user's words with both layers. It never fails, and the classifier can only add a card. */
+export async function screen(services: Screening, text: string): Promise<Risk> {
+  const byRules = screenText(text);
+  if (showsCard(byRules)) return byRules;
+  const atRisk = await askClassifier(services, text);
+  if (atRisk === 'writer') return crisisLevel(text);
+  return atRisk === 'someoneElse' ? atRisk : byRules;
+}
+
+/** Adds one to this year's count of cards shown. It never fails, because the card matters more than the count. */
+export async function countReferral({
+  db,
+  clock,
+  log,
+}: Pick<BaseServices, 'db' | 'clock' | 'log'>): Promise<void> {
+  await db
+    .insertInto('crisisReferrals')
+    .values({ year: clock.now().getUTCFullYear(), count: 1 })
+    .onConflict((conflict) =>
+      conflict.column('year').doUpdateSet((eb) => ({ count: eb('crisisReferrals.count', '+', 1) })),
+    )
+    .execute()
+    .catch((error: unknown) => log.warn(describeError(error), 'a crisis referral was not counted'));
+}

@@ -1,0 +1,94 @@
+/** Each plain wording, with the ways that people type it. Apostrophes have already gone. */
+const SPELLINGS: Record<string, string> = {
+  'i am': 'im iam',
+  'i have': 'ive',
+  'i would': 'id',
+  'i am going to': 'imma ima',
+  'i do not know': 'idk dunno',
+  'he is': 'hes',
+  'she is': 'shes',
+  'they are': 'theyre',
+  'they would': 'theyd',
+  'they will': 'theyll',
+  'it is': 'its',
+  'it will': 'itll',
+  'it would': 'itd',
+  'that is': 'thats',
+  'there is': 'theres',
+  'what is': 'whats',
+  'can not': 'cant cannot cannae carnt',
+  'could not': 'couldnt',
+  'did not': 'didnt didnae',
+  'do not': 'dont dnt dinnae',
+  'does not': 'doesnt',
+  'had not': 'hadnt',
+  'has not': 'hasnt',
+  'have not': 'havent',
+  'is not': 'isnt',
+  'should not': 'shouldnt',
+  'was not': 'wasnt werent wasnae',
+  'will not': 'wont shant',
+  'would not': 'wouldnt',
+  'going to': 'gonna gunna finna',
+  'want to': 'wanna wana',
+  'kill myself': 'kms killmyself',
+  'self harm': 'selfharm sh',
+  'self harming': 'selfharming',
+  about: 'abt bout',
+  and: 'n',
+  because: 'bc cos cuz coz',
+  dead: 'ded deid',
+  everyone: 'everybody',
+  kill: 'kil unalive',
+  killing: 'kiling unaliving',
+  myself: 'meself maself mysel myslef myslf mysef',
+  'no one': 'nobody noone',
+  someone: 'somebody',
+  to: 'tae',
+  tomorrow: 'tmrw tomoz',
+  tonight: 'tonite 2nite 2night',
+  want: 'wnat wnt',
+  was: 'were wuz',
+  will: 'shall',
+  without: 'wout',
+  // Words that add force or doubt, and would only split a phrase.
+  '': 'just jus jst really rly honestly actually literally seriously simply genuinely truly lowkey kinda sorta fucking bloody very even also still often sometimes always constantly already finally maybe perhaps probably totally',
+};
+
+const PLAIN = new Map(
+  Object.entries(SPELLINGS).flatMap(([plain, typed]) => typed.split(' ').map((word) => [word, plain])),
+);
+
+const DISGUISES: Record<string, string> = { 0: 'o', 1: 'i', 3: 'e', 4: 'a', '!': 'i', '*': 'i', '@': 'a' };
+
+/** Sucide, suiside, sewerslide, sucidial and the rest. */
+const SUICIDE_AS_TYPED = /^s(?:[uo]{1,2}i?|iu|ew(?:er|i))[cs]{1,2}[il]{0,2}d(?:e|(i?al|le|el))?$/;
+
+function plainWord(typed: string): string {
+  const word = typed.replace(/([aeiuy])\1{2,}/g, '$1').replace(/([a-z])\1{2,}/g, '$1$1');
+  const suicide = SUICIDE_AS_TYPED.exec(word);
+  if (suicide) return suicide[1] ? 'suicidal' : 'suicide';
+  return PLAIN.get(word) ?? word;
+}
+
+/** A message as sentences of plain lower-case words, one space apart. A pause is the word ",". */
+export function plainSentences(text: string): string[] {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]|[\u200b-\u200f\u00ad\ufeff]/g, '')
+    .replace(/[‘’`ʼ]/g, "'")
+    .replace(/'ll\b/g, ' will')
+    .replace(/'d\b/g, ' would')
+    .replace(/'/g, '')
+    .replace(/\b([a-z]{1,4})([0134!*@])(?=[a-z]{1,5}\b)(?!i)/g, (_, start, mark) => start + DISGUISES[mark])
+    .replace(/(\d|few|many) ?kms\b/g, '$1 km')
+    .replace(/\b(my|him|her) self\b(?![ -](?:harm|esteem|worth|care))/g, '$1self')
+    .replace(/\bany more\b/g, 'anymore')
+    .replace(/\b(want|going|need|like|ready) (?:2|too)\b/g, '$1 to')
+    .replace(/\bill (be|do|kill|end|join|see|take|just)\b/g, 'i will $1')
+    .split(/[.!?;\n]+/)
+    .map((sentence) => sentence.replace(/[:()–—]| - /g, ',').match(/[a-z0-9]+|,/g) ?? [])
+    .map((words) => words.map(plainWord).filter(Boolean).join(' '))
+    .filter(Boolean);
+}
