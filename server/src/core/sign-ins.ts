@@ -63,8 +63,8 @@ export async function handOverTokens(
   return answer;
 }
 
-/** The account of a proven email address, made if there is none. */
-export function userWithEmail(db: Db, email: string, now: Date): Promise<UserRow> {
+/** The account of a proven email address, made if there is none. Without an address it is always a new one. */
+export function userWithEmail(db: Db, email: string | null, now: Date): Promise<UserRow> {
   return db
     .insertInto('users')
     .values({ email, createdAt: now })

@@ -7,6 +7,8 @@ import { Id, line } from '../text';
 export const FOCUS_AREAS = { emotional: 'How I am feeling', practical: 'Things that need doing' } as const;
 export type Focus = keyof typeof FOCUS_AREAS;
 
+export const REMINDER_WORDS = "A quiet moment, if you'd like one.";
+
 export const ProfileFields = z.object({
   displayName: line(80, 'Please tell us what to call you.'),
   /** A two-letter country code, or null where the device does not say. */

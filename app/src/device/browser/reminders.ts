@@ -1,3 +1,3 @@
 import type { ReminderAbilities } from '../abilities/reminders';
 
-export const reminderAbilities: ReminderAbilities = {};
+export const reminderAbilities: ReminderAbilities = { reminders: null };

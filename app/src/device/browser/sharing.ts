@@ -1,4 +1,5 @@
 import { FONTS } from '../../ui/tokens';
+import type { OutgoingFile } from '../abilities/accounts';
 import type { Sharing } from '../types';
 import { fontSource } from './typography';
 
@@ -27,13 +28,27 @@ async function print(page: string): Promise<void> {
   view.print();
 }
 
+/** Each piece becomes a Blob at once, which the browser holds outside the page and moves to disk as it must. */
+export function startFile(name: string, type: string): OutgoingFile {
+  const pieces: Blob[] = [];
+  return {
+    write: (bytes) => void pieces.push(new Blob([bytes])),
+    async save() {
+      const href = URL.createObjectURL(new Blob(pieces.splice(0), { type }));
+      Object.assign(document.createElement('a'), { href, download: name }).click();
+      setTimeout(() => URL.revokeObjectURL(href), 60_000);
+    },
+    discard: () => void pieces.splice(0),
+  };
+}
+
 export const sharing: Sharing = {
   copy: (text) => navigator.clipboard.writeText(text),
   share: 'share' in navigator ? share : null,
   async saveFile(name, type, bytes) {
-    const href = URL.createObjectURL(new Blob([bytes], { type }));
-    Object.assign(document.createElement('a'), { href, download: name }).click();
-    setTimeout(() => URL.revokeObjectURL(href), 10_000);
+    const file = startFile(name, type);
+    file.write(bytes);
+    await file.save();
   },
   print,
 };

@@ -6,4 +6,10 @@ declare module '../../routes' {
   }
 }
 
-export const premiumScreens: Screens = {};
+export const premiumScreens: Screens = {
+  Paywall: {
+    path: 'premium',
+    title: 'Premium',
+    load: async () => (await import('./paywall-screen')).PaywallScreen,
+  },
+};

@@ -6,6 +6,7 @@ export function authPlugin(_http: FastifyInstance, { jobs, db, clock }: Services
   const ago = (seconds: number): string => new Date(clock.now().getTime() - seconds * 1000).toISOString();
   jobs.hourly('forget-stale-sign-ins', async () => {
     await db.deleteFrom('emailChallenges').where('expiresAt', '<', ago(0)).execute();
+    await db.deleteFrom('challenges').where('expiresAt', '<', ago(0)).execute();
     await db.deleteFrom('signIns').where('refreshedAt', '<', ago(SIGN_IN_SECONDS)).execute();
     await db
       .deleteFrom('users')
