@@ -2,7 +2,6 @@ import { SetupError } from '@grief/server/config';
 import { unreachable } from '@grief/server/db/connect';
 import pg from 'pg';
 
-export const LOCAL_DATABASE_URL = 'postgres://postgres:postgres@127.0.0.1:5432/grief_companion';
 const NO_SUCH_DATABASE = '3D000';
 
 /** The address of another database on the same server. */

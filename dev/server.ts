@@ -1,18 +1,19 @@
 import { fileURLToPath } from 'node:url';
-import { readConfig, type Config } from '@grief/server/config';
+import { readConfig, readDatabaseUrl, type Config } from '@grief/server/config';
+import { loadGazetteer } from '@grief/server/core/places/gazetteer';
 import { createServer, type Server } from '@grief/server/server';
 import { pino } from 'pino';
-import { createDatabaseIfMissing, LOCAL_DATABASE_URL } from './database';
+import { createDatabaseIfMissing } from './database';
 import { seedSample } from './sample/seed';
 import { devAccountPorts } from './stand-ins/accounts';
 import { devAiPorts } from './stand-ins/ai';
-import { devFinderPorts } from './stand-ins/finder';
 import { logMailer } from './stand-ins/log-mailer';
+import { sampleDirectory } from './stand-ins/sample-directory';
 import { devScreeningPorts } from './stand-ins/screening';
 
 export function devConfig(defaults: Record<string, string> = {}): Config {
   return readConfig({
-    DATABASE_URL: LOCAL_DATABASE_URL,
+    DATABASE_URL: readDatabaseUrl(),
     PUBLIC_URL: `http://localhost:${process.env.PORT || 3000}`,
     DATA_DIR: fileURLToPath(new URL('../.data', import.meta.url)),
     SESSION_SECRET: 'a secret for development, and no secret at all',
@@ -39,9 +40,10 @@ export async function createDevServer(config: Config): Promise<Server> {
     ...devAiPorts(config, log),
     ...devScreeningPorts(config, log),
     ...devAccountPorts(config, log),
-    ...devFinderPorts(config, log),
+    spareDirectory: sampleDirectory,
   };
   const server = await createServer(config, ports, log);
   await seedSample(server);
+  void loadGazetteer();
   return server;
 }

@@ -35,6 +35,11 @@ export function readConfig(defaults: Environment = {}, environment: Environment 
   );
 }
 
+/** For commands that need nothing but the database. Unlike the server, they assume a local one. */
+export function readDatabaseUrl(): string {
+  return process.env.DATABASE_URL || 'postgres://postgres:postgres@127.0.0.1:5432/grief_companion';
+}
+
 /** Runs a command, and ends the process with the bare message if its set-up is at fault. */
 export async function runCommand(command: () => Promise<void>): Promise<void> {
   try {

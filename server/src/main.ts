@@ -1,10 +1,10 @@
 import { pino } from 'pino';
 import { accountAdapters } from './adapters/accounts';
 import { aiAdapters } from './adapters/ai';
-import { finderAdapters } from './adapters/finder';
 import { screeningAdapters } from './adapters/screening';
 import { smtpMailer } from './adapters/smtp-mailer';
 import { readConfig, runCommand } from './config';
+import { loadGazetteer } from './core/places/gazetteer';
 import { createServer, serveUntilStopped } from './server';
 
 await runCommand(async () => {
@@ -16,7 +16,8 @@ await runCommand(async () => {
     ...aiAdapters(config, log),
     ...screeningAdapters(config, log),
     ...accountAdapters(config, log),
-    ...finderAdapters(config, log),
+    spareDirectory: null,
   };
   await serveUntilStopped(await createServer(config, ports, log));
+  await loadGazetteer();
 });

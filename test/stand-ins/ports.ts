@@ -1,7 +1,6 @@
 import { appendFile } from 'node:fs/promises';
 import { accountStandIns } from './accounts';
 import { aiStandIns } from './ai';
-import { finderStandIns } from './finder';
 import { screeningStandIns } from './screening';
 
 /** A clock that runs, and can be put forward. */
@@ -18,6 +17,6 @@ export function standInPorts(mailFile) {
     ...aiStandIns(),
     ...screeningStandIns(),
     ...accountStandIns(),
-    ...finderStandIns(),
+    spareDirectory: null,
   };
 }

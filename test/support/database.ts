@@ -1,10 +1,11 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
+import { readDatabaseUrl } from '@grief/server/config';
 import { connect, unreachable } from '@grief/server/db/connect';
 import { migrate } from '@grief/server/db/migrate';
-import { LOCAL_DATABASE_URL, withClient, withName } from '../../dev/database';
+import { withClient, withName } from '../../dev/database';
 
-const SERVER = process.env.DATABASE_URL || LOCAL_DATABASE_URL;
+const SERVER = readDatabaseUrl();
 const MIGRATIONS = new URL('../../server/src/db/migrations/', import.meta.url);
 
 const admin = (work) => withClient(withName(SERVER, 'postgres'), work);

@@ -6,4 +6,10 @@ declare module '../../routes' {
   }
 }
 
-export const finderScreens: Screens = {};
+export const finderScreens: Screens = {
+  Finder: {
+    path: 'funeral-homes',
+    title: 'Funeral homes',
+    load: async () => (await import('./finder-screen')).FinderScreen,
+  },
+};

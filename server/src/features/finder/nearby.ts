@@ -1,0 +1,43 @@
+import type { ListingKind } from '@grief/shared/contract/finder';
+import { degreesSpanned, type Point } from '@grief/shared/distance';
+import { sql, type RawBuilder } from 'kysely';
+import type { Db } from '../../db/connect';
+import type { Listing } from '../../ports/finder';
+
+/** A box that the index can answer. Across the date line it takes two. */
+function within(centre: Point, km: number): RawBuilder<boolean> {
+  const span = degreesSpanned(centre, km);
+  const middles =
+    Math.abs(centre.lon) + span.lon > 180
+      ? [centre.lon, centre.lon - Math.sign(centre.lon) * 360]
+      : [centre.lon];
+  const boxes = middles.map(
+    (lon) =>
+      sql`point(lon, lat) <@ box(point(${lon - span.lon}, ${centre.lat - span.lat}), point(${lon + span.lon}, ${centre.lat + span.lat}))`,
+  );
+  return sql`(${sql.join(boxes, sql` or `)})`;
+}
+
+/** The nearest listings in the box around a circle. */
+export function listingsAround(
+  db: Db,
+  centre: Point,
+  km: number,
+  kind: ListingKind | undefined,
+  most: number,
+): Promise<(Listing & { credit: string })[]> {
+  const closeness = sql`sind(lat) * sind(${centre.lat}) + cosd(lat) * cosd(${centre.lat}) * cosd(lon - ${centre.lon})`;
+  return db
+    .selectFrom('listings')
+    .selectAll()
+    .select(sql<string>`(select credit from directory_sources where name = source)`.as('credit'))
+    .where(within(centre, km))
+    .where('kinds', '@>', sql<ListingKind[]>`${kind ? [kind] : []}`)
+    .orderBy(closeness, 'desc')
+    .limit(most)
+    .execute();
+}
+
+export async function hasDirectory(db: Db): Promise<boolean> {
+  return (await db.selectFrom('directorySources').select('name').limit(1).executeTakeFirst()) !== undefined;
+}
