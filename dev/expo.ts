@@ -1,6 +1,8 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { cpSync } from 'node:fs';
 import { createRequire } from 'node:module';
+import { join } from 'node:path';
+import { copyVendorFiles } from '../app/vendor-files';
 
 const OFFLINE = {
   EXPO_OFFLINE: '1',
@@ -13,6 +15,7 @@ const OFFLINE = {
 export function runExpo(args: string[], env: NodeJS.ProcessEnv, output: 'inherit' | 'ignore'): ChildProcess {
   // Expo takes its public folder only from inside the project.
   cpSync(new URL('../app/public', import.meta.url), new URL('public', import.meta.url), { recursive: true });
+  copyVendorFiles(join(import.meta.dirname, 'public'));
   return spawn(process.execPath, [createRequire(import.meta.url).resolve('expo/bin/cli'), ...args], {
     cwd: import.meta.dirname,
     stdio: ['ignore', output, 'inherit'],

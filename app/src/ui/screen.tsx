@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Header } from './header';
 import { Stack } from './layout';
+import { PageScrollContext } from './page-scroll';
 import { Text } from './text';
 import { useTheme } from './theme';
 import { COLUMN, PAGE_MARGIN } from './tokens';
@@ -65,14 +66,16 @@ export function Frame({ wide, headerStart, children }: FrameProps): ReactNode {
 
 /** A titled page that scrolls. */
 export function Screen({ wide, headerStart, children, ...title }: FrameProps & TitleProps): ReactNode {
+  const scroller = useRef<ScrollView>(null);
   return (
     <Frame wide={wide} headerStart={headerStart}>
       <ScrollView
+        ref={scroller}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[usePageMargins(wide), { gap: 24, paddingTop: 16, paddingBottom: 48 }]}
       >
         <Title {...title} />
-        {children}
+        <PageScrollContext value={scroller}>{children}</PageScrollContext>
       </ScrollView>
     </Frame>
   );

@@ -2,9 +2,12 @@ import { Map, Marker, NavigationControl, setWorkerUrl } from 'maplibre-gl';
 import type { Theme } from '../../ui/theme';
 import type { Pin, PinMapProps } from '../abilities/finder';
 
-setWorkerUrl('/vendor/maplibre-gl-worker.mjs');
+setWorkerUrl('/vendor/maplibre/maplibre-gl-worker.mjs');
 document.head.append(
-  Object.assign(document.createElement('link'), { rel: 'stylesheet', href: '/vendor/maplibre-gl.css' }),
+  Object.assign(document.createElement('link'), {
+    rel: 'stylesheet',
+    href: '/vendor/maplibre/maplibre-gl.css',
+  }),
 );
 
 /** Pins overlap and repeat the list, so the keyboard and screen readers are left to use that. */
