@@ -1,0 +1,48 @@
+import type { Role } from '@grief/shared/roles';
+import { ORPCError } from '@orpc/server';
+import { announce } from '../../core/events';
+import { membershipsOf } from '../../core/memberships';
+import { signedOut, type UserContext } from '../../core/procedures';
+import type { Db } from '../../db/connect';
+
+const MAX_SPACES = 30;
+const MAX_MEMBERS = 100;
+
+/** Taken before any space's lock, as deleting an account does, so that an account being deleted enters none. */
+export async function lockUser(trx: Db, userId: string): Promise<void> {
+  await trx
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', userId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(signedOut);
+}
+
+/** Makes the caller a member. Needs the user's lock and the space's. */
+export async function admit(
+  trx: Db,
+  { user, clock }: UserContext,
+  spaceId: string,
+  role: Role,
+): Promise<void> {
+  const joined = await trx
+    .selectFrom('memberships')
+    .select('spaceId')
+    .where('userId', '=', user.id)
+    .execute();
+  if (joined.length >= MAX_SPACES) {
+    throw new ORPCError('CONFLICT', {
+      message: `You can be in up to ${MAX_SPACES} family spaces. Please leave one first.`,
+    });
+  }
+  if ((await membershipsOf(trx, spaceId)).length >= MAX_MEMBERS) {
+    throw new ORPCError('CONFLICT', {
+      message: `This space is full: it has ${MAX_MEMBERS} members. Please tell the person who invited you.`,
+    });
+  }
+  await trx
+    .insertInto('memberships')
+    .values({ spaceId, userId: user.id, role, joinedAt: clock.now() })
+    .execute();
+  await announce(trx, spaceId, 'members');
+}

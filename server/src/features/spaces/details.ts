@@ -1,0 +1,45 @@
+import { writeInSpace } from '../../core/access';
+import { deleteSpace } from '../../core/memberships';
+import { signedIn } from '../../core/procedures';
+import { admit, lockUser } from './admit';
+import { readSpace, readSpaces } from './read';
+
+export const details = {
+  list: signedIn.spaces.list.handler(({ context: { db, user } }) => readSpaces(db, user.id)),
+
+  get: signedIn.spaces.get.handler(({ context: { db, user }, input }) =>
+    readSpace(db, user.id, input.spaceId),
+  ),
+
+  create: signedIn.spaces.create.handler(({ context, input: { photoId, ...fields } }) => {
+    const { db, user, clock } = context;
+    return db.transaction().execute(async (trx) => {
+      await lockUser(trx, user.id);
+      const made = await trx
+        .insertInto('spaces')
+        .values({ ...fields, createdAt: clock.now() })
+        .onConflict((conflict) => conflict.doNothing())
+        .returning('id')
+        .executeTakeFirst();
+      if (made) {
+        await admit(trx, context, made.id, 'owner');
+        await trx.insertInto('funeralPlans').values({ spaceId: made.id, timeZone: user.timeZone }).execute();
+      }
+      return readSpace(trx, user.id, fields.id);
+    });
+  }),
+
+  update: signedIn.spaces.update.handler(({ context, input: { spaceId, photoId, ...fields } }) =>
+    writeInSpace(context, { spaceId, action: 'manageSpace', topic: 'details' }, async (trx) => {
+      if (Object.keys(fields).length > 0)
+        await trx.updateTable('spaces').set(fields).where('id', '=', spaceId).execute();
+      return readSpace(trx, context.user.id, spaceId);
+    }),
+  ),
+
+  delete: signedIn.spaces.delete.handler(({ context, input: { spaceId } }) =>
+    writeInSpace(context, { spaceId, action: 'manageSpace', topic: 'members' }, (trx) =>
+      deleteSpace(trx, spaceId),
+    ),
+  ),
+};

@@ -1,0 +1,91 @@
+import { randomInt } from 'node:crypto';
+import { INVITE_DAYS, type Invite, type InviteStatus } from '@grief/shared/contract/spaces';
+import { ORPCError } from '@orpc/server';
+import { requireRole, writeInSpace } from '../../core/access';
+import { signedIn } from '../../core/procedures';
+import type { Db } from '../../db/connect';
+
+const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
+const MAX_OPEN = 100;
+/** Spent ones are kept, so that their codes can say why they no longer work. */
+const MAX_KEPT = 300;
+
+export function statusOf(
+  { status, expiresAt }: Pick<Invite, 'status' | 'expiresAt'>,
+  now: Date,
+): InviteStatus {
+  return status === 'open' && new Date(expiresAt) <= now ? 'expired' : status;
+}
+
+/** Newest first. */
+async function readInvites(db: Db, spaceId: string, now: Date): Promise<Invite[]> {
+  const rows = await db
+    .selectFrom('invites')
+    .leftJoin('users', 'users.id', 'usedBy')
+    .select(['invites.id', 'code', 'role', 'forName', 'status', 'expiresAt', 'displayName as usedByName'])
+    .where('spaceId', '=', spaceId)
+    .orderBy('expiresAt', 'desc')
+    .execute();
+  return rows.map((row) => ({ ...row, status: statusOf(row, now) }));
+}
+
+async function makeRoom(trx: Db, spaceId: string, existing: Invite[]): Promise<void> {
+  if (existing.filter(({ status }) => status === 'open').length >= MAX_OPEN) {
+    throw new ORPCError('CONFLICT', {
+      message: `There are ${MAX_OPEN} invitations waiting already. Please revoke one first.`,
+    });
+  }
+  const oldestSpent = existing.findLast(({ status }) => status !== 'open');
+  if (existing.length >= MAX_KEPT && oldestSpent)
+    await trx.deleteFrom('invites').where('spaceId', '=', spaceId).where('id', '=', oldestSpent.id).execute();
+}
+
+export const invites = {
+  listInvites: signedIn.spaces.listInvites.handler(async ({ context: { db, user, clock }, input }) => {
+    await requireRole(db, user.id, input.spaceId, 'manageMembers');
+    return readInvites(db, input.spaceId, clock.now());
+  }),
+
+  createInvite: signedIn.spaces.createInvite.handler(({ context, input }) =>
+    writeInSpace(
+      context,
+      { spaceId: input.spaceId, action: 'manageMembers', topic: 'invites' },
+      async (trx) => {
+        const now = context.clock.now();
+        const existing = await readInvites(trx, input.spaceId, now);
+        const repeated = existing.find(({ id }) => id === input.id);
+        if (repeated) return repeated;
+
+        await makeRoom(trx, input.spaceId, existing);
+        const made = await trx
+          .insertInto('invites')
+          .values({
+            ...input,
+            code: Array.from({ length: 8 }, () => ALPHABET[randomInt(ALPHABET.length)]).join(''),
+            expiresAt: new Date(now.getTime() + INVITE_DAYS * 86_400_000),
+            createdBy: context.user.id,
+          })
+          .returningAll()
+          .executeTakeFirstOrThrow();
+        return { ...made, usedByName: null };
+      },
+    ),
+  ),
+
+  revokeInvite: signedIn.spaces.revokeInvite.handler(({ context, input: { spaceId, id } }) =>
+    writeInSpace(context, { spaceId, action: 'manageMembers', topic: 'invites' }, async (trx) => {
+      const invite = (await readInvites(trx, spaceId, context.clock.now())).find((each) => each.id === id);
+      if (invite?.status === 'used') {
+        throw new ORPCError('CONFLICT', {
+          message: 'That invitation was already used. You can remove the person from the members instead.',
+        });
+      }
+      await trx
+        .updateTable('invites')
+        .set({ status: 'revoked' })
+        .where('spaceId', '=', spaceId)
+        .where('id', '=', id)
+        .execute();
+    }),
+  ),
+};
