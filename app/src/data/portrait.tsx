@@ -1,10 +1,11 @@
 import Heart from 'lucide-react-native/icons/heart';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { useTheme } from '../ui/theme';
 import { RADIUS } from '../ui/tokens';
+import { Photo } from './photo';
 
 interface Props {
   name: string;
@@ -12,8 +13,8 @@ interface Props {
   size?: number;
 }
 
-/** The person in a round frame. */
-export function Portrait({ name, size = 56 }: Props): ReactNode {
+/** The person in a round frame: their photo, or else their initial. */
+export function Portrait({ name, photoId, size = 56 }: Props): ReactNode {
   const { colors } = useTheme();
   const [initial] = name;
   const frame = {
@@ -48,6 +49,7 @@ export function Portrait({ name, size = 56 }: Props): ReactNode {
       ) : (
         <Icon glyph={Heart} color="memory" />
       )}
+      {photoId && <Photo id={photoId} size="small" style={StyleSheet.absoluteFill} />}
     </View>
   );
 }

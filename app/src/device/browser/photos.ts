@@ -1,3 +1,44 @@
-import type { PhotoAbilities } from '../abilities/photos';
+import { PHOTO_SIZES } from '@grief/shared/contract/files';
+import type { ChosenPhoto, PhotoAbilities } from '../abilities/photos';
+import { toJpeg } from './pictures';
 
-export const photoAbilities: PhotoAbilities = {};
+function chosen(file: File): ChosenPhoto {
+  return {
+    jpeg: async () => new Uint8Array(await (await toJpeg(file, PHOTO_SIZES.full.pixels)).arrayBuffer()),
+  };
+}
+
+function pick(options: { accept: string; multiple?: boolean; capture?: string }): Promise<ChosenPhoto[]> {
+  const input = Object.assign(document.createElement('input'), { type: 'file', hidden: true }, options);
+  return new Promise((resolve) => {
+    input.onchange = input.oncancel = () => {
+      resolve([...(input.files ?? [])].map(chosen));
+      input.remove();
+    };
+    document.body.append(input);
+    input.click();
+  });
+}
+
+export const photoAbilities: PhotoAbilities = {
+  choosePhotos: (most) => pick({ accept: 'image/*,.heic,.heif', multiple: most > 1 }),
+  takePhoto: matchMedia('(pointer: coarse)').matches
+    ? () => pick({ accept: 'image/*', capture: 'environment' })
+    : null,
+  pictureUri(bytes, type) {
+    const uri = URL.createObjectURL(new Blob([bytes], { type }));
+    return { uri, release: () => URL.revokeObjectURL(uri) };
+  },
+  upload: ({ url, headers, bytes, onProgress, signal }) =>
+    new Promise((resolve, reject) => {
+      signal.throwIfAborted();
+      const request = new XMLHttpRequest();
+      request.open('PUT', url);
+      for (const [name, value] of Object.entries(headers)) request.setRequestHeader(name, value);
+      request.upload.onprogress = ({ loaded }) => onProgress(loaded / bytes.length);
+      request.onload = () => resolve({ status: request.status, body: request.responseText });
+      request.onerror = request.onabort = () => reject(new Error('The upload was cut off'));
+      signal.addEventListener('abort', () => request.abort());
+      request.send(new Blob([bytes]));
+    }),
+};

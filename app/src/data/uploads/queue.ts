@@ -1,0 +1,137 @@
+import { oneAtATime } from '@grief/shared/in-turn';
+import type { LocalDatabase } from '../../device/abilities/database';
+import type { Bytes } from '../../device/abilities/photos';
+import type { Device } from '../../device/types';
+import { messageOf, PlainError, type Api } from '../api';
+import type { Session } from '../session';
+import { createSignal, type Signal } from '../signal';
+import { sendFile, type FileLabel } from './send-file';
+
+/** One sort of thing that is uploaded, such as a memory. Each has a queue of its own. */
+export interface UploadKind<Details> {
+  name: string;
+  /** Tells the server what the file is for, once it has arrived. It may be called more than once. */
+  finish(api: Api, details: Details): Promise<unknown>;
+  /** The key of the list that will show it, which is fetched before it leaves the queue. */
+  refreshes?(details: Details): string;
+}
+
+interface Waiting<Details> {
+  id: string;
+  details: Details;
+  /** Null where there are only words to send. */
+  file: FileLabel | null;
+  queuedAt: number;
+}
+
+interface Attempt {
+  /** From 0 to 1, while it is being sent. */
+  progress?: number;
+  /** Why the last try failed, in words for the user. */
+  error?: string;
+}
+
+export type Upload<Details> = Waiting<Details> & Attempt;
+
+export interface UploadQueue<Details> extends Omit<Signal<Upload<Details>[]>, 'set'> {
+  /** Resolves once it is safe on this device. It is sent from there, now or whenever it can be. */
+  add(upload: Omit<Waiting<Details>, 'queuedAt'>, bytes?: Bytes): Promise<void>;
+  /** Sends all that is waiting, oldest first. One that fails does not hold up the rest. Never throws. */
+  retry(): Promise<void>;
+  discard(id: string): Promise<void>;
+  /** Reads the queue again, for when another tab has changed it. */
+  reload(): Promise<void>;
+}
+
+interface Surroundings {
+  device: Device;
+  session: Session;
+  userId: string;
+  database: LocalDatabase;
+  refresh(key: string): Promise<unknown>;
+}
+
+export function createUploadQueue<Details>(
+  kind: UploadKind<Details>,
+  { device, session, userId, database, refresh }: Surroundings,
+): UploadQueue<Details> {
+  const uploads = createSignal<Upload<Details>[]>([]);
+  const attempts = new Map<string, Attempt>();
+  const inTurn = oneAtATime();
+  const keyOf = (id: string): string => `${kind.name}/${id}`;
+  let waiting: Waiting<Details>[] = [];
+
+  const show = (): void => uploads.set(waiting.map((upload) => ({ ...upload, ...attempts.get(upload.id) })));
+
+  function note(id: string, attempt: Attempt): void {
+    attempts.set(id, attempt);
+    show();
+  }
+
+  async function reload(): Promise<void> {
+    const stored = await database.read((reader) => reader.all<Waiting<Details>>('uploads', keyOf('')));
+    waiting = stored.sort((a, b) => a.queuedAt - b.queuedAt);
+    show();
+  }
+
+  async function discard(id: string): Promise<void> {
+    await database.write(async (writer) => {
+      await writer.delete('uploads', keyOf(id));
+      await writer.delete('bytes', keyOf(id));
+    });
+    attempts.delete(id);
+    device.tabs?.tell('uploads');
+    await reload();
+  }
+
+  /** While one is being sent, another may be discarded, or someone else may sign in. */
+  function isWanted(id: string): boolean {
+    return session.get().profile?.id === userId && waiting.some((upload) => upload.id === id);
+  }
+
+  async function send({ id, file, details }: Waiting<Details>): Promise<void> {
+    note(id, { progress: 0 });
+    const bytes = await database.read((reader) => reader.get<Bytes>('bytes', keyOf(id)));
+    if (file && bytes && isWanted(id))
+      await sendFile(device, session, file, bytes, (progress) => note(id, { progress }));
+    if (!isWanted(id)) return;
+    await kind.finish(session.api, details);
+    if (kind.refreshes) await refresh(kind.refreshes(details));
+    await discard(id);
+  }
+
+  async function sendAll(): Promise<void> {
+    await reload();
+    for (const upload of waiting) {
+      if (!device.network.isOnline()) return;
+      await send(upload).catch((failure: unknown) => note(upload.id, { error: messageOf(failure, true) }));
+    }
+  }
+
+  function retry(): Promise<void> {
+    // A queue that cannot be read has been erased by signing out.
+    return inTurn(() => device.tabs?.takeTurn(keyOf('uploads'), sendAll) ?? sendAll()).catch(() => undefined);
+  }
+
+  return {
+    get: uploads.get,
+    subscribe: uploads.subscribe,
+    retry,
+    discard,
+    reload: () => reload().catch(() => undefined),
+    async add(upload, bytes) {
+      const storing = database.write(async (writer) => {
+        await writer.put('uploads', keyOf(upload.id), { ...upload, queuedAt: Date.now() });
+        if (bytes) await writer.put('bytes', keyOf(upload.id), bytes);
+      });
+      await storing.catch(() => {
+        throw new PlainError(
+          `There isn't room for this on your ${device.noun}. Please free some space and try again.`,
+        );
+      });
+      device.tabs?.tell('uploads');
+      await reload();
+      void retry();
+    },
+  };
+}

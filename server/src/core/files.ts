@@ -1,0 +1,91 @@
+import { cp, open } from 'node:fs/promises';
+import { join } from 'node:path';
+import { PHOTO_SIZES, type FileOffer, type PhotoSize } from '@grief/shared/contract/files';
+import { newId } from '@grief/shared/ids';
+import { COMMON_ERROR_STATUSES, ORPCError } from '@orpc/server';
+import type { FastifyError, FastifyInstance, FastifyReply } from 'fastify';
+import type { Logger } from 'pino';
+import type { Db } from '../db/connect';
+import type { BaseServices } from './base-services';
+import { folderOf, store } from './files-volume';
+import { describeError } from './logging';
+
+export function missingFile(): Error {
+  return new ORPCError('NOT_FOUND', { message: 'That file is no longer here.' });
+}
+
+/** A private file that this user uploaded for this purpose. */
+export function ownFile(
+  db: Db,
+  userId: string,
+  id: string,
+  purpose: FileOffer['purpose'],
+): Promise<{ size: number }> {
+  return db
+    .selectFrom('files')
+    .select('size')
+    .where((row) => row.and({ id, userId, purpose }))
+    .executeTakeFirstOrThrow(missingFile);
+}
+
+/** Streams a file. The caller has already decided that whoever asked may have it. */
+export async function sendFile(
+  { db, config }: BaseServices,
+  reply: FastifyReply,
+  id: string,
+  size: PhotoSize = 'full',
+): Promise<FastifyReply> {
+  const { storedAs, purpose } = await db
+    .selectFrom('files')
+    .select(['storedAs', 'purpose'])
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(missingFile);
+  const file = await open(join(folderOf(config, storedAs), size));
+  return reply
+    .type(purpose === 'vault' ? 'application/octet-stream' : PHOTO_SIZES[size].mime)
+    .header('content-length', (await file.stat()).size)
+    .header('cache-control', reply.getHeader('cache-control') ?? 'no-store')
+    .header('x-content-type-options', 'nosniff')
+    .send(file.createReadStream());
+}
+
+/**
+ * The id under which a space may show a photo: its own as it is, or a copy of the user's portrait, which then
+ * outlives the Person and the account. Anything else gives null.
+ */
+export async function copyPortrait(
+  { config, clock }: BaseServices,
+  trx: Db,
+  { photoId, userId, spaceId }: { photoId: string | null; userId: string; spaceId: string },
+): Promise<string | null> {
+  if (!photoId) return null;
+  const original = await trx.selectFrom('files').selectAll().where('id', '=', photoId).executeTakeFirst();
+  if (original?.spaceId === spaceId) return photoId;
+  if (original?.userId !== userId || original.purpose !== 'portrait') return null;
+
+  const copy = await store(config, async (folder) => {
+    await cp(folderOf(config, original.storedAs), folder, { recursive: true });
+    return { ...original, id: newId(), userId: null, spaceId, createdAt: clock.now() };
+  });
+  await trx
+    .insertInto('files')
+    .values({ ...copy, purpose: 'photo' })
+    .execute();
+  return copy.id;
+}
+
+/** Makes a plugin's plain routes refuse and fail in the same shape as the contract's. */
+export function refuseAsApi(http: FastifyInstance, log: Logger): void {
+  const statuses: Record<string, number> = COMMON_ERROR_STATUSES;
+  http.setErrorHandler((error: FastifyError, request, reply) => {
+    const clientsFault = request.raw.readableAborted || (error.statusCode ?? 500) < 500;
+    const refusal =
+      error instanceof ORPCError
+        ? error
+        : new ORPCError(clientsFault ? 'BAD_REQUEST' : 'INTERNAL_SERVER_ERROR');
+    const status = statuses[refusal.code] ?? 500;
+    if (status === 500)
+      log.error({ route: request.routeOptions.url, ...describeError(error) }, 'a request failed');
+    return reply.code(status).send(refusal.toJSON());
+  });
+}

@@ -1,0 +1,60 @@
+import { createWriteStream } from 'node:fs';
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import type { FileOffer } from '@grief/shared/contract/files';
+import { ORPCError } from '@orpc/server';
+import { lockSpace } from '../../core/access';
+import { folderOf, removeFolder, store } from '../../core/files-volume';
+import type { Services } from '../../core/services';
+import { admit } from './admit';
+import { encodePhoto } from './encode-photo';
+
+/** Passes a body on, and stops at the first byte too many. */
+async function* exactly(size: number, body: Readable): AsyncGenerator<Buffer> {
+  let received = 0;
+  // The request stays open, so that the refusal can be sent.
+  for await (const chunk of body.iterator({ destroyOnReturn: false })) {
+    received += chunk.length;
+    if (received > size) break;
+    yield chunk;
+  }
+  if (received !== size) {
+    throw new ORPCError(received > size ? 'PAYLOAD_TOO_LARGE' : 'BAD_REQUEST', {
+      message: 'That file was not the size that was expected. Please try again.',
+    });
+  }
+}
+
+export async function receive(
+  { config, db, clock }: Services,
+  userId: string,
+  offer: FileOffer,
+  body: Readable,
+): Promise<void> {
+  const { id, purpose, spaceId, mime, size } = offer;
+  const stored = await store(config, async (folder) => {
+    const path = join(folder, purpose === 'vault' ? 'full' : 'original');
+    await pipeline(exactly(size, body), createWriteStream(path));
+    return purpose === 'vault' ? { size } : encodePhoto(path, mime, folder).finally(() => rm(path));
+  });
+  const discard = (): Promise<void> => removeFolder(folderOf(config, stored.storedAs));
+
+  // If the database fails, the commit may still have happened, so those bytes are left for the sweep to judge.
+  await db.transaction().execute(async (trx) => {
+    // A slow upload can outlast a membership, an allowance, or a second try at the same file.
+    await trx.selectFrom('users').select('id').where('id', '=', userId).forNoKeyUpdate().execute();
+    if (spaceId) await lockSpace(trx, spaceId);
+    const state = await admit(trx, userId, offer).catch(async (refusal: unknown) => {
+      await discard();
+      throw refusal;
+    });
+    if (state === 'stored') return discard();
+    const owner = spaceId ? { spaceId } : { userId };
+    await trx
+      .insertInto('files')
+      .values({ id, purpose, ...owner, ...stored, uploadedBy: userId, createdAt: clock.now() })
+      .execute();
+  });
+}
