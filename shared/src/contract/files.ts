@@ -5,6 +5,9 @@ import { Id } from '../text';
 
 const MIB = 1024 * 1024;
 
+/** How much one account may have uploaded, so that nobody can fill the volume for everyone else. */
+export const ALLOWANCE_GIB = 5;
+
 /** The forms in which every photo is kept. `pixels` bounds the longer side. */
 export const PHOTO_SIZES = {
   full: { pixels: 2048, mime: 'image/jpeg' },

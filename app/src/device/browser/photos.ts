@@ -1,5 +1,6 @@
 import { PHOTO_SIZES } from '@grief/shared/contract/files';
 import type { ChosenPhoto, PhotoAbilities } from '../abilities/photos';
+import { pickFiles, type PickOptions } from './pick-files';
 import { toJpeg } from './pictures';
 
 function chosen(file: File): ChosenPhoto {
@@ -8,17 +9,7 @@ function chosen(file: File): ChosenPhoto {
   };
 }
 
-function pick(options: { accept: string; multiple?: boolean; capture?: string }): Promise<ChosenPhoto[]> {
-  const input = Object.assign(document.createElement('input'), { type: 'file', hidden: true }, options);
-  return new Promise((resolve) => {
-    input.onchange = input.oncancel = () => {
-      resolve([...(input.files ?? [])].map(chosen));
-      input.remove();
-    };
-    document.body.append(input);
-    input.click();
-  });
-}
+const pick = async (options: PickOptions): Promise<ChosenPhoto[]> => (await pickFiles(options)).map(chosen);
 
 export const photoAbilities: PhotoAbilities = {
   choosePhotos: (most) => pick({ accept: 'image/*,.heic,.heif', multiple: most > 1 }),

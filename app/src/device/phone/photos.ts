@@ -12,8 +12,12 @@ import { fromByteArray } from 'react-native-quick-base64';
 import type { Bytes, ChosenPhoto, PhotoAbilities } from '../abilities/photos';
 
 const sending = new Directory(Paths.cache, 'sending');
-// What is here now was left by an upload during which the app was closed.
-if (sending.exists) sending.delete();
+
+// Anything in these now was left when the app was closed in the middle of its work.
+for (const name of [sending.name, 'ImagePicker', 'ImageManipulator']) {
+  const folder = new Directory(Paths.cache, name);
+  if (folder.exists) folder.delete();
+}
 
 /** The camera also photographs documents for the vault, so no copy is left in the app's cache. */
 function removeCopy(uri: string): void {

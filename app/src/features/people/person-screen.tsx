@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useToday } from '../../data/locale';
 import { blankPerson, nameOf, usePeople } from '../../data/people';
+import { PortraitField } from '../../data/portrait-field';
 import { RecentDayField } from '../../data/recent-day-field';
 import type { Saved } from '../../data/records/shelf';
 import { useAction } from '../../data/use-action';
@@ -33,11 +34,12 @@ function Details({ saved }: { saved: Saved<'person'> | undefined }): ReactNode {
   const confirm = useConfirm();
   const today = useToday();
   const [from] = useState(() => saved ?? { id: newId(), revs: [], data: blankPerson() });
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState, watch } = useForm({
     resolver: zodResolver(PersonForm),
     defaultValues: from.data,
   });
-  const leave = useLeaveGuard(formState.isDirty);
+  const [sendingPhoto, setSendingPhoto] = useState(false);
+  const leave = useLeaveGuard(formState.isDirty || sendingPhoto);
 
   const save = useAction(async (person: Person | null) => {
     await records.save('person', from, person);
@@ -60,6 +62,18 @@ function Details({ saved }: { saved: Saved<'person'> | undefined }): ReactNode {
         label="Their name"
         autoCapitalize="words"
         autoComplete="off"
+      />
+      <Controller
+        control={control}
+        name="photoId"
+        render={({ field }) => (
+          <PortraitField
+            name={watch('name')}
+            value={field.value}
+            onChange={field.onChange}
+            onBusy={setSendingPhoto}
+          />
+        )}
       />
       <Controller
         control={control}
@@ -103,7 +117,7 @@ function Details({ saved }: { saved: Saved<'person'> | undefined }): ReactNode {
       <Button
         kind="main"
         label="Save"
-        busy={save.busy}
+        busy={save.busy || sendingPhoto}
         onPress={handleSubmit((person) => save.run(person))}
       />
       {saved && <Button kind="quietDanger" label="Remove these details" onPress={remove} />}

@@ -1,10 +1,7 @@
-import type { FileOffer } from '@grief/shared/contract/files';
+import { ALLOWANCE_GIB, type FileOffer } from '@grief/shared/contract/files';
 import { ORPCError } from '@orpc/server';
 import { requireRole } from '../../core/access';
 import type { Db } from '../../db/connect';
-
-/** How much one account may have uploaded, so that nobody can fill the volume for everyone else. */
-const ALLOWANCE_GIB = 5;
 
 /** Refuses a file that this user may not store. Says whether they have stored it already. */
 export async function admit(db: Db, userId: string, offer: FileOffer): Promise<'new' | 'stored'> {
