@@ -5,10 +5,16 @@ import type { Tables } from '../db/tables';
 
 const ABANDONED_AFTER_MS = 24 * 3_600_000;
 
-export function toThread({ userId, ...row }: Selectable<Tables['chatThreads']>, now: Date): ChatThread {
+export type ThreadRow = Selectable<Tables['chatThreads']>;
+
+export function toThread({ userId, charged, ...row }: ThreadRow, now: Date): ChatThread {
   if (row.sessionTemplateId === null) return { ...row, kind: 'free', status: 'active' };
   const left = now.getTime() - Date.parse(row.updatedAt) >= ABANDONED_AFTER_MS;
-  return { ...row, kind: 'guided', status: row.summary !== null ? 'completed' : left ? 'abandoned' : 'active' };
+  return {
+    ...row,
+    kind: 'guided',
+    status: row.summary !== null ? 'completed' : left ? 'abandoned' : 'active',
+  };
 }
 
 /** Every conversation and guided session of a user's, oldest first, for their export. */

@@ -6,7 +6,9 @@ import type { Config } from '../../config';
 import type { ChatModel, ModelRequest, Turn } from '../../ports/ai';
 import { fitTurns } from './fit';
 
-const Chunk = z.object({ choices: z.array(z.object({ delta: z.object({ content: z.string().nullish() }) })) });
+const Chunk = z.object({
+  choices: z.array(z.object({ delta: z.object({ content: z.string().nullish() }) })),
+});
 
 /** These servers share no way to count tokens, so this errs on the high side. */
 function estimateTokens(texts: string[]): number {

@@ -3,8 +3,10 @@ import type { Profile } from '@grief/shared/contract/profile';
 import { ORPCError } from '@orpc/server';
 
 export function requireAi({ adult, aiEnabled }: Profile): void {
-  if (!adult) throw new ORPCError('FORBIDDEN', { message: 'The AI features are for people aged 18 or over.' });
-  if (!aiEnabled) throw new ORPCError('FORBIDDEN', { message: 'AI features are turned off in your Settings.' });
+  if (!adult)
+    throw new ORPCError('FORBIDDEN', { message: 'The AI features are for people aged 18 or over.' });
+  if (!aiEnabled)
+    throw new ORPCError('FORBIDDEN', { message: 'AI features are turned off in your Settings.' });
 }
 
 export function overLimit({ premium }: Profile): Error {
@@ -12,7 +14,9 @@ export function overLimit({ premium }: Profile): Error {
     ? new ORPCError('TOO_MANY_REQUESTS', {
         message: `You've used today's ${DAILY_MESSAGES.premium} messages. There will be more after midnight.`,
       })
-    : new ORPCError('PAYMENT_REQUIRED', { message: `You've used today's ${DAILY_MESSAGES.free} free messages.` });
+    : new ORPCError('PAYMENT_REQUIRED', {
+        message: `You've used today's ${DAILY_MESSAGES.free} free messages.`,
+      });
 }
 
 export function notReady(state: AiUsage['model']): Error {

@@ -15,7 +15,7 @@ export async function* inSentences(events: AsyncIterable<ModelEvent>): AsyncGene
   for await (const event of events) {
     if (event.type === 'text') pending += event.text;
     else yield event;
-    for (let whole; (whole = pending.match(SENTENCE)?.[0]); ) {
+    for (let whole; (whole = pending.match(SENTENCE)?.[0]);) {
       pending = pending.slice(whole.length);
       yield { type: 'text', text: whole };
     }

@@ -21,6 +21,7 @@ create table chat_threads (
   session_template_id text,
   step_index int not null default 0,
   summary text,
+  charged boolean not null default false,
   created_at timestamptz not null,
   updated_at timestamptz not null
 );

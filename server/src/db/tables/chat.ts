@@ -19,6 +19,8 @@ export interface ChatTables {
     sessionTemplateId: string | null;
     stepIndex: Generated<number>;
     summary: string | null;
+    /** One of its replies has been counted against the quota, which is what makes a session "in progress". */
+    charged: Generated<boolean>;
     createdAt: Timestamp;
     updatedAt: Timestamp;
   };

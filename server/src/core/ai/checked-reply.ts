@@ -1,0 +1,52 @@
+import type { Reason } from './never';
+import type { ModelEvent } from './runner';
+import { checkSentence, type Known } from './sentence-check';
+import { isFinished } from './sentences';
+
+const MAX_SENTENCE_LENGTH = 600;
+
+export interface Shape {
+  sentences: number;
+  /** If so, the first question ends the reply. If not, questions are left out. */
+  mayAsk: boolean;
+}
+
+/** Without Markdown, list marks or quotation marks around the whole. */
+function tidy(sentence: string): string {
+  const bare = sentence
+    .replace(/[*_`#\0]/g, '')
+    .replace(/^\s*(?:[-•>]|\d+[.)])\s+/, '')
+    .trim();
+  return bare.match(/["“”]/g)?.length === 1 ? bare.replace(/^["“]|["”]$/, '') : bare;
+}
+
+/**
+ * Releases a conversational reply one checked sentence at a time, and stops the model as soon as there is enough.
+ * A sentence that must be withheld ends it. Sentences in `alreadySaid` are not said again.
+ */
+export async function* checkedReply(
+  sentences: AsyncIterable<ModelEvent>,
+  shape: Shape,
+  known: Known,
+  alreadySaid = '',
+): AsyncGenerator<ModelEvent | { type: 'withheld'; reason: Reason }> {
+  const released: string[] = [];
+  for await (const event of sentences) {
+    if (event.type !== 'text') {
+      yield event;
+      continue;
+    }
+    const sentence = tidy(event.text);
+    const fault = checkSentence(sentence, known);
+    if (fault && fault !== 'leftOut') return yield { type: 'withheld', reason: fault };
+
+    const asks = /\?\W*$/.test(sentence);
+    const malformed =
+      !isFinished(sentence) || /^[([<]/.test(sentence) || sentence.length > MAX_SENTENCE_LENGTH;
+    const repeated = alreadySaid.includes(sentence) || released.includes(sentence);
+    if (fault || malformed || repeated || (asks && !shape.mayAsk)) continue;
+
+    yield { type: 'text', text: released.length > 0 ? ` ${sentence}` : sentence };
+    if (released.push(sentence) === shape.sentences || asks) break;
+  }
+}

@@ -1,0 +1,116 @@
+import type { ChatMessage, NewMessage, SessionTemplate } from '@grief/shared/contract/chat';
+import { SUPPORT_WORDS, type Risk } from '@grief/shared/crisis/risk';
+import { derivedId } from '@grief/shared/ids';
+import { ORPCError } from '@orpc/server';
+import { mayBeAtRisk } from '../../core/ai/ai';
+import type { Call } from '../../core/ai/call';
+import { requireAi } from '../../core/ai/refusals';
+import type { ThreadRow } from '../../core/chat-threads';
+import type { UserContext } from '../../core/procedures';
+import type { Db } from '../../db/connect';
+import { planReply, type Plan } from './plan';
+import { readBackground, type Background } from './prompt';
+import { excerpt, templateOf } from './templates';
+import { messagesOf, openThread, ownThread, sessionRefusal } from './threads';
+
+/** A message that is stored, with all that is needed to answer it. */
+export interface Accepted {
+  threadId: string;
+  message: ChatMessage;
+  template: SessionTemplate | undefined;
+  background: Background;
+  plan: Plan;
+  /** Null when the written words are the whole reply. */
+  call: Call | null;
+}
+
+async function earlierRisks(db: Db, threadId: string, before: number | undefined): Promise<Risk[]> {
+  const rows = await db
+    .selectFrom('chatMessages')
+    .select('risk')
+    .where((message) => message.and({ threadId, role: 'user' }))
+    .$if(before !== undefined, (messages) => messages.where('position', '<', before as number))
+    .orderBy('position')
+    .execute();
+  return rows.map(({ risk }) => risk);
+}
+
+/** Of all the sessions that a user has begun, only the latest may run past the day's limit. */
+async function isSessionInProgress(trx: Db, { id, userId }: ThreadRow): Promise<boolean> {
+  const latest = await trx
+    .selectFrom('chatThreads')
+    .select('id')
+    .where((thread) => thread.and({ userId, charged: true }))
+    .where('sessionTemplateId', 'is not', null)
+    .orderBy('updatedAt', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return latest?.id === id;
+}
+
+async function storeMessage(
+  trx: Db,
+  { id: threadId, stepIndex }: ThreadRow,
+  fields: Pick<ChatMessage, 'id' | 'text' | 'risk' | 'createdAt'>,
+): Promise<ChatMessage> {
+  const last = await messagesOf(trx, threadId)
+    .where('role', '=', 'user')
+    .orderBy('position', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  const position = last ? last.position + 2 : 0;
+  await trx
+    .insertInto('chatMessages')
+    .values({ ...fields, threadId, position, stepIndex, role: 'user', status: 'sending' })
+    .onConflict((conflict) =>
+      conflict
+        .columns(['threadId', 'id'])
+        .doUpdateSet({ status: 'sending' })
+        .where('chatMessages.status', '=', 'failed'),
+    )
+    .execute();
+  return messagesOf(trx, threadId).where('id', '=', fields.id).executeTakeFirstOrThrow();
+}
+
+/** Screens a message, and then stores it and counts it in one transaction. A refusal leaves nothing behind. */
+export async function accept(context: UserContext, input: NewMessage): Promise<Accepted> {
+  const { ai, db, user, clock } = context;
+  const { threadId, messageId } = input;
+  requireAi(user);
+  const existing = await ownThread(db, user.id, threadId).executeTakeFirst();
+  const template = templateOf((existing ?? input).sessionTemplateId);
+  const resent = existing && (await messagesOf(db, threadId).where('id', '=', messageId).executeTakeFirst());
+  if (resent && (resent.role !== 'user' || resent.text !== input.text)) {
+    throw new ORPCError('CONFLICT', { message: 'A different message was already sent with that id.' });
+  }
+
+  const { text } = input;
+  const earlier = existing ? await earlierRisks(db, threadId, resent?.position) : [];
+  const risk = resent?.risk ?? (await ai.screen(user, text, earlier));
+  const background = await readBackground(context, template, existing?.id, resent?.position);
+  const plan = planReply({ text, risk, earlier, names: background.names, guided: Boolean(template) });
+
+  return db.transaction().execute(async (trx) => {
+    const title = template?.title ?? excerpt(text, 70);
+    const thread = await openThread(trx, context, {
+      id: threadId,
+      title,
+      sessionTemplateId: template?.id ?? null,
+    });
+    const createdAt = clock.now().toISOString();
+    const message = await storeMessage(trx, thread, { id: messageId, text, risk, createdAt });
+    const accepted = { threadId, message, template, background, plan, call: null };
+    if (message.status === 'sent') return accepted;
+
+    const writtenOnly = mayBeAtRisk(risk) && { ...accepted, plan: { opening: SUPPORT_WORDS[risk] } };
+    const refusal = template && sessionRefusal(context, thread, template);
+    if (refusal && writtenOnly) return writtenOnly;
+    if (refusal) throw refusal;
+
+    const beyondLimit = template && (await isSessionInProgress(trx, thread));
+    await trx.updateTable('chatThreads').set({ updatedAt: createdAt }).where('id', '=', threadId).execute();
+    if (!plan.model) return accepted;
+    const call = await ai.begin(trx, user, { id: derivedId(threadId, messageId), risk, beyondLimit });
+    return !call && writtenOnly ? writtenOnly : { ...accepted, call };
+  });
+}

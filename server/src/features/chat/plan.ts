@@ -1,0 +1,47 @@
+import companion from '@grief/content/companion.json';
+import { showsCard, SUPPORT_WORDS, type Risk } from '@grief/shared/crisis/risk';
+import type { Shape } from '../../core/ai/checked-reply';
+import { checkQuestion } from '../../core/ai/sentence-check';
+
+const { lines, notes } = companion;
+const RECENT_MESSAGES = 5;
+
+/** How a message is answered: written words, the model's, or the one and then the other. */
+export interface Plan {
+  opening?: string;
+  model?: Shape & { note?: string };
+}
+
+interface Situation {
+  text: string;
+  risk: Risk;
+  /** The risks of the user's earlier messages in the thread, oldest first. */
+  earlier: Risk[];
+  names: string[];
+  guided: boolean;
+}
+
+export function planReply({ text, risk, earlier, names, guided }: Situation): Plan {
+  const recent = earlier.slice(-RECENT_MESSAGES);
+  const forbidden = checkQuestion(text, names);
+
+  if (showsCard(risk)) {
+    const opening = SUPPORT_WORDS[risk];
+    // With danger close, nothing that a model could add is worth the chance of its being wrong.
+    if (risk === 'urgent' || forbidden) return { opening };
+    return { opening, model: { sentences: 2, mayAsk: true, note: notes[risk] } };
+  }
+  // The direct question stands alone, so that the next message is its answer.
+  if (risk === 'unclear' && !recent.includes(risk)) return { opening: SUPPORT_WORDS.unclear };
+  if (forbidden) return { opening: lines[forbidden] };
+
+  const model = guided
+    ? { sentences: 2, mayAsk: false, note: notes.guided }
+    : {
+        sentences: 4,
+        mayAsk: risk !== 'unclear',
+        note: recent.some(showsCard) ? notes.afterCrisis : undefined,
+      };
+  if (risk !== 'suicideLoss' || earlier.includes(risk)) return { model };
+  return { opening: SUPPORT_WORDS.suicideLoss, model: { ...model, sentences: 2, note: notes.suicideLoss } };
+}
