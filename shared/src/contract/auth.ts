@@ -1,6 +1,7 @@
 import { oc } from '@orpc/contract';
 import { openapi } from '@orpc/openapi';
 import * as z from 'zod';
+import { Instant } from '../dates';
 import { Email, Id } from '../text';
 import { Profile } from './profile';
 
@@ -19,6 +20,7 @@ export const SignedIn = z.object({
 });
 export type SignedIn = z.infer<typeof SignedIn>;
 
+const Answer = z.object({ challengeId: Id, code: Code });
 const Refresh = z.object({ refreshToken: z.string().max(200).optional() });
 
 export const auth = {
@@ -28,7 +30,7 @@ export const auth = {
     .output(z.object({ challengeId: Id })),
   verifyEmail: oc
     .meta(openapi({ method: 'POST', path: '/auth/email/verify' }))
-    .input(z.object({ challengeId: Id, code: Code }))
+    .input(Answer)
     .output(SignedIn),
   refresh: oc
     .meta(openapi({ method: 'POST', path: '/auth/refresh' }))
@@ -38,4 +40,8 @@ export const auth = {
     .meta(openapi({ method: 'POST', path: '/auth/sign-out' }))
     .input(Refresh)
     .output(z.void()),
+  /** Takes the code that `startEmail` sent to the new address. */
+  changeEmail: oc.meta(openapi({ method: 'POST', path: '/account/email' })).input(Answer).output(Profile),
+  devices: oc.meta(openapi({ method: 'GET', path: '/account/devices' })).output(z.array(z.object({ id: Id, name: z.string(), current: z.boolean(), seenAt: Instant }))),
+  signOutDevice: oc.meta(openapi({ method: 'DELETE', path: '/account/devices/{id}' })).input(z.object({ id: Id })).output(z.void()),
 };

@@ -1,7 +1,7 @@
 import { oc } from '@orpc/contract';
 import { openapi } from '@orpc/openapi';
 import * as z from 'zod';
-import { Instant, TimeOfDay, TimeZone } from '../dates';
+import { Day, Instant, TimeOfDay, TimeZone } from '../dates';
 import { Id, line } from '../text';
 
 export const FOCUS_AREAS = { emotional: 'How I am feeling', practical: 'Things that need doing' } as const;
@@ -50,4 +50,6 @@ export const profile = {
     .meta(openapi({ method: 'PATCH', path: '/profile' }))
     .input(ProfileFields.partial())
     .output(Profile),
+  /** The daily reminder as an iCalendar file, for a device that cannot show notifications. */
+  reminderCalendar: oc.meta(openapi({ method: 'GET', path: '/profile/reminder-calendar' })).input(z.object({ from: Day, time: TimeOfDay })).output(z.object({ calendar: z.string() })),
 };

@@ -3,6 +3,10 @@ import type { Screens } from '../../routes';
 declare module '../../routes' {
   interface Routes {
     Settings: undefined;
+    Profile: undefined;
+    Reminder: undefined;
+    SigningIn: undefined;
+    ChangeEmail: undefined;
     Privacy: undefined;
   }
 }
@@ -12,5 +16,31 @@ export const settingsScreens: Screens = {
     path: 'settings',
     title: 'Settings',
     load: async () => (await import('./settings-screen')).SettingsScreen,
+  },
+  Profile: {
+    path: 'settings/profile',
+    title: 'About you',
+    load: async () => (await import('./profile-screen')).ProfileScreen,
+  },
+  Reminder: {
+    path: 'settings/reminder',
+    title: 'Daily reminder',
+    load: async () => (await import('./reminder-screen')).ReminderScreen,
+  },
+  SigningIn: {
+    path: 'settings/signing-in',
+    title: 'Signing in',
+    load: async () => (await import('./signing-in-screen')).SigningInScreen,
+  },
+  ChangeEmail: {
+    path: 'settings/email',
+    title: 'Your email address',
+    load: async () => (await import('./change-email-screen')).ChangeEmailScreen,
+  },
+  Privacy: {
+    path: 'privacy',
+    title: 'Your privacy',
+    phase: 'always',
+    load: async () => (await import('./privacy-screen')).PrivacyScreen,
   },
 };

@@ -1,27 +1,51 @@
+import Bell from 'lucide-react-native/icons/bell';
+import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import Heart from 'lucide-react-native/icons/heart';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Lamp from 'lucide-react-native/icons/lamp';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Sprout from 'lucide-react-native/icons/sprout';
+import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
-import { usePreference } from '../../data/app-services';
-import { Row } from '../../ui/card';
-import { Choice, optionsOf } from '../../ui/choice';
-import { IconBadge } from '../../ui/icon';
+import { useProfile } from '../../data/user-data';
+import { Stack } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
-import type { ThemeChoice } from '../../ui/theme';
+import { useIsWide } from '../../ui/theme';
+import { clockTime } from './clock-time';
+import { Group, LinkLine } from './group';
 import { SignOut } from './sign-out';
-
-const THEMES: Record<ThemeChoice, string> = { system: 'Automatic', light: 'Light', dark: 'Dark' };
+import { ThisApp } from './this-app';
 
 export function SettingsScreen(): ReactNode {
-  const [theme, setTheme] = usePreference<ThemeChoice>('theme', 'system');
+  const { email, reminderTime, premium } = useProfile();
+  const wide = useIsWide();
+  const half = wide && { flex: 1 };
   return (
-    <Screen title="Settings">
-      <Row
-        title="People you remember"
-        hint="Names and dates"
-        leading={<IconBadge glyph={Heart} tone="memory" />}
-        to={{ screen: 'People' }}
-      />
-      <Choice chips label="Light or dark" options={optionsOf(THEMES)} value={theme} onChange={setTheme} />
-      <SignOut />
+    <Screen wide={wide} title="Settings" intro={email ? `Signed in as ${email}` : 'Signed in with Apple'}>
+      <Stack gap={24} style={wide && { flexDirection: 'row' }}>
+        <Stack gap={24} style={half}>
+          <Group title="You and yours">
+            <LinkLine icon={UserRound} title="About you" hint="Your name, focus and country" to={{ screen: 'Profile' }} />
+            <LinkLine icon={Heart} tone="memory" title="People you remember" hint="Names and dates" to={{ screen: 'People' }} />
+            <LinkLine icon={CalendarHeart} tone="memory" title="Hard dates" hint="Birthdays and anniversaries" to={{ screen: 'HardDates' }} />
+            <LinkLine icon={Sprout} title="Care plan" hint="A few small things each week" to={{ screen: 'CarePlan' }} />
+            <LinkLine icon={Bell} title="Daily reminder" hint={reminderTime ? `At ${clockTime(reminderTime)}` : 'Off'} to={{ screen: 'Reminder' }} />
+          </Group>
+          <ThisApp />
+        </Stack>
+        <Stack gap={24} style={half}>
+          <Group title="Your account">
+            <LinkLine icon={Lamp} title="Premium" hint={premium ? 'On' : 'What it adds, and restoring it'} to={{ screen: 'Paywall' }} />
+            <LinkLine icon={KeyRound} title="Signing in" hint="Email, passkeys and devices" to={{ screen: 'SigningIn' }} />
+          </Group>
+          <Group title="Privacy and safety">
+            <LinkLine icon={ShieldCheck} title="Your privacy" hint="What is kept, and who sees it" to={{ screen: 'Privacy' }} />
+            <LinkLine icon={LifeBuoy} tone="help" title="If you may be in danger" hint="What the app does, and cannot do" to={{ screen: 'CrisisProtocol' }} />
+          </Group>
+          <SignOut />
+        </Stack>
+      </Stack>
     </Screen>
   );
 }

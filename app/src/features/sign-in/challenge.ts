@@ -1,5 +1,6 @@
 import { CODE_MINUTES } from '@grief/shared/contract/auth';
 import { useApi, usePreference } from '../../data/app-services';
+import { patiently } from './use-step';
 
 interface Challenge {
   challengeId: string;
@@ -22,7 +23,7 @@ export function useChallenge(): Challenging {
   return {
     challenge: recent ? challenge : null,
     sendCode: async (email) =>
-      setChallenge({ ...(await api.auth.startEmail({ email })), email, sentAt: Date.now() }),
+      setChallenge({ ...(await api.auth.startEmail({ email }, patiently())), email, sentAt: Date.now() }),
     forget: () => setChallenge(undefined),
   };
 }

@@ -11,6 +11,7 @@ import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useChallenge } from './challenge';
+import { patiently, useStep } from './use-step';
 
 export function CodeScreen({ navigation }: ScreenProps<'SignInCode'>): ReactNode {
   const session = useSession();
@@ -18,8 +19,8 @@ export function CodeScreen({ navigation }: ScreenProps<'SignInCode'>): ReactNode
   const [code, setCode] = useState('');
   const [resent, setResent] = useState(false);
 
-  const verify = useAction(async (challengeId: string) => {
-    await session.begin(await session.api.auth.verifyEmail({ challengeId, code: checked(Code, code) }));
+  const verify = useStep(async (challengeId: string) => {
+    await session.begin(await session.api.auth.verifyEmail({ challengeId, code: checked(Code, code) }, patiently()));
     forget();
   });
   const resend = useAction(async (email: string) => {
@@ -52,7 +53,7 @@ export function CodeScreen({ navigation }: ScreenProps<'SignInCode'>): ReactNode
         autoFocus
         style={{ letterSpacing: 4 }}
       />
-      <Button kind="main" label="Sign in" busy={verify.busy} onPress={submit} />
+      <Button kind="main" label={verify.unreachable ? 'Try again' : 'Sign in'} busy={verify.busy} onPress={submit} />
       <Stack gap={4}>
         <Text color="textSoft">Nothing there? It may be in your junk folder.</Text>
         <Button

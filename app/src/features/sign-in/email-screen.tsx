@@ -1,17 +1,17 @@
 import { Email } from '@grief/shared/text';
 import { useState, type ReactNode } from 'react';
 import { checked } from '../../data/api';
-import { useAction } from '../../data/use-action';
 import type { ScreenProps } from '../../routes';
 import { Button } from '../../ui/button';
 import { Field } from '../../ui/field';
 import { Screen } from '../../ui/screen';
 import { useChallenge } from './challenge';
+import { useStep } from './use-step';
 
 export function EmailScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const { challenge, sendCode } = useChallenge();
   const [email, setEmail] = useState(challenge?.email ?? '');
-  const send = useAction(async () => {
+  const send = useStep(async () => {
     await sendCode(checked(Email, email));
     navigation.navigate('SignInCode');
   });
@@ -30,7 +30,7 @@ export function EmailScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
         autoCorrect={false}
         autoFocus
       />
-      <Button kind="main" label="Send the code" busy={send.busy} onPress={send.run} />
+      <Button kind="main" label={send.unreachable ? 'Try again' : 'Send the code'} busy={send.busy} onPress={send.run} />
     </Screen>
   );
 }

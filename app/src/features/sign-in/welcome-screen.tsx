@@ -2,6 +2,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { useSessionState } from '../../data/app-services';
+import { useDevice } from '../../device/context';
 import { Button } from '../../ui/button';
 import { Stack } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
@@ -10,8 +11,11 @@ import { Text } from '../../ui/text';
 import { useIsWide } from '../../ui/theme';
 import { useChallenge } from './challenge';
 import { Lamp } from './lamp';
+import { WithApple } from './with-apple';
+import { WithPasskey } from './with-passkey';
 
 export function WelcomeScreen(): ReactNode {
+  const { passkeys, appleSignIn } = useDevice();
   const { expired } = useSessionState();
   const { challenge } = useChallenge();
   const wide = useIsWide();
@@ -54,9 +58,12 @@ export function WelcomeScreen(): ReactNode {
             <Stack>
               <Button kind="main" icon={Mail} label="Email me a code" to={{ screen: 'SignIn' }} />
               {challenge && <Button label="I have my code" to={{ screen: 'SignInCode' }} />}
+{appleSignIn && <WithApple apple={appleSignIn} />}
+{passkeys && <WithPasskey passkeys={passkeys} />}
               <Text variant="small" color="textSoft">
-                New or returning, it is the same step. There is no password to remember.
+                New here? Start with a code. There is no password to remember.
               </Text>
+<Button kind="quiet" label="Your privacy" to={{ screen: 'Privacy' }} />
             </Stack>
           </Stack>
         </Stack>

@@ -1,6 +1,7 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { CODE_MINUTES } from '@grief/shared/contract/auth';
 import { ORPCError } from '@orpc/server';
+import type { BaseServices } from '../../core/base-services';
 import { describeError } from '../../core/logging';
 import { open } from '../../core/procedures';
 import { keyedHash } from '../../core/secrets';
@@ -46,9 +47,8 @@ export const startEmail = open.auth.startEmail.handler(async ({ context, input: 
   return { challengeId: id };
 });
 
-export const verifyEmail = open.auth.verifyEmail.handler(
-  async ({ context, input: { challengeId, code } }) => {
-    const { db, config, clock } = context;
+/** Gives the address that a right code proves. */
+export async function spendCode({ db, config, clock }: BaseServices, { challengeId, code }: { challengeId: string; code: string }): Promise<string> {
     // One statement, outside any transaction: racing guesses each use up a try, and a wrong one stays counted.
     const { codeHash } = await db
       .updateTable('emailChallenges')
@@ -68,6 +68,10 @@ export const verifyEmail = open.auth.verifyEmail.handler(
       .where('id', '=', challengeId)
       .returning('email')
       .executeTakeFirstOrThrow(spent);
-    return beginSignIn(context, await userWithEmail(db, email, clock.now()));
-  },
-);
+return email;
+}
+
+export const verifyEmail = open.auth.verifyEmail.handler(async ({ context, input }) => {
+  const email = await spendCode(context, input);
+  return beginSignIn(context, await userWithEmail(context.db, email, context.clock.now()));
+});

@@ -3,6 +3,7 @@ import type { Updateable } from 'kysely';
 import { beforeConsent, signedIn, signedOut, type UserContext } from '../../core/procedures';
 import { toProfile } from '../../core/profiles';
 import type { Tables } from '../../db/tables';
+import { reminderCalendar } from './reminder-calendar';
 
 async function change(
   { db, user, clock }: UserContext,
@@ -27,4 +28,6 @@ export const profile = {
   ),
 
   update: signedIn.profile.update.handler(({ context, input }) => change(context, input)),
+
+  reminderCalendar,
 };
