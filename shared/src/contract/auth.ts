@@ -41,7 +41,15 @@ export const auth = {
     .input(Refresh)
     .output(z.void()),
   /** Takes the code that `startEmail` sent to the new address. */
-  changeEmail: oc.meta(openapi({ method: 'POST', path: '/account/email' })).input(Answer).output(Profile),
-  devices: oc.meta(openapi({ method: 'GET', path: '/account/devices' })).output(z.array(z.object({ id: Id, name: z.string(), current: z.boolean(), seenAt: Instant }))),
-  signOutDevice: oc.meta(openapi({ method: 'DELETE', path: '/account/devices/{id}' })).input(z.object({ id: Id })).output(z.void()),
+  changeEmail: oc
+    .meta(openapi({ method: 'POST', path: '/account/email' }))
+    .input(Answer)
+    .output(Profile),
+  devices: oc
+    .meta(openapi({ method: 'GET', path: '/account/devices' }))
+    .output(z.array(z.object({ id: Id, name: z.string(), current: z.boolean(), seenAt: Instant }))),
+  signOutDevice: oc
+    .meta(openapi({ method: 'DELETE', path: '/account/devices/{id}' }))
+    .input(z.object({ id: Id }))
+    .output(z.void()),
 };

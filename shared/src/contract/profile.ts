@@ -51,5 +51,8 @@ export const profile = {
     .input(ProfileFields.partial())
     .output(Profile),
   /** The daily reminder as an iCalendar file, for a device that cannot show notifications. */
-  reminderCalendar: oc.meta(openapi({ method: 'GET', path: '/profile/reminder-calendar' })).input(z.object({ from: Day, time: TimeOfDay })).output(z.object({ calendar: z.string() })),
+  reminderCalendar: oc
+    .meta(openapi({ method: 'GET', path: '/profile/reminder-calendar' }))
+    .input(z.object({ from: Day, time: TimeOfDay }))
+    .output(z.object({ calendar: z.string() })),
 };

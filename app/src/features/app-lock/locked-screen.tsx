@@ -17,7 +17,12 @@ export function Blank({ children }: { children: ReactNode }): ReactNode {
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.canvas, paddingTop: top, paddingBottom: bottom }]}>
+    <View
+      style={[
+        StyleSheet.absoluteFill,
+        { backgroundColor: colors.canvas, paddingTop: top, paddingBottom: bottom },
+      ]}
+    >
       {children}
     </View>
   );
@@ -37,7 +42,10 @@ export function LockedScreen({ lock, onUnlock }: { lock: Lock; onUnlock: () => v
 
   return (
     <ScrollView
-      contentContainerStyle={[usePageMargins(), { flexGrow: 1, justifyContent: 'center', gap: 24, paddingVertical: 24 }]}
+      contentContainerStyle={[
+        usePageMargins(),
+        { flexGrow: 1, justifyContent: 'center', gap: 24, paddingVertical: 24 },
+      ]}
     >
       <IconBadge glyph={LockKeyhole} size={64} />
       <Title title="The app is locked" intro="Everything is just as you left it." />

@@ -32,11 +32,23 @@ export function ChangeEmailScreen({ navigation }: ScreenProps<'ChangeEmail'>): R
   });
 
   if (!loaded) return <LoadingScreen />;
-  const field = { value: typed, onChangeText: setTyped, onSubmitEditing: () => next.run(), error: next.error };
+  const field = {
+    value: typed,
+    onChangeText: setTyped,
+    onSubmitEditing: () => next.run(),
+    error: next.error,
+  };
   if (!sent) {
     return (
       <Screen title="Your new email address" intro="We will send a code there, to check that it reaches you.">
-        <Field {...field} label="New email address" inputMode="email" autoComplete="email" autoCapitalize="none" autoCorrect={false} />
+        <Field
+          {...field}
+          label="New email address"
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
         <Button kind="main" label="Send the code" busy={next.busy} onPress={next.run} />
       </Screen>
     );

@@ -72,7 +72,11 @@ export function LinkLine({ to, ...words }: Words & { to: Destination }): ReactNo
 }
 
 /** The whole line is the switch, so it is as easy to press as its neighbours. */
-export function SwitchLine({ on, onChange, ...words }: Words & { on: boolean; onChange: (on: boolean) => void }): ReactNode {
+export function SwitchLine({
+  on,
+  onChange,
+  ...words
+}: Words & { on: boolean; onChange: (on: boolean) => void }): ReactNode {
   const { colors } = useTheme();
   const ink = on ? colors.primary : colors.outline;
   return (
@@ -91,7 +95,13 @@ export function SwitchLine({ on, onChange, ...words }: Words & { on: boolean; on
       >
         <View
           style={[
-            { width: 24, height: 24, borderRadius: RADIUS.round, alignItems: 'center', justifyContent: 'center' },
+            {
+              width: 24,
+              height: 24,
+              borderRadius: RADIUS.round,
+              alignItems: 'center',
+              justifyContent: 'center',
+            },
             { backgroundColor: on ? colors.onPrimary : ink },
           ]}
         >

@@ -57,7 +57,8 @@ const HELD = [
     icon: MapPin,
     title: 'Location',
     kept: 'Your country and time zone. If you look for funeral homes near you, your rough position is used for that search and is not kept.',
-    readers: 'Our server. If a map is shown, its provider sees your internet address and which area you are looking at.',
+    readers:
+      'Our server. If a map is shown, its provider sees your internet address and which area you are looking at.',
   },
   {
     icon: Receipt,
@@ -71,7 +72,10 @@ export function PrivacyScreen(): ReactNode {
   const api = useApi();
   const { data: operator } = useSWR('operator', () => api.account.operator());
   return (
-    <Screen title="Your privacy" intro="Nothing is sold. There are no adverts and no trackers. Your family sees only what you choose to share.">
+    <Screen
+      title="Your privacy"
+      intro="Nothing is sold. There are no adverts and no trackers. Your family sees only what you choose to share."
+    >
       <Stack>
         {HELD.map(({ icon, title, kept, readers }) => (
           <Card key={title}>
@@ -91,10 +95,13 @@ export function PrivacyScreen(): ReactNode {
       </Stack>
       <Section title="It is yours">
         <Text>
-          We keep these things because you agreed to it, and only until you delete them. In Settings you can turn the
-          AI off, download a copy of everything, or take your agreement back by deleting your account.
+          We keep these things because you agreed to it, and only until you delete them. In Settings you can
+          turn the AI off, download a copy of everything, or take your agreement back by deleting your
+          account.
         </Text>
-        <Text>A copy of your writing stays on your device, so that it works offline. Signing out erases that copy.</Text>
+        <Text>
+          A copy of your writing stays on your device, so that it works offline. Signing out erases that copy.
+        </Text>
         {operator && <Text selectable>With any question or complaint, write to {operator.email}.</Text>}
         <Button kind="quiet" label="What happens if you may be in danger" to={{ screen: 'CrisisProtocol' }} />
       </Section>

@@ -51,7 +51,10 @@ export function ReminderScreen(): ReactNode {
   });
 
   return (
-    <Screen title="Daily reminder" intro="One quiet note a day. It names nobody, and there is nothing to keep up.">
+    <Screen
+      title="Daily reminder"
+      intro="One quiet note a day. It names nobody, and there is nothing to keep up."
+    >
       <Card tone={reminderTime ? 'primary' : undefined} aria-live="polite">
         <Point
           icon={Bell}

@@ -26,22 +26,70 @@ export function SettingsScreen(): ReactNode {
       <Stack gap={24} style={wide && { flexDirection: 'row' }}>
         <Stack gap={24} style={half}>
           <Group title="You and yours">
-            <LinkLine icon={UserRound} title="About you" hint="Your name, focus and country" to={{ screen: 'Profile' }} />
-            <LinkLine icon={Heart} tone="memory" title="People you remember" hint="Names and dates" to={{ screen: 'People' }} />
-            <LinkLine icon={CalendarHeart} tone="memory" title="Hard dates" hint="Birthdays and anniversaries" to={{ screen: 'HardDates' }} />
-            <LinkLine icon={Sprout} title="Care plan" hint="A few small things each week" to={{ screen: 'CarePlan' }} />
-            <LinkLine icon={Bell} title="Daily reminder" hint={reminderTime ? `At ${clockTime(reminderTime)}` : 'Off'} to={{ screen: 'Reminder' }} />
+            <LinkLine
+              icon={UserRound}
+              title="About you"
+              hint="Your name, focus and country"
+              to={{ screen: 'Profile' }}
+            />
+            <LinkLine
+              icon={Heart}
+              tone="memory"
+              title="People you remember"
+              hint="Names and dates"
+              to={{ screen: 'People' }}
+            />
+            <LinkLine
+              icon={CalendarHeart}
+              tone="memory"
+              title="Hard dates"
+              hint="Birthdays and anniversaries"
+              to={{ screen: 'HardDates' }}
+            />
+            <LinkLine
+              icon={Sprout}
+              title="Care plan"
+              hint="A few small things each week"
+              to={{ screen: 'CarePlan' }}
+            />
+            <LinkLine
+              icon={Bell}
+              title="Daily reminder"
+              hint={reminderTime ? `At ${clockTime(reminderTime)}` : 'Off'}
+              to={{ screen: 'Reminder' }}
+            />
           </Group>
           <ThisApp />
         </Stack>
         <Stack gap={24} style={half}>
           <Group title="Your account">
-            <LinkLine icon={Lamp} title="Premium" hint={premium ? 'On' : 'What it adds, and restoring it'} to={{ screen: 'Paywall' }} />
-            <LinkLine icon={KeyRound} title="Signing in" hint="Email, passkeys and devices" to={{ screen: 'SigningIn' }} />
+            <LinkLine
+              icon={Lamp}
+              title="Premium"
+              hint={premium ? 'On' : 'What it adds, and restoring it'}
+              to={{ screen: 'Paywall' }}
+            />
+            <LinkLine
+              icon={KeyRound}
+              title="Signing in"
+              hint="Email, passkeys and devices"
+              to={{ screen: 'SigningIn' }}
+            />
           </Group>
           <Group title="Privacy and safety">
-            <LinkLine icon={ShieldCheck} title="Your privacy" hint="What is kept, and who sees it" to={{ screen: 'Privacy' }} />
-            <LinkLine icon={LifeBuoy} tone="help" title="If you may be in danger" hint="What the app does, and cannot do" to={{ screen: 'CrisisProtocol' }} />
+            <LinkLine
+              icon={ShieldCheck}
+              title="Your privacy"
+              hint="What is kept, and who sees it"
+              to={{ screen: 'Privacy' }}
+            />
+            <LinkLine
+              icon={LifeBuoy}
+              tone="help"
+              title="If you may be in danger"
+              hint="What the app does, and cannot do"
+              to={{ screen: 'CrisisProtocol' }}
+            />
           </Group>
           <SignOut />
         </Stack>

@@ -35,8 +35,16 @@ export function PasskeyList(): ReactNode {
         {(passkeys) =>
           passkeys.map(({ id, name, createdAt, usedAt }) => (
             <Card key={id} style={{ padding: 16 }}>
-              <Point icon={KeyRound} title={name} text={usedAt ? `Last used ${dayOf(usedAt)}` : `Added ${dayOf(createdAt)}`} />
-              <Button label="Remove" spokenLabel={`Remove the passkey from ${name}`} onPress={() => remove.run(id)} />
+              <Point
+                icon={KeyRound}
+                title={name}
+                text={usedAt ? `Last used ${dayOf(usedAt)}` : `Added ${dayOf(createdAt)}`}
+              />
+              <Button
+                label="Remove"
+                spokenLabel={`Remove the passkey from ${name}`}
+                onPress={() => remove.run(id)}
+              />
             </Card>
           ))
         }
@@ -57,8 +65,10 @@ export function DeviceList(): ReactNode {
   const list = useServerData('devices', () => api.auth.devices());
 
   const signOut = useAction(async (id: string) => {
-    const text = 'It will need to sign in again as soon as it is next online. If it is lost, remove its passkey too.';
-    if (!(await confirm({ title: 'Sign that device out?', text, action: 'Sign it out', danger: true }))) return;
+    const text =
+      'It will need to sign in again as soon as it is next online. If it is lost, remove its passkey too.';
+    if (!(await confirm({ title: 'Sign that device out?', text, action: 'Sign it out', danger: true })))
+      return;
     await api.auth.signOutDevice({ id });
     await list.mutate();
   });
@@ -70,8 +80,14 @@ export function DeviceList(): ReactNode {
         {(devices) =>
           devices.map(({ id, name, current, seenAt }) => (
             <Card key={id} style={{ padding: 16 }}>
-              <Point icon={MonitorSmartphone} title={name} text={current ? 'The one you are using now' : `Last used ${dayOf(seenAt)}`} />
-              {!current && <Button label="Sign out" spokenLabel={`Sign out ${name}`} onPress={() => signOut.run(id)} />}
+              <Point
+                icon={MonitorSmartphone}
+                title={name}
+                text={current ? 'The one you are using now' : `Last used ${dayOf(seenAt)}`}
+              />
+              {!current && (
+                <Button label="Sign out" spokenLabel={`Sign out ${name}`} onPress={() => signOut.run(id)} />
+              )}
             </Card>
           ))
         }

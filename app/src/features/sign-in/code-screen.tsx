@@ -20,7 +20,9 @@ export function CodeScreen({ navigation }: ScreenProps<'SignInCode'>): ReactNode
   const [resent, setResent] = useState(false);
 
   const verify = useStep(async (challengeId: string) => {
-    await session.begin(await session.api.auth.verifyEmail({ challengeId, code: checked(Code, code) }, patiently()));
+    await session.begin(
+      await session.api.auth.verifyEmail({ challengeId, code: checked(Code, code) }, patiently()),
+    );
     forget();
   });
   const resend = useAction(async (email: string) => {
@@ -53,7 +55,12 @@ export function CodeScreen({ navigation }: ScreenProps<'SignInCode'>): ReactNode
         autoFocus
         style={{ letterSpacing: 4 }}
       />
-      <Button kind="main" label={verify.unreachable ? 'Try again' : 'Sign in'} busy={verify.busy} onPress={submit} />
+      <Button
+        kind="main"
+        label={verify.unreachable ? 'Try again' : 'Sign in'}
+        busy={verify.busy}
+        onPress={submit}
+      />
       <Stack gap={4}>
         <Text color="textSoft">Nothing there? It may be in your junk folder.</Text>
         <Button

@@ -30,7 +30,12 @@ export function EmailScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
         autoCorrect={false}
         autoFocus
       />
-      <Button kind="main" label={send.unreachable ? 'Try again' : 'Send the code'} busy={send.busy} onPress={send.run} />
+      <Button
+        kind="main"
+        label={send.unreachable ? 'Try again' : 'Send the code'}
+        busy={send.busy}
+        onPress={send.run}
+      />
     </Screen>
   );
 }

@@ -58,12 +58,12 @@ export function WelcomeScreen(): ReactNode {
             <Stack>
               <Button kind="main" icon={Mail} label="Email me a code" to={{ screen: 'SignIn' }} />
               {challenge && <Button label="I have my code" to={{ screen: 'SignInCode' }} />}
-{appleSignIn && <WithApple apple={appleSignIn} />}
-{passkeys && <WithPasskey passkeys={passkeys} />}
+              {appleSignIn && <WithApple apple={appleSignIn} />}
+              {passkeys && <WithPasskey passkeys={passkeys} />}
               <Text variant="small" color="textSoft">
                 New here? Start with a code. There is no password to remember.
               </Text>
-<Button kind="quiet" label="Your privacy" to={{ screen: 'Privacy' }} />
+              <Button kind="quiet" label="Your privacy" to={{ screen: 'Privacy' }} />
             </Stack>
           </Stack>
         </Stack>

@@ -48,27 +48,30 @@ export const startEmail = open.auth.startEmail.handler(async ({ context, input: 
 });
 
 /** Gives the address that a right code proves. */
-export async function spendCode({ db, config, clock }: BaseServices, { challengeId, code }: { challengeId: string; code: string }): Promise<string> {
-    // One statement, outside any transaction: racing guesses each use up a try, and a wrong one stays counted.
-    const { codeHash } = await db
-      .updateTable('emailChallenges')
-      .set((row) => ({ tries: row('tries', '+', 1) }))
-      .where('id', '=', challengeId)
-      .where('tries', '<', TRIES_PER_CODE)
-      .where('expiresAt', '>', clock.now().toISOString())
-      .returning('codeHash')
-      .executeTakeFirstOrThrow(spent);
-    if (codeHash !== keyedHash(config, challengeId, code)) {
-      throw new ORPCError('BAD_REQUEST', {
-        message: 'That is not the code we sent. Please check the newest email.',
-      });
-    }
-    const { email } = await db
-      .deleteFrom('emailChallenges')
-      .where('id', '=', challengeId)
-      .returning('email')
-      .executeTakeFirstOrThrow(spent);
-return email;
+export async function spendCode(
+  { db, config, clock }: BaseServices,
+  { challengeId, code }: { challengeId: string; code: string },
+): Promise<string> {
+  // One statement, outside any transaction: racing guesses each use up a try, and a wrong one stays counted.
+  const { codeHash } = await db
+    .updateTable('emailChallenges')
+    .set((row) => ({ tries: row('tries', '+', 1) }))
+    .where('id', '=', challengeId)
+    .where('tries', '<', TRIES_PER_CODE)
+    .where('expiresAt', '>', clock.now().toISOString())
+    .returning('codeHash')
+    .executeTakeFirstOrThrow(spent);
+  if (codeHash !== keyedHash(config, challengeId, code)) {
+    throw new ORPCError('BAD_REQUEST', {
+      message: 'That is not the code we sent. Please check the newest email.',
+    });
+  }
+  const { email } = await db
+    .deleteFrom('emailChallenges')
+    .where('id', '=', challengeId)
+    .returning('email')
+    .executeTakeFirstOrThrow(spent);
+  return email;
 }
 
 export const verifyEmail = open.auth.verifyEmail.handler(async ({ context, input }) => {
