@@ -12,7 +12,13 @@ afterAll(() => server.close());
 const hasPremium = async (user) => (await user.api.profile.get()).premium;
 const hook = (store) => `${server.url}/api/premium/notifications/${store}`;
 const jobsDone = () =>
-  expect.poll(async () => (await server.pool.query("select from graphile_worker.jobs where task_identifier like '%purchase%'")).rowCount).toBe(0);
+  expect
+    .poll(
+      async () =>
+        (await server.pool.query("select from graphile_worker.jobs where task_identifier like '%purchase%'"))
+          .rowCount,
+    )
+    .toBe(0);
 
 async function notify(store, { body, headers }) {
   const { status } = await fetch(hook(store), {
@@ -28,16 +34,19 @@ describe('the App Store', () => {
   const claimToken = (user, token) => user.api.premium.claim({ store: 'apple', token });
   const claim = async (user, subscription) => claimToken(user, await appStore.receipt(subscription));
 
-  test.each(['Production', 'Sandbox'])('a purchase in %s unlocks premium on every device', async (environment) => {
-    const user = await server.signUp();
-    const laptop = await server.signIn(user.email);
-    const bought = appStore.sell(user, { environment });
-    expect(await claim(user, bought)).toMatchObject({
-      premium: true,
-      subscription: { store: 'apple', renews: true, until: new Date(bought.expiresDate).toISOString() },
-    });
-    expect(await hasPremium(laptop)).toBe(true);
-  });
+  test.each(['Production', 'Sandbox'])(
+    'a purchase in %s unlocks premium on every device',
+    async (environment) => {
+      const user = await server.signUp();
+      const laptop = await server.signIn(user.email);
+      const bought = appStore.sell(user, { environment });
+      expect(await claim(user, bought)).toMatchObject({
+        premium: true,
+        subscription: { store: 'apple', renews: true, until: new Date(bought.expiresDate).toISOString() },
+      });
+      expect(await hasPremium(laptop)).toBe(true);
+    },
+  );
 
   test('a receipt that is unsigned, from a foreign root, or for another app or product is refused', async () => {
     const user = await server.signUp();
@@ -87,7 +96,9 @@ describe('the App Store', () => {
     bought.expiresDate += 30 * DAY;
     const renewed = await appStore.notification('DID_RENEW', bought);
     await notify('apple', renewed);
-    expect((await user.api.premium.status()).subscription.until).toBe(new Date(bought.expiresDate).toISOString());
+    expect((await user.api.premium.status()).subscription.until).toBe(
+      new Date(bought.expiresDate).toISOString(),
+    );
 
     bought.status = 5;
     for (const late of [await appStore.notification('REFUND', bought), renewed, subscribed, renewed]) {
@@ -142,7 +153,9 @@ describe('Google Play', () => {
     ['PAUSED', 1, false],
   ])('%s, expiring in %i day, gives premium: %s', async (state, days, premium) => {
     const user = await server.signUp();
-    expect(await claim(user, play.sell(user, { days, subscriptionState: `SUBSCRIPTION_STATE_${state}` }))).toMatchObject({ premium });
+    expect(
+      await claim(user, play.sell(user, { days, subscriptionState: `SUBSCRIPTION_STATE_${state}` })),
+    ).toMatchObject({ premium });
   });
 
   test("an unknown token, another product and another account's purchase are refused", async () => {

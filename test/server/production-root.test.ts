@@ -32,24 +32,32 @@ test('the production server sends a code by SMTP, and believes no stand-in store
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     allowInsecureAuth: true,
-    onAuth: ({ username, password }, _session, done) => done(null, password === 'secret' ? { user: username } : {}),
-    onRcptTo: ({ address }, _session, done) => done(address.startsWith('nobody') ? new Error('No such mailbox') : undefined),
+    onAuth: ({ username, password }, _session, done) =>
+      done(null, password === 'secret' ? { user: username } : {}),
+    onRcptTo: ({ address }, _session, done) =>
+      done(address.startsWith('nobody') ? new Error('No such mailbox') : undefined),
     async onData(stream, { envelope }, done) {
       inbox.push({ to: envelope.rcptTo[0].address, source: await text(stream) });
       done();
     },
   });
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
-  const { settings, close } = await createDeployment({ SMTP_URL: `smtp://app:secret@127.0.0.1:${smtp.server.address().port}` });
+  const { settings, close } = await createDeployment({
+    SMTP_URL: `smtp://app:secret@127.0.0.1:${smtp.server.address().port}`,
+  });
   onTestFinished(() => (smtp.close(), close()));
 
   const { child, output, exitCode } = start({ ...settings, CHAT_MODEL: 'off' });
   await expect.poll(output, { timeout: 80_000 }).toContain('listening');
   const server = clientsOf({ url: settings.PUBLIC_URL });
 
-  await expect(server.client().auth.startEmail({ email: 'nobody@example.com' })).rejects.toThrow('could not send');
+  await expect(server.client().auth.startEmail({ email: 'nobody@example.com' })).rejects.toThrow(
+    'could not send',
+  );
   const { challengeId } = await server.client().auth.startEmail({ email: ' Ann@Example.COM ' });
-  expect(inbox).toEqual([{ to: 'ann@example.com', source: expect.stringContaining('From: companion@example.com') }]);
+  expect(inbox).toEqual([
+    { to: 'ann@example.com', source: expect.stringContaining('From: companion@example.com') },
+  ]);
   const [, code] = inbox[0].source.match(/ is (\d{8})/);
   const { api, profile } = server.as(await server.client().auth.verifyEmail({ challengeId, code }));
 

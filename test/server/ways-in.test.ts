@@ -26,7 +26,9 @@ describe('passkeys', () => {
   test('one answer sent ten times at once signs in once', async () => {
     const { user, answer } = await withPasskey();
     const assertion = await answer();
-    const tries = await Promise.allSettled(Array.from({ length: 10 }, (_, n) => signIn(assertion, n % 2 ? server : second)));
+    const tries = await Promise.allSettled(
+      Array.from({ length: 10 }, (_, n) => signIn(assertion, n % 2 ? server : second)),
+    );
     expect(tries.flatMap(({ value }) => value?.profile.id ?? [])).toEqual([user.id]);
   });
 
@@ -58,7 +60,9 @@ describe('passkeys', () => {
 
   test('the phone apps are vouched for, and the Android app signs in under its certificate', async () => {
     const read = async (name) => (await fetch(`${server.url}/.well-known/${name}`)).json();
-    expect((await read('apple-app-site-association')).webcredentials.apps).toEqual(['TEAM123456.org.example.companion']);
+    expect((await read('apple-app-site-association')).webcredentials.apps).toEqual([
+      'TEAM123456.org.example.companion',
+    ]);
     expect((await read('assetlinks.json'))[0].target.sha256_cert_fingerprints).toEqual([fingerprint]);
     const { user, answer } = await withPasskey(`android:apk-key-hash:${certificate.toString('base64url')}`);
     expect((await signIn(await answer())).profile.id).toBe(user.id);
@@ -68,7 +72,12 @@ describe('passkeys', () => {
 describe('Sign in with Apple', () => {
   const prove = async (claims) => appleId.prove({ ...(await server.client().apple.nonce()), ...claims });
   const exchange = (proof) => server.client().apple.exchange(proof);
-  const someone = (fields = {}) => ({ sub: randomUUID(), email: `${randomUUID()}@example.com`, email_verified: 'true', ...fields });
+  const someone = (fields = {}) => ({
+    sub: randomUUID(),
+    email: `${randomUUID()}@example.com`,
+    email_verified: 'true',
+    ...fields,
+  });
 
   test('opens the account with the same address, and still does when Apple leaves the address out', async () => {
     const user = await server.signUp();
@@ -85,7 +94,10 @@ describe('Sign in with Apple', () => {
 
   test("an address that Apple has not verified opens nobody's account", async () => {
     const user = await server.signUp();
-    const { profile } = await exchange({ ...(await prove(someone({ email: user.email, email_verified: 'false' }))), isNew: true });
+    const { profile } = await exchange({
+      ...(await prove(someone({ email: user.email, email_verified: 'false' }))),
+      isNew: true,
+    });
     expect(profile).toMatchObject({ email: null, consented: false });
   });
 
@@ -96,7 +108,10 @@ describe('Sign in with Apple', () => {
     await user.api.apple.link(await prove(claims));
     await expect(other.api.apple.link(await prove(claims))).rejects.toThrow('another account');
     expect((await exchange(await prove(claims))).profile.id).toBe(user.id);
-    expect([await user.api.apple.status(), await other.api.apple.status()]).toEqual([{ linked: true }, { linked: false }]);
+    expect([await user.api.apple.status(), await other.api.apple.status()]).toEqual([
+      { linked: true },
+      { linked: false },
+    ]);
   });
 
   test("a wrong audience or issuer, a stale token, a reused nonce, no signature or another's code is refused", async () => {
@@ -122,7 +137,9 @@ test('a lost phone is signed out at once, by its owner only', async () => {
   const laptop = await server.signUp();
   const { challengeId } = await server.client().auth.startEmail({ email: laptop.email });
   const phone = server.as(
-    await server.client({ 'user-agent': 'okhttp/4.12.0' }).auth.verifyEmail({ challengeId, code: server.codeFor(laptop.email) }),
+    await server
+      .client({ 'user-agent': 'okhttp/4.12.0' })
+      .auth.verifyEmail({ challengeId, code: server.codeFor(laptop.email) }),
   );
   const devices = await laptop.api.auth.devices();
   expect(devices).toMatchObject([{ current: true }, { current: false, name: 'The app on Android' }]);
@@ -131,7 +148,9 @@ test('a lost phone is signed out at once, by its owner only', async () => {
   await phone.api.profile.get();
   await second.as(laptop).api.auth.signOutDevice({ id: devices[1].id });
   await expect(phone.api.profile.get()).rejects.toMatchObject({ code: 'UNAUTHORIZED' });
-  await expect(server.client().auth.refresh({ refreshToken: phone.refreshToken })).rejects.toMatchObject({ code: 'UNAUTHORIZED' });
+  await expect(server.client().auth.refresh({ refreshToken: phone.refreshToken })).rejects.toMatchObject({
+    code: 'UNAUTHORIZED',
+  });
 });
 
 test('an address changes only with a code sent to it, never to one in use, and the old one is told', async () => {
@@ -151,6 +170,8 @@ test('an address changes only with a code sent to it, never to one in use, and t
 test("the reminder's calendar entry repeats daily at the time on the user's own clock, and names nobody", async () => {
   const user = await server.signUp();
   const { calendar } = await user.api.profile.reminderCalendar({ from: '2027-03-13', time: '02:30' });
-  expect(calendar.split('\r\n')).toEqual(expect.arrayContaining(['DTSTART:20270313T023000', 'RRULE:FREQ=DAILY', 'TRIGGER:PT0S']));
+  expect(calendar.split('\r\n')).toEqual(
+    expect.arrayContaining(['DTSTART:20270313T023000', 'RRULE:FREQ=DAILY', 'TRIGGER:PT0S']),
+  );
   expect(calendar).not.toContain('Margaret');
 });

@@ -13,7 +13,8 @@ vi.mock('expo-notifications', () => ({
 }));
 
 const { reminders } = reminderAbilities;
-const instants = () => [...system.scheduled.values()].map(({ trigger }) => new Date(trigger.date).toISOString());
+const instants = () =>
+  [...system.scheduled.values()].map(({ trigger }) => new Date(trigger.date).toISOString());
 const at = (time, ...days) => days.map((day) => ({ day, time }));
 
 function inNewYork(now) {
@@ -31,13 +32,21 @@ afterEach(() => {
 test('a reminder at a time that the clocks skip comes once that day', async () => {
   inNewYork('2027-03-01');
   await reminders.schedule('daily', at('02:30', '2027-03-13', '2027-03-14', '2027-03-15'));
-  expect(instants()).toEqual(['2027-03-13T07:30:00.000Z', '2027-03-14T07:30:00.000Z', '2027-03-15T06:30:00.000Z']);
+  expect(instants()).toEqual([
+    '2027-03-13T07:30:00.000Z',
+    '2027-03-14T07:30:00.000Z',
+    '2027-03-15T06:30:00.000Z',
+  ]);
 });
 
 test('a reminder at a time that the clocks repeat comes once that day', async () => {
   inNewYork('2027-11-01');
   await reminders.schedule('daily', at('01:30', '2027-11-06', '2027-11-07', '2027-11-08'));
-  expect(instants()).toEqual(['2027-11-06T05:30:00.000Z', '2027-11-07T05:30:00.000Z', '2027-11-08T06:30:00.000Z']);
+  expect(instants()).toEqual([
+    '2027-11-06T05:30:00.000Z',
+    '2027-11-07T05:30:00.000Z',
+    '2027-11-08T06:30:00.000Z',
+  ]);
 
   // The app is opened between the first 01:30 and the second.
   inNewYork('2027-11-07T06:10:00Z');

@@ -13,7 +13,10 @@ export async function fakeAppStore({ http, appId: bundleId, saveFile }) {
 
   for (const [environment, host] of Object.entries(HOSTS)) {
     http.get(`/${host}/inApps/v1/subscriptions/:id`, async ({ params, headers }, reply) => {
-      await jwtVerify(headers.authorization.slice(7), apiKey.publicKey, { issuer: 'issuer', audience: 'appstoreconnect-v1' });
+      await jwtVerify(headers.authorization.slice(7), apiKey.publicKey, {
+        issuer: 'issuer',
+        audience: 'appstoreconnect-v1',
+      });
       const found = subscriptions.get(params.id);
       if (found?.environment !== environment) return reply.code(404).send({ errorCode: 4040010 });
       const latest = {
@@ -53,7 +56,13 @@ export async function fakeAppStore({ http, appId: bundleId, saveFile }) {
     receipt,
     async notification(notificationType, subscription, signer = chain) {
       const { environment, status } = subscription;
-      const data = { bundleId, appAppleId, environment, status, signedTransactionInfo: await receipt(subscription, signer) };
+      const data = {
+        bundleId,
+        appAppleId,
+        environment,
+        status,
+        signedTransactionInfo: await receipt(subscription, signer),
+      };
       return { body: { signedPayload: await signer.sign({ notificationType, version: '2.0', data }) } };
     },
   };

@@ -23,12 +23,18 @@ async function certify(subject, extensions, issuer?) {
 /** A root, an intermediate and a leaf with the markers that Apple's library looks for. */
 export async function createChain() {
   const root = await certify('CN=Root', [AUTHORITY]);
-  const intermediate = await certify('CN=Intermediate', [AUTHORITY, marker('1.2.840.113635.100.6.2.1')], root);
+  const intermediate = await certify(
+    'CN=Intermediate',
+    [AUTHORITY, marker('1.2.840.113635.100.6.2.1')],
+    root,
+  );
   const leaf = await certify('CN=Leaf', [marker('1.2.840.113635.100.6.11.1')], intermediate);
   const x5c = [leaf, intermediate, root].map(({ certificate }) => certificate.toString('base64'));
   return {
     root: Buffer.from(root.certificate.rawData),
     sign: (payload) =>
-      new SignJWT({ signedDate: Date.now(), ...payload }).setProtectedHeader({ alg: 'ES256', x5c }).sign(leaf.privateKey),
+      new SignJWT({ signedDate: Date.now(), ...payload })
+        .setProtectedHeader({ alg: 'ES256', x5c })
+        .sign(leaf.privateKey),
   };
 }

@@ -17,7 +17,10 @@ export async function fakeAppleIdentity({ http, appId, saveFile }) {
     await checkClient(body);
     const sub = body.grant_type === 'authorization_code' && codes.get(body.code);
     if (!sub || !codes.delete(body.code)) return reply.code(400).send({ error: 'invalid_grant' });
-    return { refresh_token: `refresh-${sub}`, id_token: await sign({ iss: APPLE, aud: body.client_id, sub }) };
+    return {
+      refresh_token: `refresh-${sub}`,
+      id_token: await sign({ iss: APPLE, aud: body.client_id, sub }),
+    };
   });
   http.post('/appleid.apple.com/auth/revoke', async ({ body }, reply) => {
     await checkClient(body);
@@ -29,7 +32,10 @@ export async function fakeAppleIdentity({ http, appId, saveFile }) {
     settings: {
       APPLE_TEAM_ID: TEAM,
       APPLE_SIGN_IN_KEY_ID: 'SIGNINKEY1',
-      APPLE_SIGN_IN_KEY: saveFile('sign-in.p8', clientKey.privateKey.export({ type: 'pkcs8', format: 'pem' })),
+      APPLE_SIGN_IN_KEY: saveFile(
+        'sign-in.p8',
+        clientKey.privateKey.export({ type: 'pkcs8', format: 'pem' }),
+      ),
     },
     revoked,
     /** What Apple's sheet hands to the app. */

@@ -16,13 +16,18 @@ export async function fakePlayStore({ http, appId: packageName, saveFile }) {
     return { access_token: payload.scope.endsWith('/androidpublisher') && accessToken, expires_in: 3600 };
   });
 
-  const withSubscription = (answer) => ({ params, headers }, reply) => {
-    if (headers.authorization !== `Bearer ${accessToken}`) return reply.code(401).send();
-    const found = subscriptions.get(params.token.replace(/:acknowledge$/, ''));
-    return found ? answer(found) : reply.code(400).send({ error: { code: 400, message: 'Invalid Value' } });
-  };
+  const withSubscription =
+    (answer) =>
+    ({ params, headers }, reply) => {
+      if (headers.authorization !== `Bearer ${accessToken}`) return reply.code(401).send();
+      const found = subscriptions.get(params.token.replace(/:acknowledge$/, ''));
+      return found ? answer(found) : reply.code(400).send({ error: { code: 400, message: 'Invalid Value' } });
+    };
   const purchases = `/androidpublisher.googleapis.com/androidpublisher/v3/applications/${packageName}/purchases`;
-  http.get(`${purchases}/subscriptionsv2/tokens/:token`, withSubscription(({ token, ...subscription }) => subscription));
+  http.get(
+    `${purchases}/subscriptionsv2/tokens/:token`,
+    withSubscription(({ token, ...subscription }) => subscription),
+  );
   http.post(
     `${purchases}/subscriptions/premium_monthly/tokens/:token`,
     withSubscription((subscription) => {
@@ -31,9 +36,15 @@ export async function fakePlayStore({ http, appId: packageName, saveFile }) {
     }),
   );
 
-  const key = { client_email: SERVICE_ACCOUNT, private_key: accountKey.privateKey.export({ type: 'pkcs8', format: 'pem' }) };
+  const key = {
+    client_email: SERVICE_ACCOUNT,
+    private_key: accountKey.privateKey.export({ type: 'pkcs8', format: 'pem' }),
+  };
   return {
-    settings: { PLAY_SERVICE_ACCOUNT: saveFile('account.json', JSON.stringify(key)), PLAY_PUSH_EMAIL: PUSHER },
+    settings: {
+      PLAY_SERVICE_ACCOUNT: saveFile('account.json', JSON.stringify(key)),
+      PLAY_PUSH_EMAIL: PUSHER,
+    },
     /** Gives the store's own record, which a test changes to renew or refund it. */
     sell(user, { productId = 'premium_monthly', days = 30, ...fields } = {}) {
       const expiryTime = new Date(Date.now() + days * 86_400_000).toISOString();
@@ -50,7 +61,13 @@ export async function fakePlayStore({ http, appId: packageName, saveFile }) {
     },
     /** A Pub/Sub push to `aud`. */
     async notification(about, aud, claims = {}) {
-      const token = await sign({ iss: 'https://accounts.google.com', aud, email: PUSHER, email_verified: true, ...claims });
+      const token = await sign({
+        iss: 'https://accounts.google.com',
+        aud,
+        email: PUSHER,
+        email_verified: true,
+        ...claims,
+      });
       const data = Buffer.from(JSON.stringify({ version: '1.0', packageName, ...about })).toString('base64');
       return { headers: { authorization: `Bearer ${token}` }, body: { message: { data } } };
     },

@@ -6,5 +6,7 @@ export async function publishKey(http, path) {
   const header = { alg: 'RS256', kid: 'first' };
   http.get(path, async () => ({ keys: [{ ...(await exportJWK(publicKey)), ...header }] }));
   return (claims) =>
-    new SignJWT({ exp: Math.floor(Date.now() / 1000) + 600, ...claims }).setProtectedHeader(header).sign(privateKey);
+    new SignJWT({ exp: Math.floor(Date.now() / 1000) + 600, ...claims })
+      .setProtectedHeader(header)
+      .sign(privateKey);
 }

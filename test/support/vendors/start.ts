@@ -24,14 +24,26 @@ export async function startWithVendors(more = {}) {
   const folder = mkdtempSync(join(tmpdir(), 'grief-vendors-'));
   const saveFile = (name, contents) => (writeFileSync(join(folder, name), contents), join(folder, name));
   const context = { http, appId: 'org.example.companion', saveFile };
-  const [appStore, appleId, play] = await Promise.all([fakeAppStore, fakeAppleIdentity, fakePlayStore].map((fake) => fake(context)));
-  const address = await http.listen({ host: '127.0.0.1' });
+  const [appStore, appleId, play] = await Promise.all(
+    [fakeAppStore, fakeAppleIdentity, fakePlayStore].map((fake) => fake(context)),
+  );
+  const address = await http.listen({ host: '127.0.0.1', port: 0 });
 
   const PORT = await freePort();
   const PUBLIC_URL = `http://localhost:${PORT}`;
-  const settings = { PORT, PUBLIC_URL, PHONE_APP_ID: context.appId, ...appStore.settings, ...appleId.settings, ...play.settings, ...more };
-  const ports = accountAdapters({ PUBLIC_URL, ...z.object(accountSettings).parse(settings) }, pino({ level: 'silent' }), (url, init) =>
-    fetch(`${address}/${String(url).replace('https://', '')}`, init),
+  const settings = {
+    PORT,
+    PUBLIC_URL,
+    PHONE_APP_ID: context.appId,
+    ...appStore.settings,
+    ...appleId.settings,
+    ...play.settings,
+    ...more,
+  };
+  const ports = accountAdapters(
+    { PUBLIC_URL, ...z.object(accountSettings).parse(settings) },
+    pino({ level: 'silent' }),
+    (url, init) => fetch(`${address}/${String(url).replace('https://', '')}`, init),
   );
   const server = await startServer({ settings, ports });
   server.stops.push(() => http.close().then(() => rmSync(folder, { recursive: true })));
