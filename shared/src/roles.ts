@@ -24,6 +24,10 @@ export function can(role: Role, action: SpaceAction): boolean {
   return ALLOWED[action].includes(role);
 }
 
+export function whyNotAllowed(action: SpaceAction): string {
+  return `Only ${can('editor', action) ? 'the owner and editors' : 'the owner'} of this space can do that.`;
+}
+
 /** Who gets a space when its owner goes: its longest-standing editor. */
 export function heirOf<Member extends { role: Role; joinedAt: string }>(
   members: Member[],

@@ -1,11 +1,13 @@
 import type { Space } from '@grief/shared/contract/spaces';
+import { can, whyNotAllowed, type SpaceAction } from '@grief/shared/roles';
 import { CommonActions, useNavigation } from '@react-navigation/native';
-import { Fragment, useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
 import type { Glyph } from '../ui/icon';
 import { Stack } from '../ui/layout';
 import { Loaded } from '../ui/loaded';
+import { Notice } from '../ui/notice';
 import { Screen } from '../ui/screen';
 import { Text } from '../ui/text';
 import { SpaceRow } from './space-row';
@@ -15,16 +17,30 @@ interface SpaceProps {
   spaceId: string;
   /** The screen's title until there is a space. */
   title: string;
+  /** What the user's role must allow for the screen to open. */
+  needs?: SpaceAction;
   /** The whole screen. It starts afresh for another space, and goes when the user is no longer a member. */
   children: (space: Space) => ReactNode;
 }
 
-/** Gives a screen the space that its address names. */
-export function WithSpace({ spaceId, title, children }: SpaceProps): ReactNode {
-  const space = useSpace(spaceId);
-  if (space.data) return <Fragment key={spaceId}>{children(space.data)}</Fragment>;
+/** A screen that has opened stays open if the role then changes, so that nobody loses what they were typing. */
+function Permitted({ space, title, needs = 'read', children }: Omit<SpaceProps, 'spaceId'> & { space: Space }): ReactNode {
+  const allowed = can(space.role, needs);
+  const [wasAllowed] = useState(allowed);
+  if (allowed || wasAllowed) return children(space);
   return (
     <Screen title={title}>
+      <Notice text={whyNotAllowed(needs)} />
+    </Screen>
+  );
+}
+
+/** Gives a screen the space that its address names. */
+export function WithSpace({ spaceId, ...screen }: SpaceProps): ReactNode {
+  const space = useSpace(spaceId);
+  if (space.data) return <Permitted key={spaceId} space={space.data} {...screen} />;
+  return (
+    <Screen title={screen.title}>
       <Loaded from={space}>{() => null}</Loaded>
       {space.gone && <Button label="See your family spaces" to={{ screen: 'Family' }} />}
     </Screen>
@@ -49,7 +65,7 @@ export function NoSpaceYet({ icon, about }: Tool): ReactNode {
   );
 }
 
-type GateProps = Tool & Omit<SpaceProps, 'spaceId'> & { spaceId: string | undefined };
+type GateProps = Tool & Pick<SpaceProps, 'title' | 'children'> & { spaceId: string | undefined };
 
 /**
  * Gives a family tool its space: the one in the route's `spaceId`, or the user's only one. Otherwise it leads

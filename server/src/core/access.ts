@@ -1,5 +1,5 @@
 import type { Topic } from '@grief/shared/contract/spaces';
-import { can, type Role, type SpaceAction } from '@grief/shared/roles';
+import { can, whyNotAllowed, type Role, type SpaceAction } from '@grief/shared/roles';
 import { ORPCError } from '@orpc/server';
 import type { Db } from '../db/connect';
 import { announce } from './events';
@@ -31,8 +31,7 @@ export async function requireRole(
   const role = await roleIn(db, userId, spaceId);
   if (!role) throw noSuchSpace();
   if (can(role, action)) return role;
-  const who = can('editor', action) ? 'the owner and editors' : 'the owner';
-  throw new ORPCError('FORBIDDEN', { message: `Only ${who} of this space can do that.` });
+  throw new ORPCError('FORBIDDEN', { message: whyNotAllowed(action) });
 }
 
 /** Until the transaction ends, nobody else writes in the space, joins it or leaves it. */

@@ -65,6 +65,7 @@ export type InviteStatus = z.infer<typeof InviteStatus>;
 const Invite = z.object({
   id: Id,
   code: z.string(),
+  link: z.string(),
   role: GuestRole,
   /** The owner's own note of who it is for. */
   forName: line(80),

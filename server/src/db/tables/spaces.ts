@@ -1,3 +1,4 @@
+import type { Task } from '@grief/shared/contract/funeral';
 import type { GuestRole, InviteStatus } from '@grief/shared/contract/spaces';
 import type { Role } from '@grief/shared/roles';
 import type { Generated } from 'kysely';
@@ -46,7 +47,7 @@ export interface SpaceTables {
     title: string;
     assigneeId: string | null;
     due: string | null;
-    status: Generated<'todo' | 'doing' | 'done'>;
+    status: Generated<Task['status']>;
     order: number;
   };
   funeralCosts: {

@@ -1,1 +1,6 @@
-export const funeral = {};
+import { costs } from './costs';
+import { plan } from './plan';
+import { tasks } from './tasks';
+import { timeZones } from './time-zones';
+
+export const funeral = { ...plan, ...tasks, ...costs, timeZones };

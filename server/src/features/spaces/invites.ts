@@ -3,6 +3,7 @@ import { INVITE_DAYS, type Invite, type InviteStatus } from '@grief/shared/contr
 import { ORPCError } from '@orpc/server';
 import { requireRole, writeInSpace } from '../../core/access';
 import { signedIn } from '../../core/procedures';
+import type { Services } from '../../core/services';
 import type { Db } from '../../db/connect';
 
 const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
@@ -17,8 +18,12 @@ export function statusOf(
   return status === 'open' && new Date(expiresAt) <= now ? 'expired' : status;
 }
 
+function linkTo(appUrl: string, code: string): string {
+  return `${appUrl}/join/${code}`;
+}
+
 /** Newest first. */
-async function readInvites(db: Db, spaceId: string, now: Date): Promise<Invite[]> {
+async function readInvites({ clock, appUrl }: Services, db: Db, spaceId: string): Promise<Invite[]> {
   const rows = await db
     .selectFrom('invites')
     .leftJoin('users', 'users.id', 'usedBy')
@@ -26,7 +31,7 @@ async function readInvites(db: Db, spaceId: string, now: Date): Promise<Invite[]
     .where('spaceId', '=', spaceId)
     .orderBy('expiresAt', 'desc')
     .execute();
-  return rows.map((row) => ({ ...row, status: statusOf(row, now) }));
+  return rows.map((row) => ({ ...row, link: linkTo(appUrl, row.code), status: statusOf(row, clock.now()) }));
 }
 
 async function makeRoom(trx: Db, spaceId: string, existing: Invite[]): Promise<void> {
@@ -41,9 +46,9 @@ async function makeRoom(trx: Db, spaceId: string, existing: Invite[]): Promise<v
 }
 
 export const invites = {
-  listInvites: signedIn.spaces.listInvites.handler(async ({ context: { db, user, clock }, input }) => {
-    await requireRole(db, user.id, input.spaceId, 'manageMembers');
-    return readInvites(db, input.spaceId, clock.now());
+  listInvites: signedIn.spaces.listInvites.handler(async ({ context, input }) => {
+    await requireRole(context.db, context.user.id, input.spaceId, 'manageMembers');
+    return readInvites(context, context.db, input.spaceId);
   }),
 
   createInvite: signedIn.spaces.createInvite.handler(({ context, input }) =>
@@ -52,7 +57,7 @@ export const invites = {
       { spaceId: input.spaceId, action: 'manageMembers', topic: 'invites' },
       async (trx) => {
         const now = context.clock.now();
-        const existing = await readInvites(trx, input.spaceId, now);
+        const existing = await readInvites(context, trx, input.spaceId);
         const repeated = existing.find(({ id }) => id === input.id);
         if (repeated) return repeated;
 
@@ -67,14 +72,14 @@ export const invites = {
           })
           .returningAll()
           .executeTakeFirstOrThrow();
-        return { ...made, usedByName: null };
+        return { ...made, link: linkTo(context.appUrl, made.code), usedByName: null };
       },
     ),
   ),
 
   revokeInvite: signedIn.spaces.revokeInvite.handler(({ context, input: { spaceId, id } }) =>
     writeInSpace(context, { spaceId, action: 'manageMembers', topic: 'invites' }, async (trx) => {
-      const invite = (await readInvites(trx, spaceId, context.clock.now())).find((each) => each.id === id);
+      const invite = (await readInvites(context, trx, spaceId)).find((each) => each.id === id);
       if (invite?.status === 'used') {
         throw new ORPCError('CONFLICT', {
           message: 'That invitation was already used. You can remove the person from the members instead.',

@@ -1,0 +1,58 @@
+import { oneAtATime } from '@grief/shared/in-turn';
+import { useState } from 'react';
+import { useDevice } from '../device/context';
+import { messageOf, type Api } from './api';
+import { useApi } from './app-services';
+import type { ServerData } from './use-server-data';
+
+export interface Edit<T> {
+  /** The data as it will be. It may be given data that has the change already. */
+  show(data: T): T;
+  send(api: Api): Promise<unknown>;
+}
+
+export interface Editable<T> extends ServerData<T> {
+  /** Never throws. Gives whether the server took it. */
+  edit(edit: Edit<T>): Promise<boolean>;
+  /** Why the last edit was taken back. Show it in a `Notice`, since the toast goes. */
+  refusal: string | undefined;
+}
+
+/**
+ * Edits that show at once, and roll back with a toast if they are refused. They lie over the server's data until
+ * it answers, so a relative's change arriving meanwhile hides none, and none reaches the offline copy unsaved.
+ */
+export function useEdits<T>(source: ServerData<T>): Editable<T> {
+  const api = useApi();
+  const { toast, network } = useDevice();
+  const [inTurn] = useState(oneAtATime);
+  const [waiting, setWaiting] = useState<Edit<T>[]>([]);
+  const [refusal, setRefusal] = useState<string>();
+
+  async function edit(change: Edit<T>): Promise<boolean> {
+    setRefusal(undefined);
+    setWaiting((all) => [...all, change]);
+    try {
+      await inTurn(() => change.send(api));
+      await source.mutate((data = source.data) => data && change.show(data));
+      return true;
+    } catch (error) {
+      const message = messageOf(error, network.isOnline());
+      setRefusal(message);
+      toast(message);
+      void source.mutate();
+      return false;
+    } finally {
+      setWaiting((all) => all.filter((each) => each !== change));
+    }
+  }
+
+  const data = source.data && waiting.reduce<T>((shown, { show }) => show(shown), source.data);
+  return { ...source, data, edit, refusal };
+}
+
+/** Only what the user changed is sent, so that a relative's change to another field stands. */
+export function changedFields<T extends object>(before: NoInfer<T>, after: T): Partial<T> {
+  const changed = Object.entries(after).filter(([name, value]) => before[name as keyof T] !== value);
+  return Object.fromEntries(changed) as Partial<T>;
+}

@@ -1,0 +1,87 @@
+import { PlanDetails } from '@grief/shared/contract/funeral';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactNode } from 'react';
+import { Controller, useForm, useWatch, type Resolver } from 'react-hook-form';
+import { FormDateField } from '../../data/form-date-field';
+import { changedFields } from '../../data/shared-edits';
+import { Choice, optionsOf } from '../../ui/choice';
+import { Field } from '../../ui/field';
+import { FormField } from '../../ui/form-field';
+import { Screen } from '../../ui/screen';
+import { updatePlan } from './edits';
+import { FormButtons } from './form-buttons';
+import { amountText, typedAmount } from './money';
+import type { Planning } from './planning';
+import { TimeZoneField } from './time-zone-field';
+
+const CURRENCIES: Record<string, string> = { GBP: '£ GBP', EUR: '€ EUR', USD: '$ USD', CAD: '$ CAD', AUD: '$ AUD', NZD: '$ NZD' };
+
+type Typed = Omit<PlanDetails, 'budget'> & { budget: string };
+
+/** The budget is read in the currency that is chosen beside it. */
+const resolver: Resolver<Typed, unknown, PlanDetails> = (typed, ...rest) => {
+  const currency = PlanDetails.shape.currency.safeParse(typed.currency).data ?? null;
+  return zodResolver(PlanDetails.extend({ budget: typedAmount(currency) }))(typed, ...rest);
+};
+
+export function DetailsForm(planning: Planning): ReactNode {
+  const [from] = useState<PlanDetails>(planning.plan);
+  const form = useForm({ resolver, defaultValues: { ...from, budget: amountText(from.budget) } });
+  const { control } = form;
+  const time = useWatch({ control, name: 'time' });
+
+  return (
+    <Screen eyebrow="Funeral plan" title="Funeral details" intro="Fill in what you know. The rest can wait.">
+      <FormDateField control={control} name="date" label="Date" />
+      <FormDateField control={control} name="time" mode="time" label="Time" />
+      {time !== null && (
+        <Controller control={control} name="timeZone" render={({ field: { value, onChange } }) => <TimeZoneField value={value} onChange={onChange} />} />
+      )}
+      <FormField control={control} name="venue" serif label="Venue" hint="Its name and address." autoComplete="off" />
+      <FormField control={control} name="officiant" serif label="Officiant" hint="Whoever will lead the service." autoCapitalize="words" autoComplete="off" />
+      <FormField control={control} name="budget" label="Budget" hint="The most that the family wants to spend." inputMode="decimal" />
+      <Controller
+        control={control}
+        name="currency"
+        render={({ field: { value, onChange }, fieldState: { error } }) => <CurrencyField value={value} onChange={onChange} error={error?.message} />}
+      />
+      <FormButtons<PlanDetails> {...planning} form={form} toEdit={(saved) => updatePlan(changedFields(from, saved))} />
+    </Screen>
+  );
+}
+
+interface CurrencyProps {
+  value: string | null;
+  onChange(code: string | null): void;
+  error: string | undefined;
+}
+
+function CurrencyField({ value, onChange, error }: CurrencyProps): ReactNode {
+  const [other, setOther] = useState(!CURRENCIES[value ?? '']);
+  return (
+    <>
+      <Choice
+        chips
+        label="Currency"
+        hint="Changing it does not convert any amounts."
+        options={[...optionsOf(CURRENCIES), { value: '', label: 'Another' }]}
+        value={other ? '' : value}
+        onChange={(code) => {
+          setOther(code === '');
+          onChange(code || null);
+        }}
+      />
+      {other && (
+        <Field
+          label="Currency code"
+          hint="Three letters, such as INR."
+          value={value ?? ''}
+          onChangeText={(code) => onChange(code || null)}
+          error={error}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      )}
+    </>
+  );
+}
