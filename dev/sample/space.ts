@@ -45,8 +45,12 @@ export async function seedSpace(family: SampleFamily): Promise<void> {
   const { margaret, anna, david, tom, spaceId } = family;
   const { spaces } = margaret.api;
   await spaces.create({ ...tom, id: spaceId, personId: tom.id });
-  await anna.api.spaces.join(await spaces.createInvite({ spaceId, id: newId(), role: 'editor', forName: 'Anna' }));
-  await david.api.spaces.join(await spaces.createInvite({ spaceId, id: newId(), role: 'viewer', forName: 'David' }));
+  await anna.api.spaces.join(
+    await spaces.createInvite({ spaceId, id: newId(), role: 'editor', forName: 'Anna' }),
+  );
+  await david.api.spaces.join(
+    await spaces.createInvite({ spaceId, id: newId(), role: 'viewer', forName: 'David' }),
+  );
   await spaces.createInvite({ spaceId, id: newId(), role: 'viewer', forName: "Tom's sister Jean" });
   await seedFuneral(family);
 }

@@ -16,5 +16,7 @@ export function FormDateField<Values extends FieldValues, Output>({
 }: Props<Values, Output>): ReactNode {
   const { DateField } = useDevice();
   const { field, fieldState } = useController({ control, name });
-  return <DateField {...props} value={field.value} onChange={field.onChange} error={fieldState.error?.message} />;
+  return (
+    <DateField {...props} value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
+  );
 }

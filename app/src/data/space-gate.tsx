@@ -24,7 +24,12 @@ interface SpaceProps {
 }
 
 /** A screen that has opened stays open if the role then changes, so that nobody loses what they were typing. */
-function Permitted({ space, title, needs = 'read', children }: Omit<SpaceProps, 'spaceId'> & { space: Space }): ReactNode {
+function Permitted({
+  space,
+  title,
+  needs = 'read',
+  children,
+}: Omit<SpaceProps, 'spaceId'> & { space: Space }): ReactNode {
   const allowed = can(space.role, needs);
   const [wasAllowed] = useState(allowed);
   if (allowed || wasAllowed) return children(space);

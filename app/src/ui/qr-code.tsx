@@ -30,7 +30,12 @@ export function QrCode({ text, label }: { text: string; label: string }): ReactN
       accessible
       role="img"
       aria-label={label}
-      style={{ width: 208, height: 208, borderRadius: RADIUS.control, backgroundColor: PALETTES.light.surface }}
+      style={{
+        width: 208,
+        height: 208,
+        borderRadius: RADIUS.control,
+        backgroundColor: PALETTES.light.surface,
+      }}
     >
       {drawing && (
         <Svg width="100%" height="100%" viewBox={`0 0 ${drawing.size} ${drawing.size}`}>

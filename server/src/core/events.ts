@@ -11,8 +11,8 @@ const CHANNEL = 'space_hints';
 const BATCH_MS = 10;
 
 interface Announcement extends Hint {
-  /** Someone who has just stopped being a member, and gets this one last hint. */
-  departedId?: string;
+  /** A user who gets this hint without being a member, such as one who has just left. */
+  alsoTo?: string;
 }
 
 export interface Events {
@@ -22,8 +22,8 @@ export interface Events {
 }
 
 /** Tells the members' devices, through every server process, if and when the transaction commits. */
-export async function announce(trx: Db, spaceId: string, topic: Topic, departedId?: string): Promise<void> {
-  const announcement: Announcement = { spaceId, topic, departedId };
+export async function announce(trx: Db, spaceId: string, topic: Topic, alsoTo?: string): Promise<void> {
+  const announcement: Announcement = { spaceId, topic, alsoTo };
   await sql`select pg_notify(${CHANNEL}, ${JSON.stringify(announcement)})`.execute(trx);
 }
 
@@ -31,9 +31,9 @@ export async function announce(trx: Db, spaceId: string, topic: Topic, departedI
 async function addressees(db: Db, announcements: string[]): Promise<{ signInId: string; hints: Hint[] }[]> {
   const { rows } = await sql<{ signInId: string; hints: Hint[] }>`
     select sign_ins.id as sign_in_id, json_agg(json_build_object('spaceId', "spaceId", 'topic', topic)) as hints
-    from json_to_recordset(${`[${announcements.join()}]`}) as news ("spaceId" uuid, topic text, "departedId" uuid)
+    from json_to_recordset(${`[${announcements.join()}]`}) as news ("spaceId" uuid, topic text, "alsoTo" uuid)
     cross join lateral (
-      select user_id from memberships where space_id = "spaceId" union all select "departedId"
+      select user_id from memberships where space_id = "spaceId" union all select "alsoTo"
     ) as hearers
     join sign_ins using (user_id)
     group by sign_ins.id

@@ -35,7 +35,10 @@ export function NewSpaceScreen({ navigation }: ScreenProps<'NewSpace'>): ReactNo
   }
 
   return (
-    <Screen title="Start a family space" intro="Only the people you invite will see it. Fill in only what you want to.">
+    <Screen
+      title="Start a family space"
+      intro="Only the people you invite will see it. Fill in only what you want to."
+    >
       {people.length > 0 && (
         <Choice
           chips
@@ -48,7 +51,12 @@ export function NewSpaceScreen({ navigation }: ScreenProps<'NewSpace'>): ReactNo
           onChange={(id) => choose(id || ids.newPerson)}
         />
       )}
-      <SpaceForm key={personId} from={{ ...(person ?? blankPerson()), title: '' }} action="Create the space" onSave={create} />
+      <SpaceForm
+        key={personId}
+        from={{ ...(person ?? blankPerson()), title: '' }}
+        action="Create the space"
+        onSave={create}
+      />
       <Button kind="quiet" label="I have an invitation code" onPress={() => navigation.replace('Join')} />
     </Screen>
   );
@@ -80,7 +88,10 @@ function Details({ space }: { space: Space }): ReactNode {
   }
 
   return (
-    <Screen title={TITLE} intro="Everyone in the space sees these. Your own private details of them stay as they are.">
+    <Screen
+      title={TITLE}
+      intro="Everyone in the space sees these. Your own private details of them stay as they are."
+    >
       <SpaceForm from={from} spaceId={space.id} action="Save" onSave={save} />
     </Screen>
   );

@@ -23,7 +23,11 @@ export function FamilyScreen(): ReactNode {
             <>
               <Stack>
                 {all.map((space) => (
-                  <SpaceRow key={space.id} space={space} to={{ screen: 'Space', params: { spaceId: space.id } }} />
+                  <SpaceRow
+                    key={space.id}
+                    space={space}
+                    to={{ screen: 'Space', params: { spaceId: space.id } }}
+                  />
                 ))}
               </Stack>
               <Section title="Another space" hint="Each person you remember can have their own.">

@@ -27,8 +27,13 @@ export function InviteDialog({ invite, spaceTitle, onClose }: Props): ReactNode 
   const copyOf = (text: string) => () => pass.run(() => copy(text).then(() => setCopied(true)));
 
   return (
-    <Dialog title={invite.forName ? `Invitation for ${invite.forName}` : 'Your invitation is ready'} onClose={onClose}>
-      <Text color="textSoft">Send it, read out the code, or let them point their camera here. It expires on {expiryDay(invite)}.</Text>
+    <Dialog
+      title={invite.forName ? `Invitation for ${invite.forName}` : 'Your invitation is ready'}
+      onClose={onClose}
+    >
+      <Text color="textSoft">
+        Send it, read out the code, or let them point their camera here. It expires on {expiryDay(invite)}.
+      </Text>
       <Card tone="primary" style={{ alignItems: 'center', paddingHorizontal: 12 }}>
         <QrCode text={invite.link} label="QR code of the invitation link" />
         {/* The sans tells 0 from O and 1 from I at a glance. */}
@@ -43,7 +48,12 @@ export function InviteDialog({ invite, spaceTitle, onClose }: Props): ReactNode 
       <Notice text={copied && 'Copied. You can paste it into a text or an email.'} />
       <Stack>
         {share ? (
-          <Button kind="main" icon={Send} label="Send the invitation" onPress={() => pass.run(() => share(message))} />
+          <Button
+            kind="main"
+            icon={Send}
+            label="Send the invitation"
+            onPress={() => pass.run(() => share(message))}
+          />
         ) : (
           <Button kind="main" icon={Copy} label="Copy the invitation" onPress={copyOf(message)} />
         )}

@@ -32,7 +32,9 @@ export function InviteScreen({ route }: ScreenProps<'Invite'>): ReactNode {
 function Invitations({ space: { id: spaceId, title } }: { space: Space }): ReactNode {
   const api = useApi();
   const confirm = useConfirm();
-  const invites = useEdits(useServerData(`spaces/${spaceId}/invites`, () => api.spaces.listInvites({ spaceId })));
+  const invites = useEdits(
+    useServerData(`spaces/${spaceId}/invites`, () => api.spaces.listInvites({ spaceId })),
+  );
   // A retry keeps its id, and so makes no second invitation. Any change takes a new one.
   const [draft, setDraft] = useState(() => ({ id: newId(), forName: '', role: 'editor' as GuestRole }));
   const change = (fields: Partial<typeof draft>): void => setDraft({ ...draft, ...fields, id: newId() });
@@ -47,7 +49,8 @@ function Invitations({ space: { id: spaceId, title } }: { space: Space }): React
 
   async function revoke({ id }: Invite): Promise<void> {
     const text = 'Its code, link and QR code will stop working.';
-    if (!(await confirm({ title: 'Revoke this invitation?', text, action: 'Revoke it', danger: true }))) return;
+    if (!(await confirm({ title: 'Revoke this invitation?', text, action: 'Revoke it', danger: true })))
+      return;
     await invites.edit({
       show: (all) => all.map((each) => (each.id === id ? { ...each, status: 'revoked' } : each)),
       send: () => api.spaces.revokeInvite({ spaceId, id }),
@@ -65,7 +68,12 @@ function Invitations({ space: { id: spaceId, title } }: { space: Space }): React
         autoCapitalize="words"
         autoComplete="off"
       />
-      <Choice label="Their role" options={GUEST_ROLES} value={draft.role} onChange={(role) => change({ role })} />
+      <Choice
+        label="Their role"
+        options={GUEST_ROLES}
+        value={draft.role}
+        onChange={(role) => change({ role })}
+      />
       <Notice tone="danger" text={create.error} />
       <Button kind="main" label="Create invitation" busy={create.busy} onPress={create.run} />
 
@@ -75,7 +83,12 @@ function Invitations({ space: { id: spaceId, title } }: { space: Space }): React
             <Section title="Your invitations">
               <Notice tone="danger" text={invites.refusal} />
               {all.map((invite) => (
-                <InviteRow key={invite.id} invite={invite} onShow={() => show(invite)} onRevoke={() => revoke(invite)} />
+                <InviteRow
+                  key={invite.id}
+                  invite={invite}
+                  onShow={() => show(invite)}
+                  onRevoke={() => revoke(invite)}
+                />
               ))}
             </Section>
           )

@@ -38,7 +38,10 @@ function CodeForm({ onMember }: { onMember: (code: string) => void }): ReactNode
     return memberOf ? onMember(code) : enter(await api.spaces.join({ code }));
   });
   return (
-    <Screen title="Join a family space" intro="The person who looks after the space can send you a code or a link.">
+    <Screen
+      title="Join a family space"
+      intro="The person who looks after the space can send you a code or a link."
+    >
       <Field
         label="Invitation code"
         hint="8 letters and numbers. You can paste the whole link too."
@@ -78,14 +81,23 @@ function Invitation({ code, accept, onOther }: InvitationProps): ReactNode {
     return (
       <Screen title="Your invitation">
         <Notice tone="danger" text={messageOf(error, online)} />
-        {answered ? <Button label="Use another code" onPress={onOther} /> : <Button label="Try again" onPress={mutate} />}
+        {answered ? (
+          <Button label="Use another code" onPress={onOther} />
+        ) : (
+          <Button label="Try again" onPress={mutate} />
+        )}
       </Screen>
     );
   }
   if (!data) return <LoadingScreen />;
 
   if (data.memberOf) {
-    const state = { open: 'is still there for someone else', used: 'was already used', revoked: 'was revoked', expired: 'has expired' };
+    const state = {
+      open: 'is still there for someone else',
+      used: 'was already used',
+      revoked: 'was revoked',
+      expired: 'has expired',
+    };
     return (
       <Screen title={`You are already in ${data.title}`} intro={`This invitation ${state[data.status]}.`}>
         <Notice tone="danger" text={accept.error} />
@@ -96,7 +108,10 @@ function Invitation({ code, accept, onOther }: InvitationProps): ReactNode {
 
   const role = ROLE_WORDS[data.role];
   return (
-    <Screen title={`${data.invitedBy} has invited you`} intro="To a private space for planning and remembering together.">
+    <Screen
+      title={`${data.invitedBy} has invited you`}
+      intro="To a private space for planning and remembering together."
+    >
       <Card tone="memory" style={{ paddingVertical: 24, gap: 16 }}>
         <Portrait name={data.name} photoId={null} size={72} />
         <Text variant="heading" level={2}>
@@ -108,7 +123,8 @@ function Invitation({ code, accept, onOther }: InvitationProps): ReactNode {
         </Stack>
       </Card>
       <Text color="textSoft">
-        They will see your name, {displayName}. Your email address, journal, letters and conversations stay private.
+        They will see your name, {displayName}. Your email address, journal, letters and conversations stay
+        private.
       </Text>
       <Notice tone="danger" text={accept.error} />
       <Button kind="main" label="Join this space" busy={accept.busy} onPress={() => accept.run(code)} />

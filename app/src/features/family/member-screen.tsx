@@ -28,7 +28,12 @@ function Manage(who: { spaceId: string; userId: string }): ReactNode {
   const { goBack } = useNavigation();
   const { data: space, edit, refusal, mutate } = useEdits(useSpace(who.spaceId));
   const member = space?.members.find(({ userId }) => userId === who.userId);
-  if (!member) return <Screen title="Member" intro="They are no longer in this space.">{null}</Screen>;
+  if (!member)
+    return (
+      <Screen title="Member" intro="They are no longer in this space.">
+        {null}
+      </Screen>
+    );
 
   function changeRole(role: GuestRole): void {
     void edit({
@@ -47,7 +52,12 @@ function Manage(who: { spaceId: string; userId: string }): ReactNode {
 
   return (
     <Screen title={member.name} intro={`Joined on ${formatDay(localDay(new Date(member.joinedAt)))}`}>
-      <Choice label="Their role" options={GUEST_ROLES} value={member.role === 'owner' ? null : member.role} onChange={changeRole} />
+      <Choice
+        label="Their role"
+        options={GUEST_ROLES}
+        value={member.role === 'owner' ? null : member.role}
+        onChange={changeRole}
+      />
       <Notice tone="danger" text={refusal} />
       <Stack gap={4}>
         <WeightyStep

@@ -14,7 +14,11 @@ declare module '../../routes' {
 }
 
 export const familyScreens: Screens = {
-  Family: { path: 'family', title: 'Family', load: async () => (await import('./family-screen')).FamilyScreen },
+  Family: {
+    path: 'family',
+    title: 'Family',
+    load: async () => (await import('./family-screen')).FamilyScreen,
+  },
   NewSpace: {
     path: 'family/new',
     title: 'Start a family space',

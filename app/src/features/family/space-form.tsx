@@ -38,12 +38,25 @@ export function SpaceForm({ from, spaceId, action, onSave }: Props): ReactNode {
 
   return (
     <>
-      <FormField control={control} name="name" serif label="Their name" autoCapitalize="words" autoComplete="off" />
+      <FormField
+        control={control}
+        name="name"
+        serif
+        label="Their name"
+        autoCapitalize="words"
+        autoComplete="off"
+      />
       <Controller
         control={control}
         name="photoId"
         render={({ field: { value, onChange } }) => (
-          <PortraitField name={name} value={value} onChange={onChange} spaceId={spaceId} onBusy={setSendingPhoto} />
+          <PortraitField
+            name={name}
+            value={value}
+            onChange={onChange}
+            spaceId={spaceId}
+            onBusy={setSendingPhoto}
+          />
         )}
       />
       <FormDateField control={control} name="birthDate" label="The day they were born" max={today} />
@@ -51,7 +64,12 @@ export function SpaceForm({ from, spaceId, action, onSave }: Props): ReactNode {
         control={control}
         name="deathDate"
         render={({ field: { value, onChange }, fieldState: { error } }) => (
-          <RecentDayField label="The day they died" value={value} onChange={onChange} error={error?.message} />
+          <RecentDayField
+            label="The day they died"
+            value={value}
+            onChange={onChange}
+            error={error?.message}
+          />
         )}
       />
       <FormField

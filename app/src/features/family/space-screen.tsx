@@ -35,31 +35,72 @@ function Hub({ space }: { space: Space }): ReactNode {
   const half = wide && { flex: 1 };
   return (
     <Frame wide>
-      <ScrollView contentContainerStyle={[usePageMargins(true), { gap: 24, paddingTop: 8, paddingBottom: 48 }]}>
-        <Card tone="memory" style={[{ gap: 16, paddingVertical: 24 }, wide && { flexDirection: 'row', alignItems: 'center', gap: 32, paddingHorizontal: 32 }]}>
+      <ScrollView
+        contentContainerStyle={[usePageMargins(true), { gap: 24, paddingTop: 8, paddingBottom: 48 }]}
+      >
+        <Card
+          tone="memory"
+          style={[
+            { gap: 16, paddingVertical: 24 },
+            wide && { flexDirection: 'row', alignItems: 'center', gap: 32, paddingHorizontal: 32 },
+          ]}
+        >
           <Portrait name={space.name} photoId={space.photoId} size={wide ? 128 : 96} />
           <Stack style={half}>
             <Title title={space.title} intro={datesOf(space)} />
           </Stack>
           {can(space.role, 'manageSpace') && (
-            <Button kind="quiet" icon={Pencil} label="Edit name, dates or photo" to={{ screen: 'SpaceDetails', params }} />
+            <Button
+              kind="quiet"
+              icon={Pencil}
+              label="Edit name, dates or photo"
+              to={{ screen: 'SpaceDetails', params }}
+            />
           )}
         </Card>
 
         <Stack gap={24} style={wide && { flexDirection: 'row' }}>
           <Stack style={half}>
             <Section title="Together">
-              <Row title="Funeral plan" hint="The service, tasks and costs" leading={<IconBadge glyph={CalendarDays} />} to={{ screen: 'Funeral', params }} />
-              <Row title="Memory board" hint="Everyone's photos and stories" leading={<IconBadge glyph={Images} tone="memory" />} to={{ screen: 'MemoryBoard', params }} />
-              <Row title="Memorial page" hint="A tribute to share with others" leading={<IconBadge glyph={Flower2} tone="memory" />} to={{ screen: 'Memorial', params }} />
-              <Row title="Document vault" hint="Papers shared with the family" leading={<IconBadge glyph={FolderLock} />} to={{ screen: 'Vault' }} />
+              <Row
+                title="Funeral plan"
+                hint="The service, tasks and costs"
+                leading={<IconBadge glyph={CalendarDays} />}
+                to={{ screen: 'Funeral', params }}
+              />
+              <Row
+                title="Memory board"
+                hint="Everyone's photos and stories"
+                leading={<IconBadge glyph={Images} tone="memory" />}
+                to={{ screen: 'MemoryBoard', params }}
+              />
+              <Row
+                title="Memorial page"
+                hint="A tribute to share with others"
+                leading={<IconBadge glyph={Flower2} tone="memory" />}
+                to={{ screen: 'Memorial', params }}
+              />
+              <Row
+                title="Document vault"
+                hint="Papers shared with the family"
+                leading={<IconBadge glyph={FolderLock} />}
+                to={{ screen: 'Vault' }}
+              />
             </Section>
           </Stack>
           <Stack gap={24} style={half}>
-            <Section title="Members" hint={space.members.length === 1 ? 'Only you so far. Others can share the load.' : undefined}>
+            <Section
+              title="Members"
+              hint={space.members.length === 1 ? 'Only you so far. Others can share the load.' : undefined}
+            >
               <MemberList space={space} />
               {can(space.role, 'manageMembers') && (
-                <Button kind="main" icon={UserPlus} label="Invite someone" to={{ screen: 'Invite', params }} />
+                <Button
+                  kind="main"
+                  icon={UserPlus}
+                  label="Invite someone"
+                  to={{ screen: 'Invite', params }}
+                />
               )}
             </Section>
             <WaysOut space={space} />

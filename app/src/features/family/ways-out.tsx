@@ -24,7 +24,11 @@ export function WaysOut({ space: { id: spaceId, title, role, members } }: { spac
         <WeightyStep
           label="Leave this space"
           question={free ? `Leave ${title}?` : 'Choose a new owner first'}
-          text={free ? leaving : 'Choose Manage beside a member, and hand the space over to them. Then you can leave.'}
+          text={
+            free
+              ? leaving
+              : 'Choose Manage beside a member, and hand the space over to them. Then you can leave.'
+          }
           action={free ? 'Leave' : undefined}
           onConfirm={() => api.spaces.leave({ spaceId }).then(() => exit(spaceId))}
         >

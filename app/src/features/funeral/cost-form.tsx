@@ -36,7 +36,9 @@ const SUGGESTIONS = 6;
 
 export function CostForm({ cost, ...planning }: Planning & { cost: Cost | undefined }): ReactNode {
   const { costs, plan, space } = planning;
-  const [from] = useState<Cost>(() => cost ?? { id: newId(), title: '', quote: null, actual: null, paidBy: '', repaid: false });
+  const [from] = useState<Cost>(
+    () => cost ?? { id: newId(), title: '', quote: null, actual: null, paidBy: '', repaid: false },
+  );
   const amount = typedAmount(plan.currency);
   const form = useForm({
     resolver: zodResolver(Cost.extend({ quote: amount, actual: amount })),
@@ -44,10 +46,13 @@ export function CostForm({ cost, ...planning }: Planning & { cost: Cost | undefi
   });
   const { control } = form;
   const [title, paidBy] = useWatch({ control, name: ['title', 'paidBy'] });
-  const fill = (name: 'title' | 'paidBy') => (value: string) => form.setValue(name, value, { shouldDirty: true, shouldValidate: true });
+  const fill = (name: 'title' | 'paidBy') => (value: string) =>
+    form.setValue(name, value, { shouldDirty: true, shouldValidate: true });
 
   const exists = costs.some(({ id }) => id === from.id);
-  const unused = USUAL_COSTS.filter((usual) => !costs.some((each) => each.title === usual && each.id !== from.id));
+  const unused = USUAL_COSTS.filter(
+    (usual) => !costs.some((each) => each.title === usual && each.id !== from.id),
+  );
   const payers = new Set([...space.members.map(({ name }) => name), 'The estate']);
   const inCurrency = plan.currency ? `, in ${plan.currency}` : '';
 
@@ -56,20 +61,55 @@ export function CostForm({ cost, ...planning }: Planning & { cost: Cost | undefi
       <Stack>
         <FormField control={control} name="title" label="What is it for?" autoComplete="off" />
         {!cost && unused.length > 0 && (
-          <Choice chips labelHidden label="Usual costs" options={unused.slice(0, SUGGESTIONS).map((value) => ({ value, label: value }))} value={title} onChange={fill('title')} />
+          <Choice
+            chips
+            labelHidden
+            label="Usual costs"
+            options={unused.slice(0, SUGGESTIONS).map((value) => ({ value, label: value }))}
+            value={title}
+            onChange={fill('title')}
+          />
         )}
       </Stack>
-      <FormField control={control} name="quote" label="Quote" hint={`The price you were given${inCurrency}.`} inputMode="decimal" />
-      <FormField control={control} name="actual" label="Actual cost" hint="Leave this empty until you have the bill." inputMode="decimal" />
+      <FormField
+        control={control}
+        name="quote"
+        label="Quote"
+        hint={`The price you were given${inCurrency}.`}
+        inputMode="decimal"
+      />
+      <FormField
+        control={control}
+        name="actual"
+        label="Actual cost"
+        hint="Leave this empty until you have the bill."
+        inputMode="decimal"
+      />
       <Stack>
-        <FormField control={control} name="paidBy" serif label="Who paid?" autoCapitalize="words" autoComplete="off" />
-        <Choice chips labelHidden label="Usual payers" options={[...payers].map((value) => ({ value, label: value, serif: true }))} value={paidBy} onChange={fill('paidBy')} />
+        <FormField
+          control={control}
+          name="paidBy"
+          serif
+          label="Who paid?"
+          autoCapitalize="words"
+          autoComplete="off"
+        />
+        <Choice
+          chips
+          labelHidden
+          label="Usual payers"
+          options={[...payers].map((value) => ({ value, label: value, serif: true }))}
+          value={paidBy}
+          onChange={fill('paidBy')}
+        />
       </Stack>
       {paidBy.trim() !== '' && (
         <Controller
           control={control}
           name="repaid"
-          render={({ field: { value, onChange } }) => <Checkbox label="They have been paid back" value={value} onChange={onChange} />}
+          render={({ field: { value, onChange } }) => (
+            <Checkbox label="They have been paid back" value={value} onChange={onChange} />
+          )}
         />
       )}
       <FormButtons<Cost>

@@ -17,12 +17,18 @@ import { againstBudget, amountOf, totalsOf } from './totals';
 export function CostList(planning: Planning): ReactNode {
   const { space, plan, costs, mayEdit } = planning;
   const params = { spaceId: space.id };
-  const add = mayEdit && <Button kind="main" icon={Plus} label="Add a cost" to={{ screen: 'FuneralCost', params }} />;
+  const add = mayEdit && (
+    <Button kind="main" icon={Plus} label="Add a cost" to={{ screen: 'FuneralCost', params }} />
+  );
   return (
     <>
       {(costs.length > 0 || plan.budget !== null) && <Summary {...planning} />}
       {costs.length === 0 ? (
-        <EmptyState icon={Wallet} title="Know what it will cost" text="Note each quote, the bill when it comes, and who paid. You can always ask a funeral home for itemised prices.">
+        <EmptyState
+          icon={Wallet}
+          title="Know what it will cost"
+          text="Note each quote, the bill when it comes, and who paid. You can always ask a funeral home for itemised prices."
+        >
           {add}
         </EmptyState>
       ) : (
@@ -36,7 +42,11 @@ export function CostList(planning: Planning): ReactNode {
         </>
       )}
       {mayEdit && (
-        <Button kind="quiet" label={plan.budget === null ? 'Set a budget' : 'Change the budget'} to={{ screen: 'FuneralDetails', params }} />
+        <Button
+          kind="quiet"
+          label={plan.budget === null ? 'Set a budget' : 'Change the budget'}
+          to={{ screen: 'FuneralDetails', params }}
+        />
       )}
     </>
   );
@@ -77,9 +87,13 @@ function Summary({ plan, costs }: Planning): ReactNode {
 function describe({ quote, actual, paidBy, repaid }: Cost, currency: string | null): string {
   const price =
     actual === null
-      ? quote === null ? 'No price yet' : 'A quote'
+      ? quote === null
+        ? 'No price yet'
+        : 'A quote'
       : quote !== null && quote !== actual && `Quoted ${formatMoney(quote, currency)}`;
-  const payment = paidBy ? `Paid by ${paidBy}${repaid ? ', and paid back' : ''}` : actual !== null && 'Not paid yet';
+  const payment = paidBy
+    ? `Paid by ${paidBy}${repaid ? ', and paid back' : ''}`
+    : actual !== null && 'Not paid yet';
   return [price, payment].filter(Boolean).join(' · ');
 }
 

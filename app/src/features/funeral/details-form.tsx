@@ -14,7 +14,14 @@ import { amountText, typedAmount } from './money';
 import type { Planning } from './planning';
 import { TimeZoneField } from './time-zone-field';
 
-const CURRENCIES: Record<string, string> = { GBP: '£ GBP', EUR: '€ EUR', USD: '$ USD', CAD: '$ CAD', AUD: '$ AUD', NZD: '$ NZD' };
+const CURRENCIES: Record<string, string> = {
+  GBP: '£ GBP',
+  EUR: '€ EUR',
+  USD: '$ USD',
+  CAD: '$ CAD',
+  AUD: '$ AUD',
+  NZD: '$ NZD',
+};
 
 type Typed = Omit<PlanDetails, 'budget'> & { budget: string };
 
@@ -35,17 +42,48 @@ export function DetailsForm(planning: Planning): ReactNode {
       <FormDateField control={control} name="date" label="Date" />
       <FormDateField control={control} name="time" mode="time" label="Time" />
       {time !== null && (
-        <Controller control={control} name="timeZone" render={({ field: { value, onChange } }) => <TimeZoneField value={value} onChange={onChange} />} />
+        <Controller
+          control={control}
+          name="timeZone"
+          render={({ field: { value, onChange } }) => <TimeZoneField value={value} onChange={onChange} />}
+        />
       )}
-      <FormField control={control} name="venue" serif label="Venue" hint="Its name and address." autoComplete="off" />
-      <FormField control={control} name="officiant" serif label="Officiant" hint="Whoever will lead the service." autoCapitalize="words" autoComplete="off" />
-      <FormField control={control} name="budget" label="Budget" hint="The most that the family wants to spend." inputMode="decimal" />
+      <FormField
+        control={control}
+        name="venue"
+        serif
+        label="Venue"
+        hint="Its name and address."
+        autoComplete="off"
+      />
+      <FormField
+        control={control}
+        name="officiant"
+        serif
+        label="Officiant"
+        hint="Whoever will lead the service."
+        autoCapitalize="words"
+        autoComplete="off"
+      />
+      <FormField
+        control={control}
+        name="budget"
+        label="Budget"
+        hint="The most that the family wants to spend."
+        inputMode="decimal"
+      />
       <Controller
         control={control}
         name="currency"
-        render={({ field: { value, onChange }, fieldState: { error } }) => <CurrencyField value={value} onChange={onChange} error={error?.message} />}
+        render={({ field: { value, onChange }, fieldState: { error } }) => (
+          <CurrencyField value={value} onChange={onChange} error={error?.message} />
+        )}
       />
-      <FormButtons<PlanDetails> {...planning} form={form} toEdit={(saved) => updatePlan(changedFields(from, saved))} />
+      <FormButtons<PlanDetails>
+        {...planning}
+        form={form}
+        toEdit={(saved) => updatePlan(changedFields(from, saved))}
+      />
     </Screen>
   );
 }

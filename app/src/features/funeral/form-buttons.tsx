@@ -31,9 +31,18 @@ export function FormButtons<Values>({ form, toEdit, removal, edit, refusal }: Pr
   return (
     <>
       <Notice tone="danger" text={refusal} />
-      <Button kind="main" label="Save" busy={send.busy} onPress={form.handleSubmit((values) => send.run(toEdit(values)))} />
+      <Button
+        kind="main"
+        label="Save"
+        busy={send.busy}
+        onPress={form.handleSubmit((values) => send.run(toEdit(values)))}
+      />
       {removal && (
-        <Button kind="quietDanger" label={`Delete this ${removal.noun}`} onPress={() => remove(removal.noun, removal.edit)} />
+        <Button
+          kind="quietDanger"
+          label={`Delete this ${removal.noun}`}
+          onPress={() => remove(removal.noun, removal.edit)}
+        />
       )}
     </>
   );

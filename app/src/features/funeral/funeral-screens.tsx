@@ -57,7 +57,8 @@ function WithLine<Line extends { id: string }>({ id, among, children }: LineProp
 
 export function FuneralScreen({ route }: ScreenProps<'Funeral'>): ReactNode {
   const title = 'Funeral plan';
-  const about = 'Keep the date, the tasks and the costs in one place, where the whole family can see who is doing what.';
+  const about =
+    'Keep the date, the tasks and the costs in one place, where the whole family can see who is doing what.';
   return (
     <SpaceGate spaceId={route.params?.spaceId} title={title} icon={CalendarDays} about={about}>
       {(space) => (

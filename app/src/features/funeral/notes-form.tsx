@@ -40,12 +40,17 @@ export function NotesForm({ space, plan, edit, refusal }: Planning): ReactNode {
 
   async function discard(): Promise<void> {
     const text = 'The notes will go back to what the family last saved.';
-    if (await confirm({ title: 'Discard your changes?', text, action: 'Discard', danger: true })) keep(undefined);
+    if (await confirm({ title: 'Discard your changes?', text, action: 'Discard', danger: true }))
+      keep(undefined);
   }
 
   if (!loaded) return <LoadingScreen />;
   return (
-    <Screen eyebrow="Funeral plan" title="Notes" intro="Everyone in the space can read these once you save them.">
+    <Screen
+      eyebrow="Funeral plan"
+      title="Notes"
+      intro="Everyone in the space can read these once you save them."
+    >
       <Field
         serif
         multiline
@@ -65,8 +70,16 @@ export function NotesForm({ space, plan, edit, refusal }: Planning): ReactNode {
           <Text selectable variant="excerpt">
             {plan.notes || 'They cleared the notes.'}
           </Text>
-          <Button kind="main" label="Put both together" onPress={() => keep({ notes: together(plan.notes, notes), notesVersion: plan.notesVersion })} />
-          <Button label="Replace theirs with mine" busy={save.busy} onPress={() => save.run(plan.notesVersion)} />
+          <Button
+            kind="main"
+            label="Put both together"
+            onPress={() => keep({ notes: together(plan.notes, notes), notesVersion: plan.notesVersion })}
+          />
+          <Button
+            label="Replace theirs with mine"
+            busy={save.busy}
+            onPress={() => save.run(plan.notesVersion)}
+          />
         </Card>
       ) : (
         <Button kind="main" label="Save" busy={save.busy} onPress={() => save.run(notesVersion)} />

@@ -73,7 +73,9 @@ function NotesAndPaper(planning: Planning): ReactNode {
               {plan.notes}
             </Text>
           ) : (
-            <Text color="textSoft">Their wishes, music, readings, and anything else the family should know.</Text>
+            <Text color="textSoft">
+              Their wishes, music, readings, and anything else the family should know.
+            </Text>
           )}
           {mayEdit && (
             <Button

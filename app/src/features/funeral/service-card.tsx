@@ -50,7 +50,9 @@ export function ServiceCard({ space, plan, mayEdit }: Planning): ReactNode {
       <Fact icon={Globe} text={own} />
       <Fact icon={MapPin} text={venue} />
       <Fact icon={UserRound} text={officiant && `Led by ${officiant}`} />
-      {!started && <Text color="textSoft">The day, the place and who will lead it go here, once they are known.</Text>}
+      {!started && (
+        <Text color="textSoft">The day, the place and who will lead it go here, once they are known.</Text>
+      )}
       {mayEdit && (
         <Button
           kind="quiet"

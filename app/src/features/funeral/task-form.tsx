@@ -14,7 +14,9 @@ import type { Planning } from './planning';
 import { STATUSES } from './words';
 
 export function TaskForm({ task, ...planning }: Planning & { task: Task | undefined }): ReactNode {
-  const [from] = useState<Task>(() => task ?? { id: newId(), title: '', assigneeId: null, due: null, status: 'todo' });
+  const [from] = useState<Task>(
+    () => task ?? { id: newId(), title: '', assigneeId: null, due: null, status: 'todo' },
+  );
   const form = useForm({ resolver: zodResolver(Task), defaultValues: from });
   const exists = planning.tasks.some(({ id }) => id === from.id);
   const people: Option<string | null>[] = [
@@ -28,13 +30,22 @@ export function TaskForm({ task, ...planning }: Planning & { task: Task | undefi
       <Controller
         control={form.control}
         name="assigneeId"
-        render={({ field: { value, onChange } }) => <Choice chips label="Who will do it?" options={people} value={value} onChange={onChange} />}
+        render={({ field: { value, onChange } }) => (
+          <Choice chips label="Who will do it?" options={people} value={value} onChange={onChange} />
+        )}
       />
-      <FormDateField control={form.control} name="due" label="Due date" hint="Optional. It puts the task on the timeline." />
+      <FormDateField
+        control={form.control}
+        name="due"
+        label="Due date"
+        hint="Optional. It puts the task on the timeline."
+      />
       <Controller
         control={form.control}
         name="status"
-        render={({ field: { value, onChange } }) => <Choice chips label="Status" options={optionsOf(STATUSES)} value={value} onChange={onChange} />}
+        render={({ field: { value, onChange } }) => (
+          <Choice chips label="Status" options={optionsOf(STATUSES)} value={value} onChange={onChange} />
+        )}
       />
       <FormButtons<Task>
         {...planning}

@@ -30,20 +30,35 @@ export function TaskList(planning: Planning): ReactNode {
   const { space, tasks, mayEdit, edit } = planning;
   const [ordering, setOrdering] = useState(false);
   const add = mayEdit && (
-    <Button kind="main" icon={Plus} label="Add a task" to={{ screen: 'FuneralTask', params: { spaceId: space.id } }} />
+    <Button
+      kind="main"
+      icon={Plus}
+      label="Add a task"
+      to={{ screen: 'FuneralTask', params: { spaceId: space.id } }}
+    />
   );
 
   /** The ids are derived, so two relatives who press together get one list. */
   async function addUsualTasks(): Promise<void> {
     for (const title of USUAL_TASKS) {
-      const task: Task = { id: derivedId(space.id, title), title, assigneeId: null, due: null, status: 'todo' };
+      const task: Task = {
+        id: derivedId(space.id, title),
+        title,
+        assigneeId: null,
+        due: null,
+        status: 'todo',
+      };
       if (!(await edit(createTask(task)))) return;
     }
   }
 
   if (tasks.length === 0) {
     return (
-      <EmptyState icon={ListChecks} title="Share out what needs doing" text="Each task can have a person and a day, so nobody has to hold it all in their head.">
+      <EmptyState
+        icon={ListChecks}
+        title="Share out what needs doing"
+        text="Each task can have a person and a day, so nobody has to hold it all in their head."
+      >
         {add}
         {mayEdit && <Button label="Start with the usual tasks" onPress={addUsualTasks} />}
       </EmptyState>
@@ -84,8 +99,22 @@ function Ordering({ tasks, edit }: Planning): ReactNode {
           <Card key={id} role="listitem" style={{ paddingTop: 16, paddingBottom: 4, gap: 0 }}>
             <Text variant="label">{title}</Text>
             <Inline style={{ columnGap: 24, rowGap: 0 }}>
-              <Button kind="quiet" icon={ArrowUp} label="Move up" spokenLabel={`Move up: ${title}`} disabled={!above} onPress={() => above && edit(moveTask(id, above.id))} />
-              <Button kind="quiet" icon={ArrowDown} label="Move down" spokenLabel={`Move down: ${title}`} disabled={!below} onPress={() => below && edit(moveTask(below.id, id))} />
+              <Button
+                kind="quiet"
+                icon={ArrowUp}
+                label="Move up"
+                spokenLabel={`Move up: ${title}`}
+                disabled={!above}
+                onPress={() => above && edit(moveTask(id, above.id))}
+              />
+              <Button
+                kind="quiet"
+                icon={ArrowDown}
+                label="Move down"
+                spokenLabel={`Move down: ${title}`}
+                disabled={!below}
+                onPress={() => below && edit(moveTask(below.id, id))}
+              />
             </Inline>
           </Card>
         );

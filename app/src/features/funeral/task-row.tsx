@@ -32,13 +32,20 @@ function Summary({ task, space, mayEdit }: Props): ReactNode {
   const tagged = !mayEdit || task.status === 'doing';
   return (
     <Stack gap={4} style={{ flexGrow: 1, flexShrink: 1 }}>
-      <Text variant={task.status === 'done' ? 'body' : 'label'} color={task.status === 'done' ? 'textSoft' : 'text'}>
+      <Text
+        variant={task.status === 'done' ? 'body' : 'label'}
+        color={task.status === 'done' ? 'textSoft' : 'text'}
+      >
         {task.title}
       </Text>
       {Boolean(assignee || due || tagged) && (
         <Inline style={{ rowGap: 4 }}>
           {tagged && (
-            <Tag text={STATUSES[task.status]} tone={task.status === 'todo' ? undefined : 'primary'} icon={task.status === 'done' ? Check : undefined} />
+            <Tag
+              text={STATUSES[task.status]}
+              tone={task.status === 'todo' ? undefined : 'primary'}
+              icon={task.status === 'done' ? Check : undefined}
+            />
           )}
           {assignee ? (
             <Text variant="small" style={{ fontFamily: type('excerpt').fontFamily }}>
@@ -88,7 +95,15 @@ export function TaskRow(props: Props): ReactNode {
       </Tappable>
       <Tappable
         to={{ screen: 'FuneralTask', params: { spaceId: space.id, id: task.id } }}
-        style={{ flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8, paddingVertical: 16, paddingRight: 16, borderRadius: RADIUS.card }}
+        style={{
+          flex: 1,
+          flexDirection: 'row',
+          alignItems: 'center',
+          gap: 8,
+          paddingVertical: 16,
+          paddingRight: 16,
+          borderRadius: RADIUS.card,
+        }}
       >
         <Summary {...props} />
         {textScale < 1.5 && <Icon glyph={ChevronRight} color="textSoft" />}

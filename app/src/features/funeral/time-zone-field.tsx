@@ -16,7 +16,10 @@ interface Props {
 }
 
 function plain(words: string): string {
-  return words.normalize('NFD').toLowerCase().replace(/[\u0300-\u036f\s_.'-]/g, '');
+  return words
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f\s_.'-]/g, '');
 }
 
 export function TimeZoneField({ value, onChange }: Props): ReactNode {
@@ -60,14 +63,26 @@ function ZoneSearch({ onChange }: Pick<Props, 'onChange'>): ReactNode {
 
   return (
     <Stack>
-      <Field label="Find a time zone" hint="Type its capital or largest city, such as Dublin or New York." value={typed} onChangeText={setTyped} autoCorrect={false} />
+      <Field
+        label="Find a time zone"
+        hint="Type its capital or largest city, such as Dublin or New York."
+        value={typed}
+        onChangeText={setTyped}
+        autoCorrect={false}
+      />
       {wanted !== '' && (
         <Loaded from={zones}>
           {() =>
             options.length === 0 ? (
               <Notice text="No time zone has that name. Please try the capital, or a bigger city on the same time." />
             ) : (
-              <Choice labelHidden label="Matching time zones" options={options.slice(0, MOST_MATCHES)} value={null} onChange={onChange} />
+              <Choice
+                labelHidden
+                label="Matching time zones"
+                options={options.slice(0, MOST_MATCHES)}
+                value={null}
+                onChange={onChange}
+              />
             )
           }
         </Loaded>

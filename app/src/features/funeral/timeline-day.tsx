@@ -17,7 +17,13 @@ export function useCalendarType(size: number): TextStyle {
 
 export function TaskDot({ done }: { done: boolean }): ReactNode {
   const { colors } = useTheme();
-  const ring = { width: 10, height: 10, borderRadius: RADIUS.round, borderWidth: 2, borderColor: colors.primary };
+  const ring = {
+    width: 10,
+    height: 10,
+    borderRadius: RADIUS.round,
+    borderWidth: 2,
+    borderColor: colors.primary,
+  };
   return <View style={[ring, done && { backgroundColor: colors.primary }]} />;
 }
 
@@ -33,7 +39,13 @@ export function Bead({ isToday, isService, size = BEAD, children }: BeadProps): 
   return (
     <View
       style={[
-        { width: size, height: size, borderRadius: RADIUS.round, alignItems: 'center', justifyContent: 'center' },
+        {
+          width: size,
+          height: size,
+          borderRadius: RADIUS.round,
+          alignItems: 'center',
+          justifyContent: 'center',
+        },
         isToday && { backgroundColor: colors.surface, borderWidth: 2, borderColor: colors.primary },
         isService && { backgroundColor: colors.memory },
       ]}
@@ -67,7 +79,14 @@ export function TimelineDay({ day, today, serviceDay, tasks, chosen, onChoose }:
       aria-label={spoken.filter(Boolean).join(', ')}
       onPress={onChoose}
       style={[
-        { flex: 1, minHeight: 64, alignItems: 'center', paddingVertical: 4, gap: 4, borderRadius: RADIUS.control },
+        {
+          flex: 1,
+          minHeight: 64,
+          alignItems: 'center',
+          paddingVertical: 4,
+          gap: 4,
+          borderRadius: RADIUS.control,
+        },
         chosen && { backgroundColor: colors.primarySoft },
       ]}
     >
@@ -90,7 +109,9 @@ export function TimelineDay({ day, today, serviceDay, tasks, chosen, onChoose }:
           {Number(day.slice(8))}
         </Text>
       </Bead>
-      <View style={{ flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 2, maxWidth: BEAD }}>
+      <View
+        style={{ flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 2, maxWidth: BEAD }}
+      >
         {tasks.slice(0, MOST_DOTS).map(({ id, status }) => (
           <TaskDot key={id} done={status === 'done'} />
         ))}

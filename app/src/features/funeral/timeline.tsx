@@ -34,8 +34,18 @@ export function Timeline(planning: Planning): ReactNode {
 
   if (marked.length === 0) {
     return (
-      <EmptyState icon={CalendarDays} title="See the days ahead" text="Once the service or a task has a date, the days are drawn here, with what falls on each.">
-        {mayEdit && <Button kind="main" label="Set the date" to={{ screen: 'FuneralDetails', params: { spaceId: space.id } }} />}
+      <EmptyState
+        icon={CalendarDays}
+        title="See the days ahead"
+        text="Once the service or a task has a date, the days are drawn here, with what falls on each."
+      >
+        {mayEdit && (
+          <Button
+            kind="main"
+            label="Set the date"
+            to={{ screen: 'FuneralDetails', params: { spaceId: space.id } }}
+          />
+        )}
       </EmptyState>
     );
   }
@@ -60,7 +70,12 @@ export function Timeline(planning: Planning): ReactNode {
                   </Text>
                   <View style={{ flexDirection: 'row' }}>
                     {week.days.map((day) => (
-                      <Text key={day} color="textSoft" allowFontScaling={false} style={[weekdayType, { flex: 1 }]}>
+                      <Text
+                        key={day}
+                        color="textSoft"
+                        allowFontScaling={false}
+                        style={[weekdayType, { flex: 1 }]}
+                      >
                         {formatDay(day, { weekday: 'narrow' })}
                       </Text>
                     ))}
@@ -69,7 +84,15 @@ export function Timeline(planning: Planning): ReactNode {
               )}
               <View style={{ flexDirection: 'row' }}>
                 {week.days.map((day) => (
-                  <TimelineDay key={day} day={day} today={today} serviceDay={plan.date} tasks={dueOn(day)} chosen={day === chosen} onChoose={() => choose(day)} />
+                  <TimelineDay
+                    key={day}
+                    day={day}
+                    today={today}
+                    serviceDay={plan.date}
+                    tasks={dueOn(day)}
+                    chosen={day === chosen}
+                    onChoose={() => choose(day)}
+                  />
                 ))}
               </View>
             </Fragment>
@@ -91,7 +114,8 @@ export function Timeline(planning: Planning): ReactNode {
         )}
         {undated > 0 && (
           <Text variant="small" color="textSoft">
-            {undated === 1 ? 'One task has no date, so it is' : `${undated} tasks have no date, so they are`} only under Tasks.
+            {undated === 1 ? 'One task has no date, so it is' : `${undated} tasks have no date, so they are`}{' '}
+            only under Tasks.
           </Text>
         )}
       </Section>

@@ -24,7 +24,11 @@ export function totalsOf(costs: Cost[]): Totals {
     if (cost.repaid) payer.repaid += amountOf(cost) ?? 0;
     payers.set(cost.paidBy.toLowerCase(), payer);
   }
-  return { expected: sum(costs), billed: sum(costs.filter(({ actual }) => actual !== null)), payers: [...payers.values()] };
+  return {
+    expected: sum(costs),
+    billed: sum(costs.filter(({ actual }) => actual !== null)),
+    payers: [...payers.values()],
+  };
 }
 
 export function againstBudget(expected: number, { budget, currency }: Plan): string | undefined {

@@ -8,7 +8,8 @@ export interface Week {
 
 /** The weeks that hold the marked days. One or two empty weeks between them stay, so that distance still shows. */
 export function weeksAround(marked: string[], firstWeekday: number): Week[] {
-  const startOf = (day: string): string => addDays(day, -((new Date(day).getUTCDay() - firstWeekday + 7) % 7));
+  const startOf = (day: string): string =>
+    addDays(day, -((new Date(day).getUTCDay() - firstWeekday + 7) % 7));
   const week = (start: string, skipped = 0): Week => ({
     days: Array.from({ length: 7 }, (_, index) => addDays(start, index)),
     skipped,

@@ -34,7 +34,8 @@ export function ownTime({ date, time, timeZone }: Plan, readerZone: string): str
   if (!date || !time) return undefined;
   const own = wallClock(instantOf(date, time, timeZone), readerZone);
   if (own.day === date && own.time === time) return undefined;
-  const otherDay = own.day === date ? '' : ` on ${formatDay(own.day, { weekday: 'long', day: 'numeric', month: 'long' })}`;
+  const otherDay =
+    own.day === date ? '' : ` on ${formatDay(own.day, { weekday: 'long', day: 'numeric', month: 'long' })}`;
   return `${clockTime(own.time)}${otherDay} where you are`;
 }
 

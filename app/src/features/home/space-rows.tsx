@@ -20,7 +20,11 @@ export function SpaceRows(): ReactNode {
         tone="memory"
         title={person ? nameOf(person) : 'Remember together'}
         titleVariant="name"
-        hint={person ? 'Make a space to plan and remember together' : 'Start a space with your relatives, or join theirs'}
+        hint={
+          person
+            ? 'Make a space to plan and remember together'
+            : 'Start a space with your relatives, or join theirs'
+        }
         leading={<Portrait name={person?.name ?? ''} photoId={person?.photoId ?? null} />}
         to={{ screen: person ? 'NewSpace' : 'Family' }}
       />

@@ -7,7 +7,10 @@ export const costs = {
     editPlan(context, input, async (trx) => {
       const order = await placeFor(trx, 'funeralCosts', input);
       if (order === undefined) return;
-      await trx.insertInto('funeralCosts').values({ ...input, order }).execute();
+      await trx
+        .insertInto('funeralCosts')
+        .values({ ...input, order })
+        .execute();
     }),
   ),
 
@@ -25,7 +28,11 @@ export const costs = {
 
   deleteCost: signedIn.funeral.deleteCost.handler(({ context, input }) =>
     editPlan(context, input, (trx) =>
-      trx.deleteFrom('funeralCosts').where('spaceId', '=', input.spaceId).where('id', '=', input.id).execute(),
+      trx
+        .deleteFrom('funeralCosts')
+        .where('spaceId', '=', input.spaceId)
+        .where('id', '=', input.id)
+        .execute(),
     ),
   ),
 };

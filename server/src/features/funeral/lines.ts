@@ -9,7 +9,11 @@ export function editPlan(
   { spaceId }: { spaceId: string },
   work: (trx: Db) => Promise<unknown>,
 ): Promise<void> {
-  return writeInSpace(context, { spaceId, action: 'editPlan', topic: 'funeral' }, async (trx) => void (await work(trx)));
+  return writeInSpace(
+    context,
+    { spaceId, action: 'editPlan', topic: 'funeral' },
+    async (trx) => void (await work(trx)),
+  );
 }
 
 /** The place for a new task or cost, at the end of its list. There is none if the list has that id already. */
@@ -21,7 +25,9 @@ export async function placeFor(
   const lines = await trx.selectFrom(table).select(['id', 'order']).where('spaceId', '=', spaceId).execute();
   if (lines.some((line) => line.id === id)) return undefined;
   if (lines.length >= MAX_LINES) {
-    throw new ORPCError('CONFLICT', { message: `This list holds up to ${MAX_LINES}. Please delete one first.` });
+    throw new ORPCError('CONFLICT', {
+      message: `This list holds up to ${MAX_LINES}. Please delete one first.`,
+    });
   }
   return Math.max(0, ...lines.map(({ order }) => order)) + 1;
 }

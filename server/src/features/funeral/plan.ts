@@ -7,7 +7,11 @@ export const plan = {
   get: signedIn.funeral.get.handler(async ({ context: { db, user }, input: { spaceId } }) => {
     await requireRole(db, user.id, spaceId, 'read');
     const [plan, tasks, costs] = await Promise.all([
-      db.selectFrom('funeralPlans').selectAll().where('spaceId', '=', spaceId).executeTakeFirstOrThrow(noSuchSpace),
+      db
+        .selectFrom('funeralPlans')
+        .selectAll()
+        .where('spaceId', '=', spaceId)
+        .executeTakeFirstOrThrow(noSuchSpace),
       db.selectFrom('funeralTasks').selectAll().where('spaceId', '=', spaceId).orderBy('order').execute(),
       db.selectFrom('funeralCosts').selectAll().where('spaceId', '=', spaceId).orderBy('order').execute(),
     ]);
@@ -29,7 +33,9 @@ export const plan = {
         .executeTakeFirstOrThrow();
       if (saved.notes === input.notes) return;
       if (saved.notesVersion !== input.notesVersion) {
-        throw new ORPCError('CONFLICT', { message: 'Someone else saved the notes first. Your words are still here.' });
+        throw new ORPCError('CONFLICT', {
+          message: 'Someone else saved the notes first. Your words are still here.',
+        });
       }
       await trx
         .updateTable('funeralPlans')

@@ -10,7 +10,9 @@ function deleted(): Error {
 
 async function checkAssignee(trx: Db, task: { spaceId: string; assigneeId?: string | null }): Promise<void> {
   if (!task.assigneeId || (await roleIn(trx, task.assigneeId, task.spaceId))) return;
-  throw new ORPCError('CONFLICT', { message: 'That person is not in this space now. Please choose someone else.' });
+  throw new ORPCError('CONFLICT', {
+    message: 'That person is not in this space now. Please choose someone else.',
+  });
 }
 
 export const tasks = {
@@ -19,7 +21,10 @@ export const tasks = {
       const order = await placeFor(trx, 'funeralTasks', input);
       if (order === undefined) return;
       await checkAssignee(trx, input);
-      await trx.insertInto('funeralTasks').values({ ...input, order }).execute();
+      await trx
+        .insertInto('funeralTasks')
+        .values({ ...input, order })
+        .execute();
     }),
   ),
 
@@ -49,7 +54,9 @@ export const tasks = {
       if (!earlier || !later) throw deleted();
       await trx
         .updateTable('funeralTasks')
-        .set((row) => ({ order: row.case().when('id', '=', input.id).then(earlier.order).else(later.order).end() }))
+        .set((row) => ({
+          order: row.case().when('id', '=', input.id).then(earlier.order).else(later.order).end(),
+        }))
         .where('spaceId', '=', input.spaceId)
         .where('id', 'in', pair)
         .execute();
@@ -58,7 +65,11 @@ export const tasks = {
 
   deleteTask: signedIn.funeral.deleteTask.handler(({ context, input }) =>
     editPlan(context, input, (trx) =>
-      trx.deleteFrom('funeralTasks').where('spaceId', '=', input.spaceId).where('id', '=', input.id).execute(),
+      trx
+        .deleteFrom('funeralTasks')
+        .where('spaceId', '=', input.spaceId)
+        .where('id', '=', input.id)
+        .execute(),
     ),
   ),
 };

@@ -1,8 +1,21 @@
 import { writeInSpace } from '../../core/access';
+import { copyPortrait } from '../../core/files';
 import { deleteSpace } from '../../core/memberships';
-import { signedIn } from '../../core/procedures';
+import { signedIn, type UserContext } from '../../core/procedures';
+import type { Db } from '../../db/connect';
 import { admit, lockUser } from './admit';
+import { usualCurrency } from './currency';
 import { readSpace, readSpaces } from './read';
+
+async function setPortrait(
+  context: UserContext,
+  trx: Db,
+  spaceId: string,
+  chosenId: string | null,
+): Promise<void> {
+  const photoId = await copyPortrait(context, trx, { photoId: chosenId, userId: context.user.id, spaceId });
+  await trx.updateTable('spaces').set({ photoId }).where('id', '=', spaceId).execute();
+}
 
 export const details = {
   list: signedIn.spaces.list.handler(({ context: { db, user } }) => readSpaces(db, user.id)),
@@ -23,7 +36,11 @@ export const details = {
         .executeTakeFirst();
       if (made) {
         await admit(trx, context, made.id, 'owner');
-        await trx.insertInto('funeralPlans').values({ spaceId: made.id, timeZone: user.timeZone }).execute();
+        await trx
+          .insertInto('funeralPlans')
+          .values({ spaceId: made.id, timeZone: user.timeZone, currency: usualCurrency(user.region) })
+          .execute();
+        if (photoId) await setPortrait(context, trx, made.id, photoId);
       }
       return readSpace(trx, user.id, fields.id);
     });
@@ -33,6 +50,7 @@ export const details = {
     writeInSpace(context, { spaceId, action: 'manageSpace', topic: 'details' }, async (trx) => {
       if (Object.keys(fields).length > 0)
         await trx.updateTable('spaces').set(fields).where('id', '=', spaceId).execute();
+      if (photoId !== undefined) await setPortrait(context, trx, spaceId, photoId);
       return readSpace(trx, context.user.id, spaceId);
     }),
   ),
