@@ -16,10 +16,11 @@ const SILENCE_MS = 120_000;
 
 const PhotoAddress = z.object({ id: Id, size: PhotoSize });
 
+/** What someone uploaded stays theirs to export, even after they have left the space. */
 async function maySee(db: Db, userId: string, id: string): Promise<boolean> {
   const photo = await db.selectFrom('files').selectAll().where('id', '=', id).executeTakeFirst();
-  if (photo?.spaceId) return (await roleIn(db, userId, photo.spaceId)) !== undefined;
-  return photo?.purpose === 'portrait' && photo.userId === userId;
+  if (!photo || photo.purpose === 'vault') return false;
+  return photo.uploadedBy === userId || Boolean(photo.spaceId && (await roleIn(db, userId, photo.spaceId)));
 }
 
 export function filesPlugin(http: FastifyInstance, services: Services): void {

@@ -1,0 +1,140 @@
+import type { VisitorMemory } from '@grief/shared/contract/memorial';
+import { html, type Html } from '@grief/shared/html';
+import { datesOf } from '@grief/shared/life-dates';
+import { titleOf, type Visit } from '../visit';
+import { page } from './document';
+import { memoryForm } from './forms';
+import { markdown } from './markdown';
+import { album, photoPath, type Print } from './photos';
+import { donations, hasService, isOver, service } from './service';
+
+interface Extras {
+  prints: Print[];
+  memories: VisitorMemory[];
+  origin: string;
+  now: Date;
+}
+
+type Section = [id: string, title: string, body: Html | false];
+
+function linkPreview(visit: Visit, { prints, origin }: Extras): Html {
+  const pictureId = visit.portraitId ?? prints[0]?.id;
+  const description = [datesOf(visit, visit.locale), visit.headline].filter(Boolean).join(' · ');
+  return html`<meta property="og:type" content="website" />
+    <meta property="og:title" content="${titleOf(visit)}" />
+    <meta property="og:url" content="${origin + visit.path}" />
+    <meta property="og:description" content="${description || 'A page to remember them by.'}" />
+    ${pictureId && html`<meta property="og:image" content="${origin + photoPath(visit, pictureId, 'small')}" />`}
+    <meta name="twitter:card" content="summary" />`;
+}
+
+/** A round-headed window that holds their portrait, or else their initial. */
+function opening(visit: Visit): Html {
+  const { name, headline, portraitId } = visit;
+  const dates = datesOf(visit, visit.locale)?.split(/ (?=to )/);
+  return html`<header class="opening">
+    ${
+      portraitId
+        ? html`<div class="window">
+            <img
+              src="${photoPath(visit, portraitId, 'thumbnail')}"
+              alt="${name || 'Their photo'}"
+              fetchpriority="high"
+            />
+          </div>`
+        : html`<div class="window plain" aria-hidden="true">
+            <span>${/\p{L}\p{M}*/u.exec(name)?.[0].toUpperCase()}</span>
+          </div>`
+    }
+    ${name && html`<p class="lead-in">In memory of</p>`}
+    <h1 dir="auto" class="${name.length > 28 && 'long'}">${name || 'In memory'}</h1>
+    ${dates && html`<p class="dates">${dates.map((part) => html`<span>${part}</span> `)}</p>`}
+    ${
+      headline &&
+      html`<hr />
+        <p class="headline" dir="auto">${headline}</p>`
+    }
+  </header>`;
+}
+
+function life({ bio }: Visit): Html {
+  // A dropped capital needs a Latin letter, and enough lines to sit in.
+  const dropped = /^[A-Z].{160}/.test(bio.trim());
+  return html`<div class="life ${dropped && 'dropped'}">${markdown(bio)}</div>`;
+}
+
+function quotation(text: string, caption: Html | false): Html {
+  return html`<figure>
+    <blockquote class="typed" dir="auto">${text}</blockquote>
+    ${caption && html`<figcaption>${caption}</figcaption>`}
+  </figure>`;
+}
+
+function stories(visit: Visit): Html {
+  return html`<div class="quotations">
+    ${visit.stories.map(({ text, author }) => quotation(text, author !== '' && html`<bdi>${author}</bdi>`))}
+  </div>`;
+}
+
+function visitorMemories({ path }: Visit, memories: VisitorMemory[]): Html {
+  const caption = ({ id, name }: VisitorMemory): Html =>
+    html`<bdi>${name}</bdi>
+      <a class="soft on-screen" href="${path}/report?memory=${id}" aria-label="Report the memory from ${name}"
+        >Report</a
+      >`;
+  return html`<div class="quotations visitors">
+    ${memories.map((memory) => quotation(memory.text, caption(memory)))}
+  </div>`;
+}
+
+function sectionsOf(visit: Visit, { prints, memories, now }: Extras): Section[] {
+  const over = isOver(visit, now);
+  const theService: Section = ['service', 'The service', hasService(visit) && service(visit, over)];
+  const theirLife: Section[] = [
+    ['life', 'Their life', visit.bio.trim() !== '' && life(visit)],
+    ['photos', 'Photos', prints.length > 0 && album(visit, prints)],
+    ['stories', 'Stories', visit.stories.length > 0 && stories(visit)],
+    ['memories', 'From friends', memories.length > 0 && visitorMemories(visit, memories)],
+  ];
+  const sections: Section[] = [
+    // Until the service has been held, it is what most visitors have come to find out.
+    ...(over ? [...theirLife, theService] : [theService, ...theirLife]),
+    ['donations', 'Donations', Boolean(visit.donationCause || visit.donationUrl) && donations(visit)],
+    ['share', 'Share a memory', visit.acceptsMemories && memoryForm(visit)],
+  ];
+  return sections.filter(([, , body]) => body);
+}
+
+export function memorialPage(visit: Visit, extras: Extras): Html {
+  const sections = sectionsOf(visit, extras);
+  const published = visit.edition === 'published';
+  const body = html`${
+      !published &&
+      html`<aside class="preview">
+        This is a preview of the draft. Its link stops working within two hours, so please don't send it on.
+      </aside>`
+    }
+    ${opening(visit)}
+    ${
+      sections.length > 2 &&
+      html`<nav class="contents on-screen" aria-label="On this page">
+        ${sections.map(([id, title]) => html`<a href="#${id}">${title}</a>`)}
+      </nav>`
+    }
+    <main>
+      ${sections.map(
+        ([id, title, inside]) =>
+          html`<section id="${id}">
+            <h2>${title}</h2>
+            ${inside}
+          </section>`,
+      )}
+    </main>
+    <footer class="soft on-screen">
+      <span>Made by the family with Grief Support Companion</span>
+      ${published && html`<a href="${visit.path}/report">Report this page</a>`}
+    </footer>`;
+  return published
+    ? page(titleOf(visit), body, linkPreview(visit, extras))
+    : page('Preview of the memorial page', body);
+}
