@@ -77,12 +77,14 @@ async function readGazetteer(): Promise<Gazetteer> {
     const square = squareOf((lats[id] = Number(lat)), (lons[id] = Number(lon)));
     if (!squares.get(square)?.push(id)) squares.set(square, [id]);
 
+    // Such as NYC and LA.
+    const initials = Number(population) > 500_000 && name.replace(/[^A-Z]/g, '');
     const own = [nameKey(name), nameKey(plainName)];
     const all = new Set([
       ...own,
       ...others
         .split(',')
-        .filter((other) => !NOT_A_NAME.test(other))
+        .filter((other) => !NOT_A_NAME.test(other) || other === initials)
         .map(nameKey),
     ]);
     for (const key of all) names.add(key, own.includes(key) ? id : -id);

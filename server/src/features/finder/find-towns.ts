@@ -6,6 +6,7 @@ type Match = ReturnType<Gazetteer['named']>[number];
 type LookUp = (key: string) => Match[];
 
 const MOST_WORDS = 10;
+const MOST_PARTS = 6;
 
 export function wordsOf(text: string): string[] {
   return text.split(/[\s,;/()]+/).filter(nameKey);
@@ -36,16 +37,17 @@ export function findTowns(gazetteer: Gazetteer, text: string, home: string | und
   const allowingSlip: LookUp = (key) =>
     key.length < 5 || key.length > 30 ? [] : [...slipsOf(key)].flatMap(gazetteer.named).filter(isKnown);
 
-  // An address may start with a street, which is passed over.
-  const readings = text
-    .split(',')
-    .slice(-5)
-    .map((_, first, parts) => wordsOf(parts.slice(first).join()));
-  for (const words of readings) {
-    for (const lookUp of [gazetteer.named, allowingSlip]) {
-      const towns = readAsTown(words, lookUp);
-      if (towns.length > 0) return towns.sort((a, b) => likelihood(b, home) - likelihood(a, home));
-    }
-  }
-  return [];
+  // In an address the town may be any of the parts. It is the one that most of the later parts agree with.
+  const parts = text.split(',').map(wordsOf).slice(0, MOST_PARTS);
+  const candidates = parts.flatMap((words, index) => {
+    const exact = readAsTown(words, gazetteer.named);
+    return (
+      (exact.length > 0 ? exact : readAsTown(words, allowingSlip))
+        // There is a village called Uk in Russia, and an England in Arkansas.
+        .filter((town) => index === 0 || town.country === home || town.population >= 20_000)
+        .map((town) => ({ ...town, agreeing: parts.slice(index + 1).filter((later) => describes(later, town)).length }))
+    );
+  });
+  const most = Math.max(...candidates.map(({ agreeing }) => agreeing));
+  return candidates.filter(({ agreeing }) => agreeing === most).sort((a, b) => likelihood(b, home) - likelihood(a, home));
 }

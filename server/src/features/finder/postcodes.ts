@@ -20,7 +20,8 @@ function readLine(line: string): Postcode {
   return {
     country,
     code: code.toUpperCase().replace(/[\s-]/g, ''),
-    town,
+    // Canada's rows list every neighbourhood in brackets.
+    town: town.replace(/ \(.*/, ''),
     region,
     lat: parseFloat(lat),
     lon: parseFloat(lon),

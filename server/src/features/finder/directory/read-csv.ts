@@ -32,11 +32,10 @@ function findHeader(text: string): { delimiter: string; index: number } {
   throw new FileError('it has no header row with the columns name, lat and lon');
 }
 
-/** Takes a decimal comma, a typeset minus, a degree sign and a compass letter. No coordinate has thousands. */
+/** Takes a decimal comma, any way of writing minus, a degree sign and a compass letter. No coordinate has thousands. */
 function readNumber(cell: string): number {
-  const [, minus, digits, compass] =
-    /^'?\+?([-−–])?\s*(\d*[.,]?\d+(?:e[-+]?\d+)?)\s*°?\s*([NSEW])?$/i.exec(cell) ?? [];
-  return Number(digits?.replace(',', '.')) * (minus || /[SW]/i.test(compass ?? '') ? -1 : 1);
+  const [, before, digits, after] = /^(['+(\-−–\s]*)(\d*[.,]?\d+(?:e[-+]?\d+)?)([)\-°NSEW\s]*)$/i.exec(cell.normalize('NFKC')) ?? [];
+  return Number(digits?.replace(',', '.')) * (/[(\-−–SW]/i.test(`${before}${after}`) ? -1 : 1);
 }
 
 /** Exports from Overture and OpenStreetMap are known by their own category names. */
