@@ -30,6 +30,13 @@ export function addDays(day: string, days: number): string {
   return new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
 }
 
+/** A day that the month does not have becomes its last. */
+export function addMonths(day: string, months: number): string {
+  const from = new Date(day);
+  const [year, month] = [from.getUTCFullYear(), from.getUTCMonth() + months];
+  return new Date(Math.min(Date.UTC(year, month, from.getUTCDate()), Date.UTC(year, month + 1, 0))).toISOString().slice(0, 10);
+}
+
 export function daysBetween(from: string, to: string): number {
   return Math.round((Date.parse(to) - Date.parse(from)) / DAY_MS);
 }

@@ -2,7 +2,7 @@ import type * as z from 'zod';
 import { BreathingSession } from './breathing-session';
 import { CarePlanItem } from './care-plan-item';
 import { Checklist, ChecklistTick } from './checklist';
-import { HardDate } from './hard-date';
+import { HardDate, HardDateChoices } from './hard-date';
 import { Person } from './person';
 import { TributeDraft } from './tribute-draft';
 import { CheckIn, JournalEntry, Letter } from './writing';
@@ -19,6 +19,7 @@ export const KINDS = {
   checklist: { schema: Checklist, prose: false },
   checklistTick: { schema: ChecklistTick, prose: false },
   hardDate: { schema: HardDate, prose: false },
+  hardDateChoices: { schema: HardDateChoices, prose: false },
 } as const;
 
 export type Kind = keyof typeof KINDS;

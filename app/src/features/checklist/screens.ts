@@ -2,8 +2,10 @@ import type { Screens } from '../../routes';
 
 declare module '../../routes' {
   interface Routes {
-    Checklist: undefined;
+    Checklist: { personId?: string } | undefined;
   }
 }
 
-export const checklistScreens: Screens = {};
+export const checklistScreens: Screens = {
+  Checklist: { path: 'what-now', title: 'What do I do now?', load: async () => (await import('./checklist-screen')).ChecklistScreen },
+};

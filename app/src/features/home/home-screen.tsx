@@ -1,22 +1,19 @@
 import { formatDay } from '@grief/shared/dates';
-import ListChecks from 'lucide-react-native/icons/list-checks';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { HardDateCard } from '../../data/hard-date-card';
 import { useToday } from '../../data/locale';
 import { usePeople } from '../../data/people';
 import { SyncNotice } from '../../data/records/sync-notice';
 import { useProfile } from '../../data/user-data';
 import { Button } from '../../ui/button';
-import { Row } from '../../ui/card';
-import { IconBadge } from '../../ui/icon';
 import { Grid, Section, Stack } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { useIsWide, useTheme } from '../../ui/theme';
 import { CarePlanStep } from './care-plan-step';
 import { CheckInCard } from './check-in-card';
-import { FirstSteps } from './first-steps';
-import { HardDateCard } from './hard-date-card';
+import { ChecklistRow, FirstSteps } from './first-steps';
 import { PasskeyOffer } from './passkey-offer';
 import { SpaceRows } from './space-rows';
 import { Tile } from './tile';
@@ -55,12 +52,7 @@ export function HomeScreen(): ReactNode {
       {toolGroups(focus, people?.length === 1 ? people[0]?.data.name : undefined).map((group) => (
         <Section key={group.title} title={group.title}>
           {group === PRACTICAL && (
-            <Row
-              title="What do I do now?"
-              hint="The next few steps, and what can wait"
-              leading={<IconBadge glyph={ListChecks} />}
-              to={{ screen: 'Checklist' }}
-            />
+            <ChecklistRow />
           )}
           <Grid least={154} columns={[4, 2]}>
             {group.tools.map((tool) => (

@@ -1,0 +1,67 @@
+import { STAGES, type Count, type Step } from '@grief/shared/checklist-content';
+import { addDays, addMonths, daysBetween } from '@grief/shared/dates';
+import type { Checklist, Circumstance } from '@grief/shared/records/checklist';
+import { EVERYWHERE, GUIDES } from './guides';
+
+/** After this many days, the first hours' steps are no longer put first. */
+const FIRST_HOURS_DAYS = 3;
+const SOON_DAYS = 7;
+
+export interface PlannedStep extends Step {
+  /** Only when the day of its own starting event is known. */
+  due?: string;
+  /** An investigation has stopped its clock. */
+  waiting: boolean;
+  /** Its moment has gone by, so it has probably been seen to. */
+  earlier: boolean;
+}
+
+/** Public holidays are not known, so working days may give a date that is early, and never one that is late. */
+function countFrom(day: string, { amount, unit }: Count): string {
+  if (unit === 'days') return addDays(day, amount);
+  if (unit === 'months') return addMonths(day, amount);
+  if (unit === 'monthEnds') return addDays(addMonths(`${day.slice(0, 8)}01`, amount + 1), -1);
+  let due = day;
+  for (let left = amount; left > 0; ) {
+    due = addDays(due, 1);
+    if (new Date(due).getUTCDay() % 6 !== 0) left--;
+  }
+  return due;
+}
+
+/** Every step that a person's places could call for, in the order that they usually come. */
+export function possibleSteps({ diedIn, livedIn }: Pick<Checklist, 'diedIn' | 'livedIn'>): Step[] {
+  const [died, lived] = [GUIDES[diedIn], GUIDES[livedIn]];
+  const formalities = died.died.filter((step) => step.beforeBurial);
+  return [
+    ...[...formalities, ...EVERYWHERE, ...died.died.filter((step) => !step.beforeBurial)].map((step) => ({ link: died.authority, ...step })),
+    ...lived.lived.map((step) => ({ link: lived.authority, ...step })),
+  ];
+}
+
+/** The steps for one death, most pressing first. */
+export function planSteps(checklist: Checklist, today: string): PlannedStep[] {
+  const { circumstances, days } = checklist;
+  const has = (circumstance: Circumstance): boolean => circumstances.includes(circumstance);
+  const firstHoursOver = daysBetween(days.death ?? today, today) > FIRST_HOURS_DAYS;
+
+  function plan(step: Step): PlannedStep {
+    const { count, waitsForInvestigation = false } = step.deadline ?? {};
+    const waiting = waitsForInvestigation && has('investigation');
+    const start = count && !waiting && days[count.from];
+    const earlier = firstHoursOver && step.stage === 'hours' && !step.only.includes('quickBurial');
+    return { ...step, waiting, earlier, due: start ? countFrom(start, count) : undefined };
+  }
+
+  function urgency({ stage, due, beforeBurial, only }: PlannedStep): number {
+    if (only.includes('quickBurial')) return -1;
+    const daysLeft = due ? daysBetween(today, due) : Infinity;
+    const pressing = (beforeBurial && has('quickBurial')) || Math.abs(daysLeft) <= SOON_DAYS;
+    return Math.min(STAGES.indexOf(stage), pressing ? 0.5 : Infinity);
+  }
+
+  return possibleSteps(checklist)
+    .filter(({ only, unless }) => only.every(has) && !unless.some(has))
+    .map(plan)
+    .sort((a, b) => urgency(a) - urgency(b));
+}

@@ -1,0 +1,49 @@
+import { newId } from '@grief/shared/ids';
+import { HardDate } from '@grief/shared/records/hard-date';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactNode } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useRecords } from '../../data/records/hooks';
+import type { Saved } from '../../data/records/shelf';
+import { useAction } from '../../data/use-action';
+import { useUserData } from '../../data/user-data';
+import { useDevice } from '../../device/context';
+import type { ScreenProps } from '../../routes';
+import { Button } from '../../ui/button';
+import { Checkbox } from '../../ui/choice';
+import { FormField } from '../../ui/form-field';
+import { Notice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+import { LoadingScreen } from '../../ui/screen-boundary';
+import { useLeaveGuard } from '../../ui/use-leave-guard';
+
+export function HardDateScreen({ route }: ScreenProps<'HardDate'>): ReactNode {
+  const dates = useRecords('hardDate');
+  if (!dates) return <LoadingScreen />;
+  const saved = dates.find(({ id }) => id === route.params?.id);
+  return <Details key={saved?.id} saved={saved} />;
+}
+
+function Details({ saved }: { saved: Saved<'hardDate'> | undefined }): ReactNode {
+  const { DateField } = useDevice();
+  const { records } = useUserData();
+  const [from] = useState(() => saved ?? { id: newId(), revs: [], data: { label: '', date: '', yearly: true } });
+  const { control, handleSubmit, formState } = useForm({ resolver: zodResolver(HardDate), defaultValues: from.data });
+  const leave = useLeaveGuard(formState.isDirty);
+  const save = useAction((date: HardDate | null) => records.save('hardDate', from, date).then(() => leave()));
+
+  return (
+    <Screen title={saved ? 'Change this date' : 'Add a date'}>
+      <FormField control={control} name="label" serif label="What is the day?" hint="Such as Our wedding day, or The due date." />
+      <Controller
+        control={control}
+        name="date"
+        render={({ field, fieldState }) => <DateField label="When is it?" value={field.value || null} onChange={(day) => field.onChange(day ?? '')} error={fieldState.error?.message} />}
+      />
+      <Controller control={control} name="yearly" render={({ field }) => <Checkbox label="Every year" value={field.value} onChange={field.onChange} />} />
+      <Notice tone="danger" text={save.error} />
+      <Button kind="main" label="Save" busy={save.busy} onPress={handleSubmit((date) => save.run(date))} />
+      {saved && <Button kind="quietDanger" label="Remove this date" onPress={() => save.run(null)} />}
+    </Screen>
+  );
+}

@@ -1,5 +1,0 @@
-import type { ReactNode } from 'react';
-
-export function HardDateCard(): ReactNode {
-  return null;
-}
