@@ -28,7 +28,6 @@ import { passkeys } from './features/passkeys/router';
 import { premiumPlugin } from './features/premium/plugin';
 import { premium } from './features/premium/router';
 import { profile } from './features/profile/router';
-import { spacesPlugin } from './features/spaces/plugin';
 import { spaces } from './features/spaces/router';
 import { sync } from './features/sync/router';
 import { tributes } from './features/tributes/router';
@@ -72,7 +71,6 @@ export const plugins: ((http: FastifyInstance, services: Services) => void | Pro
   memorialPlugin,
   passkeysPlugin,
   premiumPlugin,
-  spacesPlugin,
   vaultPlugin,
   webPlugin,
 ];
