@@ -3,6 +3,7 @@ import { SmartCoercionHandlerPlugin } from '@orpc/json-schema';
 import { OpenAPIGenerator } from '@orpc/openapi';
 import { OpenAPIHandler } from '@orpc/openapi/fastify';
 import { onError, ORPCError, ValidationError } from '@orpc/server';
+import { ResponseCompressionHandlerPlugin } from '@orpc/server/plugins';
 import type { FastifyInstance } from 'fastify';
 import { describeError } from './core/logging';
 import type { Services } from './core/services';
@@ -13,7 +14,7 @@ const MAX_BODY_BYTES = 8 * 1024 * 1024;
 /** Serves the contract's routes under /api. */
 export function serveApi(http: FastifyInstance, services: Services): void {
   const handler = new OpenAPIHandler(router, {
-    plugins: [new SmartCoercionHandlerPlugin()],
+    plugins: [new SmartCoercionHandlerPlugin(), new ResponseCompressionHandlerPlugin({ threshold: 16_384 })],
     clientInterceptors: [
       onError((error, { path }) => {
         if (!(error instanceof ORPCError) || error.code === 'INTERNAL_SERVER_ERROR') {

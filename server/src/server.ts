@@ -1,9 +1,11 @@
 import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import type { Logger } from 'pino';
 import { serveApi } from './api';
 import { SetupError, type Config } from './config';
 import { createAi } from './core/ai/ai';
+import { answerError } from './core/answer-error';
 import type { BaseServices } from './core/base-services';
 import { createEvents } from './core/events';
 import { createJobs } from './core/jobs';
@@ -50,6 +52,16 @@ export async function createServer(config: Config, ports: Ports, log: Logger): P
     // Addresses can hold places, invite codes and memorial links.
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: config.TRUST_PROXY,
+  });
+  http.setErrorHandler(answerError);
+  await http.register(helmet, {
+    // The web app and the memorials each replace this with a policy of their own.
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+    },
+    crossOriginResourcePolicy: { policy: 'same-site' },
+    strictTransportSecurity: { includeSubDomains: false },
   });
   await http.register(cors, {
     origin: [appUrl],

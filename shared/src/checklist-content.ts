@@ -20,7 +20,13 @@ export const Step = z.strictObject({
   title: z.string(),
   text: z.string(),
   /** It has a count only where the sources agree on one. */
-  deadline: z.strictObject({ words: z.string(), count: Count.optional(), waitsForInvestigation: z.boolean().optional() }).optional(),
+  deadline: z
+    .strictObject({
+      words: z.string(),
+      count: Count.optional(),
+      waitsForInvestigation: z.boolean().optional(),
+    })
+    .optional(),
   /** Who usually does it. */
   by: z.string().optional(),
   phone: z.string().optional(),

@@ -34,7 +34,9 @@ export function addDays(day: string, days: number): string {
 export function addMonths(day: string, months: number): string {
   const from = new Date(day);
   const [year, month] = [from.getUTCFullYear(), from.getUTCMonth() + months];
-  return new Date(Math.min(Date.UTC(year, month, from.getUTCDate()), Date.UTC(year, month + 1, 0))).toISOString().slice(0, 10);
+  return new Date(Math.min(Date.UTC(year, month, from.getUTCDate()), Date.UTC(year, month + 1, 0)))
+    .toISOString()
+    .slice(0, 10);
 }
 
 export function daysBetween(from: string, to: string): number {

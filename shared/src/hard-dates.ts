@@ -22,13 +22,23 @@ function occasionsOf(id: string, { name, birthDate, deathDate }: Person, today: 
   // A baby who died on the day of their birth has the one day.
   const dates = [
     { key: `${id}/birthday`, title: name ? `${whose} birthday` : 'Their birthday', date: birthDate },
-    { key: `${id}/anniversary`, title: `The anniversary of ${whose} death`, date: deathDate === birthDate ? null : deathDate },
+    {
+      key: `${id}/anniversary`,
+      title: `The anniversary of ${whose} death`,
+      date: deathDate === birthDate ? null : deathDate,
+    },
   ];
-  return dates.flatMap(({ date, ...occasion }) => (date ? { ...occasion, day: nextYearly(date, today, 1) } : []));
+  return dates.flatMap(({ date, ...occasion }) =>
+    date ? { ...occasion, day: nextYearly(date, today, 1) } : [],
+  );
 }
 
 /** Every hard date, soonest first. */
-export function listOccasions(people: { id: string; data: Person }[], added: { id: string; data: HardDate }[], today: string): Occasion[] {
+export function listOccasions(
+  people: { id: string; data: Person }[],
+  added: { id: string; data: HardDate }[],
+  today: string,
+): Occasion[] {
   return [
     ...people.flatMap(({ id, data }) => occasionsOf(id, data, today)),
     ...added.map(({ id, data: { label, date, yearly } }) => ({

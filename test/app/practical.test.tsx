@@ -7,7 +7,10 @@ import { openApp, press, server, type } from './phone';
 
 test('with no directory, the finder offers the maps app', async () => {
   jest.mocked(Linking.openURL).mockResolvedValue(true);
-  await openApp(await server.signUp(), '/funeral-homes', { locate: async () => ({ lat: 53.8, lon: -1.55 }), mapLinks: APPLE_MAPS });
+  await openApp(await server.signUp(), '/funeral-homes', {
+    locate: async () => ({ lat: 53.8, lon: -1.55 }),
+    mapLinks: APPLE_MAPS,
+  });
   await press('Near me');
   await press('Search in your maps app');
   expect(Linking.openURL).toHaveBeenCalledWith('https://maps.apple.com/?q=funeral%20home%20near%20me');
@@ -24,9 +27,15 @@ test('the checklist asks where, then counts the deadline', async () => {
 });
 
 test('a hard date sets reminders once asked for, and pausing clears them', async () => {
-  const reminders = { allow: async () => true, isAllowed: async () => true, schedule: jest.fn(async () => {}), cancelAll: async () => {} };
+  const reminders = {
+    allow: async () => true,
+    isAllowed: async () => true,
+    schedule: jest.fn(async () => {}),
+    cancelAll: async () => {},
+  };
   const day = addDays(localDay(), 30);
-  const scheduled = () => reminders.schedule.mock.calls.findLast(([group]) => group === 'hard-dates')[1].map((when) => when.day);
+  const scheduled = () =>
+    reminders.schedule.mock.calls.findLast(([group]) => group === 'hard-dates')[1].map((when) => when.day);
   await openApp(await server.signUp(), '/hard-dates', { reminders });
   await press('Add a date');
   await type('What is the day?', 'The due date');

@@ -21,7 +21,9 @@ test('Home mentions a hard date only once asked to, and one tap pauses it', asyn
   await checkScreen(page, 'hard-dates');
 
   await page.getByRole('button', { name: 'Back' }).click();
-  await expect(page.getByRole('heading', { name: / is (today|tomorrow|on \w+day)$/ })).toHaveText([/^Tom's birthday/]);
+  await expect(page.getByRole('heading', { name: / is (today|tomorrow|on \w+day)$/ })).toHaveText([
+    /^Tom's birthday/,
+  ]);
   await checkScreen(page, 'home-hard-date');
   await page.getByRole('button', { name: 'Pause these' }).click();
   await expect(page.getByText(/Tom's birthday is/)).toHaveCount(0);

@@ -3,7 +3,10 @@ import { GUIDES } from '../../app/src/features/checklist/guides';
 import { planSteps, possibleSteps } from '../../app/src/features/checklist/plan';
 
 const plan = (place, { today = '2027-01-08', days, ...more } = {}) =>
-  planSteps({ diedIn: place, livedIn: place, circumstances: [], days: { death: '2027-01-07', ...days }, ...more }, today);
+  planSteps(
+    { diedIn: place, livedIn: place, circumstances: [], days: { death: '2027-01-07', ...days }, ...more },
+    today,
+  );
 const step = (id, ...given) => plan(...given).find((each) => each.id === id);
 const ids = (...given) => plan(...given).map(({ id }) => id);
 
@@ -20,7 +23,10 @@ test("England's five days run from the examiner's go-ahead, never from the death
 });
 
 test('an investigation stops the countdown', () => {
-  expect(step('ni-register', 'northern-ireland', { circumstances: ['investigation'] })).toMatchObject({ due: undefined, waiting: true });
+  expect(step('ni-register', 'northern-ireland', { circumstances: ['investigation'] })).toMatchObject({
+    due: undefined,
+    waiting: true,
+  });
 });
 
 test('working days skip the weekend, and months end where they should', () => {
@@ -32,7 +38,12 @@ test('working days skip the weekend, and months end where they should', () => {
 
 test('where sources disagree, there is no countdown', () => {
   expect(step('ie-register', 'ireland').due).toBeUndefined();
-  expect(step('ni-stillbirth', 'northern-ireland', { circumstances: ['stillbirth'], days: { birth: '2027-01-07' } }).due).toBeUndefined();
+  expect(
+    step('ni-stillbirth', 'northern-ireland', {
+      circumstances: ['stillbirth'],
+      days: { birth: '2027-01-07' },
+    }).due,
+  ).toBeUndefined();
 });
 
 test('registration follows where they died, and benefits where they lived', () => {
@@ -42,12 +53,20 @@ test('registration follows where they died, and benefits where they lived', () =
 });
 
 test('nobody is offered what they cannot have, or asked for what a baby never had', () => {
-  expect(ids('england-wales', { circumstances: ['partner', 'pensionAge'] })).not.toContain('uk-support-payment');
-  expect(ids('england-wales', { circumstances: ['stillbirth', 'child'] }).join()).not.toMatch(/wishes|probate|companies|tax|ew-register/);
+  expect(ids('england-wales', { circumstances: ['partner', 'pensionAge'] })).not.toContain(
+    'uk-support-payment',
+  );
+  expect(ids('england-wales', { circumstances: ['stillbirth', 'child'] }).join()).not.toMatch(
+    /wishes|probate|companies|tax|ew-register/,
+  );
 });
 
 test('a quick burial puts its own path first', () => {
-  expect(ids('england-wales', { circumstances: ['quickBurial'] }).slice(0, 3)).toEqual(['quick-tell', 'quick-community', 'ew-urgent']);
+  expect(ids('england-wales', { circumstances: ['quickBurial'] }).slice(0, 3)).toEqual([
+    'quick-tell',
+    'quick-community',
+    'ew-urgent',
+  ]);
 });
 
 test('a claim that is about to close comes before what merely came earlier', () => {

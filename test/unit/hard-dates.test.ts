@@ -1,7 +1,10 @@
 import { listOccasions } from '@grief/shared/hard-dates';
 import { expect, test } from 'vitest';
 
-const daysFor = (dates, today) => listOccasions([{ id: 'tom', data: { name: 'Tom', birthDate: null, ...dates } }], [], today).map(({ day }) => day);
+const daysFor = (dates, today) =>
+  listOccasions([{ id: 'tom', data: { name: 'Tom', birthDate: null, ...dates } }], [], today).map(
+    ({ day }) => day,
+  );
 
 test('the anniversary of a death on 29 February is not skipped', () => {
   expect(daysFor({ deathDate: '2024-02-29' }, '2027-01-08')).toEqual(['2027-02-28']);
@@ -22,5 +25,9 @@ test('an added date comes once or every year, soonest first', () => {
     { id: 'b', data: { label: 'Our wedding day', date: '1978-01-02', yearly: true } },
     { id: 'c', data: { label: 'The due date', date: '2027-05-20', yearly: true } },
   ];
-  expect(listOccasions([], added, '2027-01-08').map(({ day }) => day)).toEqual(['2027-05-20', '2028-01-02', null]);
+  expect(listOccasions([], added, '2027-01-08').map(({ day }) => day)).toEqual([
+    '2027-05-20',
+    '2028-01-02',
+    null,
+  ]);
 });

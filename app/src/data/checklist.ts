@@ -24,9 +24,15 @@ export function useChecklist(personId?: string): ChecklistFor | undefined {
   const [latest] = [...people].sort((a, b) => (b.data.deathDate ?? '').localeCompare(a.data.deathDate ?? ''));
   const person = people.find(({ id }) => id === personId) ?? latest;
   const [ownId, unnamedId] = [derivedId(person?.id ?? user.id, 'checklist'), derivedId(user.id, 'checklist')];
-  const find = (id: string): Saved<'checklist'> | undefined => checklists.find((checklist) => checklist.id === id);
+  const find = (id: string): Saved<'checklist'> | undefined =>
+    checklists.find((checklist) => checklist.id === id);
   // One that was begun before anyone was named belongs to the first Person added.
   const saved = find(ownId) ?? (person === people[0] ? find(unnamedId) : undefined);
   const from = saved ?? { id: ownId, revs: [] };
-  return { id: from.id, person, answers: saved?.data, save: (answers) => records.save('checklist', from, answers) };
+  return {
+    id: from.id,
+    person,
+    answers: saved?.data,
+    save: (answers) => records.save('checklist', from, answers),
+  };
 }

@@ -22,10 +22,13 @@ export function HardDateCard(): ReactNode {
   const near = dates?.wanted.filter(({ day }) => daysBetween(today, day) <= DAYS_AHEAD) ?? [];
   if (near.length === 0) return null;
 
-  const when = (day: string): string => ['today', 'tomorrow'][daysBetween(today, day)] ?? `on ${formatDay(day, { weekday: 'long' })}`;
+  const when = (day: string): string =>
+    ['today', 'tomorrow'][daysBetween(today, day)] ?? `on ${formatDay(day, { weekday: 'long' })}`;
   return (
     <Card tone="memory" style={{ gap: 8, paddingBottom: 8 }}>
-      {near.map(({ key, title, day }) => <Text key={key} variant="name" level={2}>{`${title} is ${when(day)}`}</Text>)}
+      {near.map(({ key, title, day }) => (
+        <Text key={key} variant="name" level={2}>{`${title} is ${when(day)}`}</Text>
+      ))}
       <Text>
         {near[0]?.day === today
           ? 'You can mark it, or let it pass quietly. Either is all right.'
@@ -33,7 +36,11 @@ export function HardDateCard(): ReactNode {
       </Text>
       <Notice tone="danger" text={pause.error} />
       <Inline gap={0} style={{ columnGap: 24 }}>
-        <Button kind="quiet" label="Ideas for the day" to={{ screen: 'Article', params: { id: 'anniversaries' } }} />
+        <Button
+          kind="quiet"
+          label="Ideas for the day"
+          to={{ screen: 'Article', params: { id: 'anniversaries' } }}
+        />
         <Button kind="quiet" label="Pause these" onPress={pause.run} />
       </Inline>
     </Card>

@@ -24,14 +24,20 @@ export function useHardDates(): HardDates | undefined {
   const [people, added, saved] = [usePeople(), useRecords('hardDate'), useRecords('hardDateChoices')];
   if (!people || !added || !saved) return undefined;
 
-  const choices = saved[0] ?? { id: derivedId(user.id, 'hard dates'), revs: [], data: { on: false, leftOut: [] as string[] } };
+  const choices = saved[0] ?? {
+    id: derivedId(user.id, 'hard dates'),
+    revs: [],
+    data: { on: false, leftOut: [] as string[] },
+  };
   const { on, leftOut } = choices.data;
   const occasions = listOccasions(people, added, today);
   return {
     on,
     leftOut,
     occasions,
-    wanted: occasions.flatMap(({ day, ...occasion }) => (on && day && !leftOut.includes(occasion.key) ? { ...occasion, day } : [])),
+    wanted: occasions.flatMap(({ day, ...occasion }) =>
+      on && day && !leftOut.includes(occasion.key) ? { ...occasion, day } : [],
+    ),
     choose: (change) => records.save('hardDateChoices', choices, { ...choices.data, ...change }),
   };
 }

@@ -3,10 +3,27 @@ import { Day } from '../dates';
 import { Id, line } from '../text';
 
 /** Places with their own law on deaths. A device's region cannot tell the United Kingdom's three apart. */
-const Jurisdiction = z.enum(['england-wales', 'scotland', 'northern-ireland', 'ireland', 'united-states', 'canada', 'australia', 'new-zealand', 'elsewhere']);
+const Jurisdiction = z.enum([
+  'england-wales',
+  'scotland',
+  'northern-ireland',
+  'ireland',
+  'united-states',
+  'canada',
+  'australia',
+  'new-zealand',
+  'elsewhere',
+]);
 export type Jurisdiction = z.infer<typeof Jurisdiction>;
 
-export const Circumstance = z.enum(['quickBurial', 'investigation', 'stillbirth', 'child', 'partner', 'pensionAge']);
+export const Circumstance = z.enum([
+  'quickBurial',
+  'investigation',
+  'stillbirth',
+  'child',
+  'partner',
+  'pensionAge',
+]);
 export type Circumstance = z.infer<typeof Circumstance>;
 
 /** The events from which deadlines are counted. */

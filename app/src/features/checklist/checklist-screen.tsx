@@ -1,8 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useChecklist } from '../../data/checklist';
 import { nameOf, usePeople } from '../../data/people';
+import { useSpaces } from '../../data/spaces';
 import type { ScreenProps } from '../../routes';
 import { Button } from '../../ui/button';
+import { Row } from '../../ui/card';
 import { Choice } from '../../ui/choice';
 import { Stack } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
@@ -15,6 +17,7 @@ import { StepList } from './step-list';
 export function ChecklistScreen({ route, navigation }: ScreenProps<'Checklist'>): ReactNode {
   const checklist = useChecklist(route.params?.personId);
   const people = usePeople() ?? [];
+  const spaces = useSpaces().data;
   const [changing, setChanging] = useState(false);
   if (!checklist) return <LoadingScreen />;
 
@@ -31,7 +34,11 @@ export function ChecklistScreen({ route, navigation }: ScreenProps<'Checklist'>)
 
   if (!answers || changing) {
     return (
-      <Screen key="questions" title="What do I do now?" intro="Very little has to happen today. The rules differ from place to place, so first we need to know where.">
+      <Screen
+        key="questions"
+        title="What do I do now?"
+        intro="Very little has to happen today. The rules differ from place to place, so first we need to know where."
+      >
         {whose}
         <Questions key={id} checklist={checklist} onDone={() => setChanging(false)} />
       </Screen>
@@ -41,6 +48,14 @@ export function ChecklistScreen({ route, navigation }: ScreenProps<'Checklist'>)
     <Screen key="steps" title="What do I do now?" intro="One at a time is enough. Your ticks are private.">
       {whose}
       <StepList key={id} checklist={checklist} answers={answers} />
+      {spaces?.length === 0 && (
+        <Row
+          tone="memory"
+          title="Share these out"
+          hint="In a family space, any step can become a task for someone else"
+          to={{ screen: 'Family' }}
+        />
+      )}
       <Stack gap={4}>
         <Text variant="small" color="textSoft">
           {`Place of death: ${GUIDES[answers.diedIn].name}. These steps were written from official guidance. They are not legal advice, and no AI answers here.`}

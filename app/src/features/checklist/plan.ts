@@ -22,7 +22,7 @@ function countFrom(day: string, { amount, unit }: Count): string {
   if (unit === 'months') return addMonths(day, amount);
   if (unit === 'monthEnds') return addDays(addMonths(`${day.slice(0, 8)}01`, amount + 1), -1);
   let due = day;
-  for (let left = amount; left > 0; ) {
+  for (let left = amount; left > 0;) {
     due = addDays(due, 1);
     if (new Date(due).getUTCDay() % 6 !== 0) left--;
   }
@@ -34,7 +34,10 @@ export function possibleSteps({ diedIn, livedIn }: Pick<Checklist, 'diedIn' | 'l
   const [died, lived] = [GUIDES[diedIn], GUIDES[livedIn]];
   const formalities = died.died.filter((step) => step.beforeBurial);
   return [
-    ...[...formalities, ...EVERYWHERE, ...died.died.filter((step) => !step.beforeBurial)].map((step) => ({ link: died.authority, ...step })),
+    ...[...formalities, ...EVERYWHERE, ...died.died.filter((step) => !step.beforeBurial)].map((step) => ({
+      link: died.authority,
+      ...step,
+    })),
     ...lived.lived.map((step) => ({ link: lived.authority, ...step })),
   ];
 }

@@ -9,7 +9,10 @@ import { Notice } from '../../ui/notice';
 import { GUIDES } from './guides';
 import { possibleSteps } from './plan';
 
-const PLACES = Object.entries(GUIDES).map(([value, { name }]) => ({ value: value as Jurisdiction, label: name }));
+const PLACES = Object.entries(GUIDES).map(([value, { name }]) => ({
+  value: value as Jurisdiction,
+  label: name,
+}));
 
 /** What the Person's details already say. */
 function known(person: Person | undefined): Circumstance[] {
@@ -18,13 +21,21 @@ function known(person: Person | undefined): Circumstance[] {
 }
 
 /** Only what could apply is asked, so that a widow is never asked about a stillbirth. */
-function worthAsking(person: Person | undefined, places: Pick<Checklist, 'diedIn' | 'livedIn'>, chosen: Circumstance[]): Option<Circumstance>[] {
+function worthAsking(
+  person: Person | undefined,
+  places: Pick<Checklist, 'diedIn' | 'livedIn'>,
+  chosen: Circumstance[],
+): Option<Circumstance>[] {
   const relationship = person?.relationship ?? undefined;
   const isPartner = relationship === 'partner' || (!relationship && chosen.includes('partner'));
   const ageMatters = possibleSteps(places).some(({ unless }) => unless.includes('pensionAge'));
   const questions: [boolean, Circumstance, string][] = [
     [true, 'quickBurial', 'We need a burial within a day or two'],
-    [true, 'investigation', `${places.diedIn === 'scotland' ? 'The procurator fiscal' : 'A coroner or other official'} is investigating the death`],
+    [
+      true,
+      'investigation',
+      `${places.diedIn === 'scotland' ? 'The procurator fiscal' : 'A coroner or other official'} is investigating the death`,
+    ],
     [!relationship, 'partner', 'They were my partner or spouse'],
     [isPartner && ageMatters, 'pensionAge', 'I have reached State Pension age'],
     [!relationship || ['child', 'sibling', 'other'].includes(relationship), 'child', 'They were under 18'],
@@ -33,7 +44,13 @@ function worthAsking(person: Person | undefined, places: Pick<Checklist, 'diedIn
   return questions.filter(([ask]) => ask).map(([, value, label]) => ({ value, label }));
 }
 
-export function Questions({ checklist: { person, answers, save }, onDone }: { checklist: ChecklistFor; onDone: () => void }): ReactNode {
+export function Questions({
+  checklist: { person, answers, save },
+  onDone,
+}: {
+  checklist: ChecklistFor;
+  onDone: () => void;
+}): ReactNode {
   const name = person?.data.name || 'they';
   const [diedIn, setDiedIn] = useState(answers?.diedIn);
   const [livedElsewhere, setLivedElsewhere] = useState(answers?.livedIn !== answers?.diedIn);
@@ -48,7 +65,13 @@ export function Questions({ checklist: { person, answers, save }, onDone }: { ch
     const ticked = chosen.filter((circumstance) => options.some(({ value }) => value === circumstance));
     const circumstances = new Set([...known(person?.data), ...ticked]);
     if (circumstances.has('stillbirth')) circumstances.add('child');
-    await save({ days: {}, ...answers, ...places, circumstances: [...circumstances], hiddenFromHome: !onHome });
+    await save({
+      days: {},
+      ...answers,
+      ...places,
+      circumstances: [...circumstances],
+      hiddenFromHome: !onHome,
+    });
     onDone();
   });
 
@@ -57,10 +80,34 @@ export function Questions({ checklist: { person, answers, save }, onDone }: { ch
       <Choice chips label={`Where did ${name} die?`} options={PLACES} value={diedIn} onChange={setDiedIn} />
       {places && (
         <>
-          <Checkbox label="Their home was in a different one of these" value={livedElsewhere} onChange={setLivedElsewhere} />
-          {livedElsewhere && <Choice chips label={`Where did ${name} live?`} options={PLACES} value={home} onChange={setHome} />}
-          <MultiChoice label="Is any of this true?" hint="Leave them all if not, or if you don't know." options={options} value={chosen} onChange={setChosen} />
-          {answers && <Checkbox label="Keep this at the top of Home in the first weeks" value={onHome} onChange={setOnHome} />}
+          <Checkbox
+            label="Their home was in a different one of these"
+            value={livedElsewhere}
+            onChange={setLivedElsewhere}
+          />
+          {livedElsewhere && (
+            <Choice
+              chips
+              label={`Where did ${name} live?`}
+              options={PLACES}
+              value={home}
+              onChange={setHome}
+            />
+          )}
+          <MultiChoice
+            label="Is any of this true?"
+            hint="Leave them all if not, or if you don't know."
+            options={options}
+            value={chosen}
+            onChange={setChosen}
+          />
+          {answers && (
+            <Checkbox
+              label="Keep this at the top of Home in the first weeks"
+              value={onHome}
+              onChange={setOnHome}
+            />
+          )}
           <Notice tone="danger" text={finish.error} />
           <Button kind="main" label="Show me the steps" busy={finish.busy} onPress={finish.run} />
         </>

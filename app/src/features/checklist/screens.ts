@@ -7,5 +7,9 @@ declare module '../../routes' {
 }
 
 export const checklistScreens: Screens = {
-  Checklist: { path: 'what-now', title: 'What do I do now?', load: async () => (await import('./checklist-screen')).ChecklistScreen },
+  Checklist: {
+    path: 'what-now',
+    title: 'What do I do now?',
+    load: async () => (await import('./checklist-screen')).ChecklistScreen,
+  },
 };

@@ -24,7 +24,8 @@ const EVENTS: Record<StartingEvent, string> = {
 };
 
 function deadlineInWords({ deadline, due, waiting }: PlannedStep, today: string): string | undefined {
-  if (waiting) return 'The usual time limit is on hold while the death is being investigated. You will be told when you can register.';
+  if (waiting)
+    return 'The usual time limit is on hold while the death is being investigated. You will be told when you can register.';
   if (!due) return deadline?.words;
   const day = formatDay(due, { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' });
   return `${deadline?.words} ${due < today ? `That was ${day}. If it has not been done, get in touch and explain.` : `That is by ${day}.`}`;
@@ -66,16 +67,35 @@ export function StepDetails({ step, days, fixed, onDay }: Props): ReactNode {
           }}
         />
       )}
-      {phone ? <Button icon={Phone} label={`Call ${phone}`} onPress={() => openLink(`tel:${phone.replace(/\D/g, '')}`)} /> : null}
+      {phone ? (
+        <Button
+          icon={Phone}
+          label={`Call ${phone}`}
+          onPress={() => openLink(`tel:${phone.replace(/\D/g, '')}`)}
+        />
+      ) : null}
     </>
   );
 }
 
-export function StepSource({ step: { link, checked }, children }: { step: PlannedStep; children: ReactNode }): ReactNode {
+export function StepSource({
+  step: { link, checked },
+  children,
+}: {
+  step: PlannedStep;
+  children: ReactNode;
+}): ReactNode {
   return (
     <Stack gap={0}>
       {children}
-      {link && <Button kind="quiet" icon={ExternalLink} label={`Read more at ${link.name}`} onPress={() => openLink(link.url)} />}
+      {link && (
+        <Button
+          kind="quiet"
+          icon={ExternalLink}
+          label={`Read more at ${link.name}`}
+          onPress={() => openLink(link.url)}
+        />
+      )}
       <Text variant="small" color="textSoft">{`Last checked ${formatDay(checked)}`}</Text>
     </Stack>
   );

@@ -20,7 +20,13 @@ import { StepDetails, StepSource } from './step-details';
 
 const AT_A_TIME = 3;
 
-export function StepList({ checklist: { id, person, save }, answers }: { checklist: ChecklistFor; answers: Checklist }): ReactNode {
+export function StepList({
+  checklist: { id, person, save },
+  answers,
+}: {
+  checklist: ChecklistFor;
+  answers: Checklist;
+}): ReactNode {
   const { records } = useUserData();
   const today = useToday();
   const ticks = useRecords('checklistTick');
@@ -31,13 +37,20 @@ export function StepList({ checklist: { id, person, save }, answers }: { checkli
   if (!ticks) return null;
 
   const fromPerson: Checklist['days'] = { death: person?.data.deathDate, birth: person?.data.birthDate };
-  const days = { ...answers.days, death: fromPerson.death ?? answers.days.death, birth: fromPerson.birth ?? answers.days.birth };
+  const days = {
+    ...answers.days,
+    death: fromPerson.death ?? answers.days.death,
+    birth: fromPerson.birth ?? answers.days.birth,
+  };
   const steps = planSteps({ ...answers, days }, today);
-  const tickOf = new Map(ticks.filter(({ data }) => data.checklistId === id).map((tick) => [tick.data.stepId, tick]));
+  const tickOf = new Map(
+    ticks.filter(({ data }) => data.checklistId === id).map((tick) => [tick.data.stepId, tick]),
+  );
   const isDone = (step: PlannedStep): boolean => tickOf.get(step.id)?.data.done ?? false;
 
   const toDo = steps.filter((step) => !isDone(step) && !step.earlier);
-  const next = held?.flatMap((heldId) => steps.filter((step) => step.id === heldId)) ?? toDo.slice(0, AT_A_TIME);
+  const next =
+    held?.flatMap((heldId) => steps.filter((step) => step.id === heldId)) ?? toDo.slice(0, AT_A_TIME);
   const rest = steps.filter((step) => !next.includes(step));
   const waiting = rest.filter((step) => toDo.includes(step));
   const groups = {
@@ -56,11 +69,18 @@ export function StepList({ checklist: { id, person, save }, answers }: { checkli
 
   function body(step: PlannedStep): ReactNode {
     const tick = tickOf.get(step.id) ?? { id: derivedId(id, step.id), revs: [] };
-    const setDay = (event: StartingEvent, day: string | null): void => keep(() => save({ ...answers, days: { ...answers.days, [event]: day } }));
+    const setDay = (event: StartingEvent, day: string | null): void =>
+      keep(() => save({ ...answers, days: { ...answers.days, [event]: day } }));
     return (
       <>
         <StepDetails step={step} days={days} fixed={fromPerson} onDay={setDay} />
-        <Checkbox label="Done, or not needed" value={isDone(step)} onChange={(done) => keep(() => records.save('checklistTick', tick, { checklistId: id, stepId: step.id, done }))} />
+        <Checkbox
+          label="Done, or not needed"
+          value={isDone(step)}
+          onChange={(done) =>
+            keep(() => records.save('checklistTick', tick, { checklistId: id, stepId: step.id, done }))
+          }
+        />
         <StepSource step={step}>
           <AddToTasks step={step} personName={person?.data.name} />
         </StepSource>
@@ -71,20 +91,40 @@ export function StepList({ checklist: { id, person, save }, answers }: { checkli
   return (
     <>
       <Notice tone="danger" text={change.error} />
-      <Section title="Next" hint={next.length === 0 ? 'There is nothing left on this list. That was a great deal to carry.' : undefined}>
+      <Section
+        title="Next"
+        hint={
+          next.length === 0
+            ? 'There is nothing left on this list. That was a great deal to carry.'
+            : undefined
+        }
+      >
         {next.map((step) => (
           <Card key={step.id} role="group" aria-label={step.title}>
-            <Text variant="name" level={3}>{step.title}</Text>
+            <Text variant="name" level={3}>
+              {step.title}
+            </Text>
             {body(step)}
           </Card>
         ))}
-        {next.some(isDone) && <Button kind="main" label="Show what comes next" onPress={() => setHeld(undefined)} />}
+        {next.some(isDone) && (
+          <Button kind="main" label="Show what comes next" onPress={() => setHeld(undefined)} />
+        )}
       </Section>
       {Object.entries(groups).map(
         ([title, group]) =>
           group.length > 0 && (
             <Section key={title} title={title}>
-              {group.map((step) => <Row key={step.id} title={step.title} hint={step.due && step.due >= today && !isDone(step) ? `By ${formatDay(step.due)}` : undefined} onPress={() => setOpenId(step.id)} />)}
+              {group.map((step) => (
+                <Row
+                  key={step.id}
+                  title={step.title}
+                  hint={
+                    step.due && step.due >= today && !isDone(step) ? `By ${formatDay(step.due)}` : undefined
+                  }
+                  onPress={() => setOpenId(step.id)}
+                />
+              ))}
             </Section>
           ),
       )}

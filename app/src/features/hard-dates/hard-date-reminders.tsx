@@ -9,7 +9,9 @@ const MID_MORNING = '10:30';
 /** Keeps the phone's reminders in step with the hard dates: one a few days ahead, and one on the day. */
 export function HardDateReminders(): ReactNode {
   const { reminders } = useDevice();
-  const days = useHardDates()?.wanted.flatMap(({ day }) => [addDays(day, -DAYS_AHEAD), day]).join();
+  const days = useHardDates()
+    ?.wanted.flatMap(({ day }) => [addDays(day, -DAYS_AHEAD), day])
+    .join();
 
   useEffect(() => {
     if (!reminders || days === undefined) return;

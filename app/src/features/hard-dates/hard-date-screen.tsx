@@ -27,20 +27,42 @@ export function HardDateScreen({ route }: ScreenProps<'HardDate'>): ReactNode {
 function Details({ saved }: { saved: Saved<'hardDate'> | undefined }): ReactNode {
   const { DateField } = useDevice();
   const { records } = useUserData();
-  const [from] = useState(() => saved ?? { id: newId(), revs: [], data: { label: '', date: '', yearly: true } });
-  const { control, handleSubmit, formState } = useForm({ resolver: zodResolver(HardDate), defaultValues: from.data });
+  const [from] = useState(
+    () => saved ?? { id: newId(), revs: [], data: { label: '', date: '', yearly: true } },
+  );
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(HardDate),
+    defaultValues: from.data,
+  });
   const leave = useLeaveGuard(formState.isDirty);
   const save = useAction((date: HardDate | null) => records.save('hardDate', from, date).then(() => leave()));
 
   return (
     <Screen title={saved ? 'Change this date' : 'Add a date'}>
-      <FormField control={control} name="label" serif label="What is the day?" hint="Such as Our wedding day, or The due date." />
+      <FormField
+        control={control}
+        name="label"
+        serif
+        label="What is the day?"
+        hint="Such as Our wedding day, or The due date."
+      />
       <Controller
         control={control}
         name="date"
-        render={({ field, fieldState }) => <DateField label="When is it?" value={field.value || null} onChange={(day) => field.onChange(day ?? '')} error={fieldState.error?.message} />}
+        render={({ field, fieldState }) => (
+          <DateField
+            label="When is it?"
+            value={field.value || null}
+            onChange={(day) => field.onChange(day ?? '')}
+            error={fieldState.error?.message}
+          />
+        )}
       />
-      <Controller control={control} name="yearly" render={({ field }) => <Checkbox label="Every year" value={field.value} onChange={field.onChange} />} />
+      <Controller
+        control={control}
+        name="yearly"
+        render={({ field }) => <Checkbox label="Every year" value={field.value} onChange={field.onChange} />}
+      />
       <Notice tone="danger" text={save.error} />
       <Button kind="main" label="Save" busy={save.busy} onPress={handleSubmit((date) => save.run(date))} />
       {saved && <Button kind="quietDanger" label="Remove this date" onPress={() => save.run(null)} />}

@@ -25,7 +25,9 @@ export function HardDatesScreen(): ReactNode {
   const choose = useAction(async (change: Partial<HardDateChoices>) => {
     await dates?.choose(change);
     if (change.on && reminders && !(await reminders.allow())) {
-      throw new PlainError("These will show on Home. For a reminder as well, allow notifications in your phone's settings.");
+      throw new PlainError(
+        "These will show on Home. For a reminder as well, allow notifications in your phone's settings.",
+      );
     }
   });
   if (!dates) return <LoadingScreen />;
@@ -34,7 +36,12 @@ export function HardDatesScreen(): ReactNode {
   if (occasions.length === 0) {
     return (
       <Screen title="Hard dates">
-        <EmptyState icon={CalendarHeart} tone="memory" title="Some days weigh more" text="A birthday, an anniversary, a due date. Add the ones that you would rather see coming.">
+        <EmptyState
+          icon={CalendarHeart}
+          tone="memory"
+          title="Some days weigh more"
+          text="A birthday, an anniversary, a due date. Add the ones that you would rather see coming."
+        >
           <Button kind="main" icon={Plus} label="Add a date" to={{ screen: 'HardDate' }} />
         </EmptyState>
       </Screen>
@@ -48,7 +55,11 @@ export function HardDatesScreen(): ReactNode {
             ? `Home and your care plan will mention these a few days ahead.${reminders ? ' Your phone will remind you too, without any names.' : ''}`
             : 'We will not bring any of these up unless you ask us to.'}
         </Text>
-        <Button kind={on ? 'outline' : 'main'} label={on ? 'Pause these' : 'Tell me a few days ahead'} onPress={() => choose.run({ on: !on })} />
+        <Button
+          kind={on ? 'outline' : 'main'}
+          label={on ? 'Pause these' : 'Tell me a few days ahead'}
+          onPress={() => choose.run({ on: !on })}
+        />
         <Notice text={choose.error} />
       </Card>
       <Section title="Your dates" hint="Untick any that you would rather not hear about.">
@@ -59,10 +70,18 @@ export function HardDatesScreen(): ReactNode {
               label={title}
               hint={day ? formatDay(day) : 'This day has passed'}
               value={!leftOut.includes(key)}
-              onChange={(wanted) => choose.run({ leftOut: wanted ? leftOut.filter((other) => other !== key) : [...leftOut, key] })}
+              onChange={(wanted) =>
+                choose.run({ leftOut: wanted ? leftOut.filter((other) => other !== key) : [...leftOut, key] })
+              }
             />
             {added?.some(({ id }) => id === key) && (
-              <Button kind="quiet" label="Change" spokenLabel={`Change ${title}`} to={{ screen: 'HardDate', params: { id: key } }} style={{ alignSelf: 'flex-end' }} />
+              <Button
+                kind="quiet"
+                label="Change"
+                spokenLabel={`Change ${title}`}
+                to={{ screen: 'HardDate', params: { id: key } }}
+                style={{ alignSelf: 'flex-end' }}
+              />
             )}
           </Stack>
         ))}

@@ -9,6 +9,14 @@ declare module '../../routes' {
 }
 
 export const hardDatesScreens: Screens = {
-  HardDates: { path: 'hard-dates', title: 'Hard dates', load: async () => (await import('./hard-dates-screen')).HardDatesScreen },
-  HardDate: { path: 'hard-date/:id?', title: 'A hard date', load: async () => (await import('./hard-date-screen')).HardDateScreen },
+  HardDates: {
+    path: 'hard-dates',
+    title: 'Hard dates',
+    load: async () => (await import('./hard-dates-screen')).HardDatesScreen,
+  },
+  HardDate: {
+    path: 'hard-date/:id?',
+    title: 'A hard date',
+    load: async () => (await import('./hard-date-screen')).HardDateScreen,
+  },
 };

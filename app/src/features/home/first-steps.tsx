@@ -9,7 +9,14 @@ import { IconBadge } from '../../ui/icon';
 const FIRST_WEEKS_DAYS = 28;
 
 export function ChecklistRow(): ReactNode {
-  return <Row title="What do I do now?" hint="The next few steps, and what can wait" leading={<IconBadge glyph={ListChecks} />} to={{ screen: 'Checklist' }} />;
+  return (
+    <Row
+      title="What do I do now?"
+      hint="The next few steps, and what can wait"
+      leading={<IconBadge glyph={ListChecks} />}
+      to={{ screen: 'Checklist' }}
+    />
+  );
 }
 
 /** The checklist leads Home in the first weeks after a death. */

@@ -51,9 +51,7 @@ export function HomeScreen(): ReactNode {
       </Stack>
       {toolGroups(focus, people?.length === 1 ? people[0]?.data.name : undefined).map((group) => (
         <Section key={group.title} title={group.title}>
-          {group === PRACTICAL && (
-            <ChecklistRow />
-          )}
+          {group === PRACTICAL && <ChecklistRow />}
           <Grid least={154} columns={[4, 2]}>
             {group.tools.map((tool) => (
               <Tile key={tool.name} tool={tool} tone={group.tone} />

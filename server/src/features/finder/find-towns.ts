@@ -45,9 +45,14 @@ export function findTowns(gazetteer: Gazetteer, text: string, home: string | und
       (exact.length > 0 ? exact : readAsTown(words, allowingSlip))
         // There is a village called Uk in Russia, and an England in Arkansas.
         .filter((town) => index === 0 || town.country === home || town.population >= 20_000)
-        .map((town) => ({ ...town, agreeing: parts.slice(index + 1).filter((later) => describes(later, town)).length }))
+        .map((town) => ({
+          ...town,
+          agreeing: parts.slice(index + 1).filter((later) => describes(later, town)).length,
+        }))
     );
   });
   const most = Math.max(...candidates.map(({ agreeing }) => agreeing));
-  return candidates.filter(({ agreeing }) => agreeing === most).sort((a, b) => likelihood(b, home) - likelihood(a, home));
+  return candidates
+    .filter(({ agreeing }) => agreeing === most)
+    .sort((a, b) => likelihood(b, home) - likelihood(a, home));
 }

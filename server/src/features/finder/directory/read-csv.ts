@@ -34,7 +34,8 @@ function findHeader(text: string): { delimiter: string; index: number } {
 
 /** Takes a decimal comma, any way of writing minus, a degree sign and a compass letter. No coordinate has thousands. */
 function readNumber(cell: string): number {
-  const [, before, digits, after] = /^(['+(\-−–\s]*)(\d*[.,]?\d+(?:e[-+]?\d+)?)([)\-°NSEW\s]*)$/i.exec(cell.normalize('NFKC')) ?? [];
+  const [, before, digits, after] =
+    /^(['+(\-−–\s]*)(\d*[.,]?\d+(?:e[-+]?\d+)?)([)\-°NSEW\s]*)$/i.exec(cell.normalize('NFKC')) ?? [];
   return Number(digits?.replace(',', '.')) * (/[(\-−–SW]/i.test(`${before}${after}`) ? -1 : 1);
 }
 
