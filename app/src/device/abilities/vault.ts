@@ -1,1 +1,34 @@
-export type VaultAbilities = object;
+import type { Bytes } from '@grief/shared/vault/crypto';
+import type { DocumentType } from '@grief/shared/vault/details';
+import type { ComponentType, ReactNode } from 'react';
+
+export interface ChosenFile {
+  name: string;
+  /** Not every source of files says. */
+  size?: number;
+  read(): Promise<Bytes>;
+}
+
+export interface ViewerProps {
+  bytes: Bytes;
+  type: DocumentType;
+  /** The document's name, for screen readers. */
+  label: string;
+  onError(): void;
+  /** What goes above the document. */
+  children: ReactNode;
+}
+
+export interface KeyStore {
+  get(name: string): Promise<string | null>;
+  set(name: string, value: string): Promise<void>;
+  remove(name: string): Promise<void>;
+}
+
+export interface VaultAbilities {
+  keyStore: KeyStore;
+  /** Lets the user choose files, or none. Any copy that had to be made is erased once `take` has finished. */
+  chooseFiles(take: (files: ChosenFile[]) => Promise<void>): Promise<void>;
+  /** A viewer fills the screen and does its own scrolling. It leaves no copy behind. */
+  loadViewer(type: DocumentType): Promise<ComponentType<ViewerProps>>;
+}

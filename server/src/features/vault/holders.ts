@@ -1,0 +1,57 @@
+import type { Holder } from '@grief/shared/contract/vault';
+import { isPublicKey } from '@grief/shared/vault/crypto';
+import { verifierOf } from '@grief/shared/vault/wraps';
+import { ORPCError } from '@orpc/server';
+import { announce } from '../../core/events';
+import { signedOut, type UserContext } from '../../core/procedures';
+import type { Db } from '../../db/connect';
+
+/** A user's keys and private documents belong to no space, so hints about them name none. */
+const NO_SPACE = '00000000-0000-0000-0000-000000000000';
+
+/** The device acted on what was true a moment ago. It reads the state again and has another go. */
+export function outOfDate(): Error {
+  return new ORPCError('CONFLICT', { message: 'Your vault changed just then. Please try again.' });
+}
+
+export function notAHolder(): Error {
+  return new ORPCError('FORBIDDEN', { message: 'Please unlock your vault on this device first.' });
+}
+
+export function tellDevicesOf(trx: Db, userId: string): Promise<void> {
+  return announce(trx, NO_SPACE, 'vault', userId);
+}
+
+/** One transaction under the user's lock, so that nothing is stored under a key while it is being retired. */
+export function writeOwnVault<T>({ db, user }: UserContext, work: (trx: Db) => Promise<T>): Promise<T> {
+  return db.transaction().execute(async (trx) => {
+    await trx.selectFrom('users').select('id').where('id', '=', user.id).forNoKeyUpdate().executeTakeFirstOrThrow(signedOut);
+    const result = await work(trx);
+    await tellDevicesOf(trx, user.id);
+    return result;
+  });
+}
+
+/** Refuses a device that does not hold this key of the user's, current or retired. */
+export async function requireHolder(db: Db, userId: string, { keyId, proof }: Holder): Promise<void> {
+  const verifier = await verifierOf(proof);
+  await db
+    .selectFrom('vaultKeys')
+    .select('id')
+    .where((row) => row.and({ id: keyId, userId, verifier }))
+    .executeTakeFirstOrThrow(notAHolder);
+}
+
+export async function requireCurrent(db: Db, userId: string, keyId: string): Promise<void> {
+  await db
+    .selectFrom('vaultKeys')
+    .select('id')
+    .where((row) => row.and({ id: keyId, userId, retired: false }))
+    .executeTakeFirstOrThrow(outOfDate);
+}
+
+/** One member's unusable key would stop every relative's device from rotating. */
+export async function requireValid(publicKey: string): Promise<void> {
+  if (!(await isPublicKey(publicKey)))
+    throw new ORPCError('BAD_REQUEST', { message: 'This device could not set up the vault.' });
+}

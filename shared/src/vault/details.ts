@@ -1,0 +1,25 @@
+import * as z from 'zod';
+import { line } from '../text';
+
+export const MIME_TYPES = {
+  pdf: 'application/pdf',
+  jpg: 'image/jpeg',
+  png: 'image/png',
+  heic: 'image/heic',
+} as const;
+export type DocumentType = keyof typeof MIME_TYPES;
+
+/** What the server never learns about a document, besides its contents. */
+export const Details = z.object({
+  name: line(120, 'Please give it a name.'),
+  folder: line(60, 'Please give the folder a name.'),
+  type: z.enum(['pdf', 'jpg', 'png', 'heic']),
+});
+export type Details = z.infer<typeof Details>;
+
+/** A name that any file system takes, with the ending that its contents call for. */
+export function fileNameOf({ name, type }: Details): string {
+  const plain = name.replace(/[\p{Cc}\u202A-\u202E\u2066-\u2069/\\:*?"<>|]/gu, '-').replace(/^\.+/, '');
+  // File systems count bytes, and a character can take four.
+  return `${[...plain].slice(0, 60).join('') || 'Document'}.${type}`;
+}

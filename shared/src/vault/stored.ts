@@ -1,0 +1,102 @@
+import * as z from 'zod';
+import { Instant } from '../dates';
+import { ROLES } from '../roles';
+import { Id } from '../text';
+
+// All that the server knows of a user's vault. Nothing here opens without a key from a device.
+
+const UserKey = z.object({
+  id: Id,
+  publicKey: z.string(),
+  verifier: z.string(),
+  retired: z.boolean(),
+  /** The private key, boxed under the recovery code. */
+  sheet: z.string().nullable(),
+  /** Something opens with it: a document, a family's documents or a relative's spare key. */
+  inUse: z.boolean(),
+  createdAt: Instant,
+});
+export type UserKey = z.infer<typeof UserKey>;
+
+const MemberKey = z.object({
+  userId: Id,
+  name: z.string(),
+  keyId: Id,
+  publicKey: z.string(),
+  /** They joined with this key, it is their first, or someone has confirmed the change. */
+  trusted: z.boolean(),
+  /** It has been granted the space's newest key. */
+  granted: z.boolean(),
+});
+export type MemberKey = z.infer<typeof MemberKey>;
+
+const VaultSpace = z.object({
+  id: Id,
+  title: z.string(),
+  name: z.string(),
+  role: z.enum(ROLES),
+  hasShares: z.boolean(),
+  /** Newest first. */
+  epochs: z.array(
+    z.object({
+      epoch: z.int(),
+      checkValue: z.string(),
+      previousKey: z.string().nullable(),
+      closed: z.boolean(),
+    }),
+  ),
+  /** The user's own, newest first. */
+  grants: z.array(z.object({ keyId: Id, epoch: z.int(), sealedKey: z.string(), trusted: z.boolean() })),
+  /** The members who have a key, the user among them. */
+  members: z.array(MemberKey),
+});
+export type VaultSpace = z.infer<typeof VaultSpace>;
+
+/** A new device asking for a user key: the user's own, or that of someone whose recovery contact they are. */
+const KeyRequest = z.object({
+  id: Id,
+  userId: Id,
+  name: z.string(),
+  keyId: Id,
+  toContact: z.boolean(),
+  answer: z.string().nullable(),
+});
+export type KeyRequest = z.infer<typeof KeyRequest>;
+
+export const VaultState = z.object({
+  keys: z.array(UserKey),
+  contact: z.object({ userId: Id, name: z.string() }).nullable(),
+  /** The contact who was named can no longer help. */
+  contactLost: z.boolean(),
+  requests: z.array(KeyRequest),
+  spaces: z.array(VaultSpace),
+});
+export type VaultState = z.infer<typeof VaultState>;
+
+export const StoredDocument = z.object({
+  id: Id,
+  ownerId: Id,
+  ownerName: z.string(),
+  /** Before encryption. */
+  sizeBytes: z.int(),
+  uploadedAt: Instant,
+  details: z.string(),
+  /** Only the owner gets this. */
+  own: z.object({ keyId: Id, sealedKey: z.string() }).nullable(),
+  /** Only those into the user's own spaces. A lapsed one was left behind by a new chain. */
+  shares: z.array(z.object({ spaceId: Id, epoch: z.int(), boxedKey: z.string(), lapsed: z.boolean() })),
+});
+export type StoredDocument = z.infer<typeof StoredDocument>;
+
+export function currentKeyOf({ keys }: VaultState): UserKey | undefined {
+  return keys.find(({ retired }) => !retired);
+}
+
+export function awaitsGrant({ trusted, granted }: MemberKey): boolean {
+  return trusted && !granted;
+}
+
+/** Who a new epoch is granted to. The device seals to exactly these, and the server accepts no other set. */
+export function holdsNextEpoch({ keyId, trusted, granted }: MemberKey, starterKeyId: string): boolean {
+  return trusted || granted || keyId === starterKeyId;
+}
