@@ -44,7 +44,7 @@ export async function endMembership(trx: Db, spaceId: string, userId: string): P
     .where('createdBy', '=', userId)
     .where('status', '=', 'open')
     .execute();
-  await closeEpoch(trx, spaceId, userId);
+  await closeEpoch(trx, spaceId);
   await announce(trx, spaceId, 'members', userId);
 }
 

@@ -13,7 +13,10 @@ const BoxedDetails = z.base64().min(1).max(2000);
 const Holder = z.object({ keyId: Id, proof: Hash });
 export type Holder = z.infer<typeof Holder>;
 
-const Grants = z.array(z.object({ keyId: Id, sealedKey: WrappedKey })).min(1).max(500);
+const Grants = z
+  .array(z.object({ keyId: Id, sealedKey: WrappedKey }))
+  .min(1)
+  .max(500);
 export type Grants = z.infer<typeof Grants>;
 
 const Epoch = z.int32().min(1);

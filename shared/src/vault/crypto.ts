@@ -49,7 +49,10 @@ export async function newKeyPair(): Promise<KeyPair> {
 }
 
 export function isPublicKey(publicKey: string): Promise<boolean> {
-  return hpke.DeserializePublicKey(fromBase64(publicKey)).then(() => true, () => false);
+  return hpke.DeserializePublicKey(fromBase64(publicKey)).then(
+    () => true,
+    () => false,
+  );
 }
 
 /** SHA-256. Every secret that is hashed here is random and long, so none needs stretching. */

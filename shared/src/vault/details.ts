@@ -17,9 +17,13 @@ export const Details = z.object({
 });
 export type Details = z.infer<typeof Details>;
 
-/** A name that any file system takes, with the ending that its contents call for. */
-export function fileNameOf({ name, type }: Details): string {
-  const plain = name.replace(/[\p{Cc}\u202A-\u202E\u2066-\u2069/\\:*?"<>|]/gu, '-').replace(/^\.+/, '');
+/** A name that any file system takes, and that cannot lead out of its folder. */
+export function safeName(name: string): string {
+  const plain = name.replace(/[\p{Cc}\u202A-\u202E\u2066-\u2069/\\:*?"<>|]/gu, '-');
   // File systems count bytes, and a character can take four.
-  return `${[...plain].slice(0, 60).join('') || 'Document'}.${type}`;
+  return [...plain].slice(0, 60).join('').replace(/^[. ]+|[. ]+$/g, '') || 'Untitled';
+}
+
+export function fileNameOf({ name, type }: Details): string {
+  return `${safeName(name)}.${type}`;
 }

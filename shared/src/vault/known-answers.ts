@@ -5,10 +5,12 @@ import { box, digest, fromBase64, newKeyPair, seal, toBase64, unbox, unseal } fr
 const CONTEXT = ['known answer'];
 const PLAIN = 'AAECAwQFBgcICQoLDA0ODxAREhMUFRYXGBkaGxwdHh8=';
 const BOXED = 'AWY+gfUUtR1hf5jOzquOSg0BcGg3wJTHc/+eWFEysz2Ck5ppMs2fJ60huqoq46gUfRy/VFbGDhSCod7sSQ==';
-const SEALED = 'AQQiXdR2d3BmfOkP6+3gXAFivSs7A1o3gEKDC0I807/qP/QQOsvo3ywgtjhlliI/vomKsB0eY/Eih1ZLXHi0TfPsLk6CAk4fhhS2jJaEBJk+m4UXryNwRRYwFDQm7GHAV8SHEqWVjwCEofTgqHWaVI+L';
+const SEALED =
+  'AQQiXdR2d3BmfOkP6+3gXAFivSs7A1o3gEKDC0I807/qP/QQOsvo3ywgtjhlliI/vomKsB0eY/Eih1ZLXHi0TfPsLk6CAk4fhhS2jJaEBJk+m4UXryNwRRYwFDQm7GHAV8SHEqWVjwCEofTgqHWaVI+L';
 const PAIR = {
   publicKey: 'BHIz/XuDqHzQyxtCeXfHxd6KWHf4Rp94NIrqpDNosivm4qHgLaVwe6Co/QtaDluWGZ5BH8xCasfNeHtVHw6sHr8=',
-  privateKey: 'MIGHAgEAMBMGByqGSM49AgEGCCqGSM49AwEHBG0wawIBAQQglDlfECqkkkzQC8CJOpCIWDYw/JQteREQv5PnyPqaRcChRANCAARyM/17g6h80MsbQnl3x8Xeilh3+EafeDSK6qQzaLIr5uKh4C2lcHugqP0LWg5blhmeQR/MQmrHzXh7VR8OrB6/',
+  privateKey:
+    'MIGHAgEAMBMGByqGSM49AgEGCCqGSM49AwEHBG0wawIBAQQglDlfECqkkkzQC8CJOpCIWDYw/JQteREQv5PnyPqaRcChRANCAARyM/17g6h80MsbQnl3x8Xeilh3+EafeDSK6qQzaLIr5uKh4C2lcHugqP0LWg5blhmeQR/MQmrHzXh7VR8OrB6/',
 };
 
 /** Whether this device's WebCrypto agrees with everyone else's. If not, it would store what nobody could open. */

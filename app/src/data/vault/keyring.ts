@@ -8,7 +8,7 @@ export interface HeldKey extends KeyPair {
   id: string;
 }
 
-interface Kept {
+export interface Kept {
   /** The user's keys. Retired ones stay, because something may still open with them. */
   keys: HeldKey[];
   /** The one-time key of this device's open request. It bears the request's id. */

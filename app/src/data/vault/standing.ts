@@ -1,4 +1,4 @@
-import { awaitsGrant, currentKeyOf, type VaultSpace, type VaultState } from '@grief/shared/vault/stored';
+import { awaitsGrant, currentKeyOf, type KeyRequest, type VaultSpace, type VaultState } from '@grief/shared/vault/stored';
 import type { HeldKey } from './keyring';
 
 // What follows from the server's state and the keys on this device. No cryptography, so any screen can ask.
@@ -10,6 +10,17 @@ export function heldCurrentKey(state: VaultState, held: HeldKey[]): HeldKey | un
 /** A key that opens nothing is no loss, so a device without it is not locked out: it will make another. */
 export function isLocked(state: VaultState, held: HeldKey[]): boolean {
   return Boolean(currentKeyOf(state)?.inUse) && !heldCurrentKey(state, held);
+}
+
+/** Whether a sheet or a contact could give back each of this device's keys that opens anything. */
+export function canRecover({ keys, contact }: VaultState, held: HeldKey[]): boolean {
+  return keys
+    .filter((key) => key.inUse && held.some(({ id }) => id === key.id))
+    .every(({ sheet, retired }) => sheet || (contact && !retired));
+}
+
+export function requestsToAnswer(state: VaultState, held: HeldKey[]): KeyRequest[] {
+  return heldCurrentKey(state, held) ? state.requests.filter(({ answer }) => !answer) : [];
 }
 
 /** The user's grant of the space's newest key, if this device can open it. */

@@ -1,3 +1,19 @@
 import type { VaultAbilities } from '../abilities/vault';
+import { keyStore } from './key-store';
+import { pickFiles } from './pick-files';
 
-export const vaultAbilities: VaultAbilities = {};
+export const vaultAbilities: VaultAbilities = {
+  keyStore,
+  async chooseFiles(take) {
+    const files = await pickFiles({ accept: '.pdf,.jpg,.jpeg,.png,.heic,.heif', multiple: true });
+    await take(
+      files.map((file) => ({
+        name: file.name,
+        size: file.size,
+        read: async () => new Uint8Array(await file.arrayBuffer()),
+      })),
+    );
+  },
+  loadViewer: async (type) =>
+    type === 'pdf' ? (await import('./pdf-viewer')).loadPdfViewer() : (await import('./picture-viewer')).PictureViewer,
+};

@@ -13,7 +13,11 @@ export function noSuchDocument(): Error {
 }
 
 async function isOwn(db: Db, ownerId: string, id: string): Promise<boolean> {
-  const row = await db.selectFrom('vaultDocuments').select('id').where((row) => row.and({ id, ownerId })).executeTakeFirst();
+  const row = await db
+    .selectFrom('vaultDocuments')
+    .select('id')
+    .where((row) => row.and({ id, ownerId }))
+    .executeTakeFirst();
   return row !== undefined;
 }
 
@@ -21,7 +25,11 @@ async function isOwn(db: Db, ownerId: string, id: string): Promise<boolean> {
 function changeOwn(context: UserContext, id: string, change: (trx: Db) => Promise<unknown>): Promise<void> {
   return writeOwnVault(context, async (trx) => {
     if (!(await isOwn(trx, context.user.id, id))) throw noSuchDocument();
-    const shares = await trx.selectFrom('vaultShares').select('spaceId').where('documentId', '=', id).execute();
+    const shares = await trx
+      .selectFrom('vaultShares')
+      .select('spaceId')
+      .where('documentId', '=', id)
+      .execute();
     for (const { spaceId } of shares) await announce(trx, spaceId, 'vault');
     await change(trx);
   });
@@ -30,7 +38,9 @@ function changeOwn(context: UserContext, id: string, change: (trx: Db) => Promis
 async function requireRoom(trx: Db, ownerId: string, fileId: string): Promise<void> {
   const size = (await ownFile(trx, ownerId, fileId, 'vault')).size - BOX_OVERHEAD;
   if (size < 1 || size > MAX_DOCUMENT_BYTES)
-    throw new ORPCError('BAD_REQUEST', { message: 'The vault takes files of up to 25 MB that are not empty.' });
+    throw new ORPCError('BAD_REQUEST', {
+      message: 'The vault takes files of up to 25 MB that are not empty.',
+    });
   const { count } = await trx
     .selectFrom('vaultDocuments')
     .select(({ fn }) => fn.countAll<number>().as('count'))
@@ -53,12 +63,17 @@ export const documents = {
       if (await isOwn(trx, ownerId, input.id)) return;
       await requireRoom(trx, ownerId, input.id);
       await requireCurrent(trx, ownerId, input.keyId);
-      await trx.insertInto('vaultDocuments').values({ ...input, ownerId }).execute();
+      await trx
+        .insertInto('vaultDocuments')
+        .values({ ...input, ownerId })
+        .execute();
     }),
   ),
 
   describe: routes.describe.handler(({ context, input: { id, details } }) =>
-    changeOwn(context, id, (trx) => trx.updateTable('vaultDocuments').set({ details }).where('id', '=', id).execute()),
+    changeOwn(context, id, (trx) =>
+      trx.updateTable('vaultDocuments').set({ details }).where('id', '=', id).execute(),
+    ),
   ),
 
   remove: routes.remove.handler(({ context, input: { id } }) =>

@@ -26,7 +26,13 @@ export async function standingOf(
 }
 
 /** Refuses grants that do not cover exactly these members. */
-async function storeGrants(trx: Db, spaceId: string, epoch: number, grants: Grants, members: MemberKey[]): Promise<void> {
+async function storeGrants(
+  trx: Db,
+  spaceId: string,
+  epoch: number,
+  grants: Grants,
+  members: MemberKey[],
+): Promise<void> {
   const rows = members.flatMap(({ userId, keyId }) => {
     const grant = grants.find((each) => each.keyId === keyId);
     return grant ? { ...grant, spaceId, userId, epoch } : [];
@@ -36,7 +42,9 @@ async function storeGrants(trx: Db, spaceId: string, epoch: number, grants: Gran
     .insertInto('vaultGrants')
     .values(rows)
     .onConflict((conflict) =>
-      conflict.columns(['keyId', 'spaceId']).doUpdateSet(({ ref }) => ({ epoch, sealedKey: ref('excluded.sealedKey') })),
+      conflict
+        .columns(['keyId', 'spaceId'])
+        .doUpdateSet(({ ref }) => ({ epoch, sealedKey: ref('excluded.sealedKey') })),
     )
     .execute();
 }
@@ -46,21 +54,27 @@ const routes = signedIn.vault.spaces;
 export const startEpoch = routes.startEpoch.handler(({ context, input }) => {
   const { spaceId, holder, epoch, checkValue, previousKey } = input;
   const userId = context.user.id;
-  return writeInSpace(context, { spaceId, action: previousKey ? 'read' : 'shareDocument', topic: 'vault' }, async (trx) => {
-    const { granted, retired } = await standingOf(trx, spaceId, userId, holder);
-    const [newest] = await epochsOf(trx, spaceId);
-    if (epoch !== (newest?.epoch ?? 0) + 1) throw outOfDate();
-    if (previousKey ? !(granted && newest?.closed) : retired) throw outOfDate();
+  return writeInSpace(
+    context,
+    { spaceId, action: previousKey ? 'read' : 'shareDocument', topic: 'vault' },
+    async (trx) => {
+      const { granted, retired } = await standingOf(trx, spaceId, userId, holder);
+      const [newest] = await epochsOf(trx, spaceId);
+      if (epoch !== (newest?.epoch ?? 0) + 1) throw outOfDate();
+      if (previousKey ? !(granted && newest?.closed) : retired) throw outOfDate();
 
-    if (!previousKey && (await hasShares(trx, spaceId))) {
-      if (!input.evenIfInUse) throw outOfDate();
-      await requireRole(trx, userId, spaceId, 'manageMembers');
-      await trx.updateTable('vaultShares').set({ lapsed: true }).where('spaceId', '=', spaceId).execute();
-    }
-    await trx.insertInto('vaultEpochs').values({ spaceId, epoch, checkValue, previousKey }).execute();
-    const holders = (await memberKeysOf(trx, spaceId)).filter((member) => holdsNextEpoch(member, holder.keyId));
-    await storeGrants(trx, spaceId, epoch, input.grants, holders);
-  });
+      if (!previousKey && (await hasShares(trx, spaceId))) {
+        if (!input.evenIfInUse) throw outOfDate();
+        await requireRole(trx, userId, spaceId, 'manageMembers');
+        await trx.updateTable('vaultShares').set({ lapsed: true }).where('spaceId', '=', spaceId).execute();
+      }
+      await trx.insertInto('vaultEpochs').values({ spaceId, epoch, checkValue, previousKey }).execute();
+      const holders = (await memberKeysOf(trx, spaceId)).filter((member) =>
+        holdsNextEpoch(member, holder.keyId),
+      );
+      await storeGrants(trx, spaceId, epoch, input.grants, holders);
+    },
+  );
 });
 
 export const grant = routes.grant.handler(({ context, input: { spaceId, holder, epoch, grants } }) =>

@@ -25,7 +25,12 @@ export function tellDevicesOf(trx: Db, userId: string): Promise<void> {
 /** One transaction under the user's lock, so that nothing is stored under a key while it is being retired. */
 export function writeOwnVault<T>({ db, user }: UserContext, work: (trx: Db) => Promise<T>): Promise<T> {
   return db.transaction().execute(async (trx) => {
-    await trx.selectFrom('users').select('id').where('id', '=', user.id).forNoKeyUpdate().executeTakeFirstOrThrow(signedOut);
+    await trx
+      .selectFrom('users')
+      .select('id')
+      .where('id', '=', user.id)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow(signedOut);
     const result = await work(trx);
     await tellDevicesOf(trx, user.id);
     return result;

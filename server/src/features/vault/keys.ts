@@ -36,7 +36,11 @@ const create = signedIn.vault.keys.create.handler(async ({ context, input }) => 
   await context.limits.spend(NEW_KEYS, userId);
   await requireValid(key.publicKey);
   return writeOwnVault(context, async (trx) => {
-    const known = await trx.selectFrom('vaultKeys').select('userId').where('id', '=', key.id).executeTakeFirst();
+    const known = await trx
+      .selectFrom('vaultKeys')
+      .select('userId')
+      .where('id', '=', key.id)
+      .executeTakeFirst();
     if (known) return { created: known.userId === userId };
     const current = await trx
       .selectFrom('vaultKeys')
@@ -50,7 +54,11 @@ const create = signedIn.vault.keys.create.handler(async ({ context, input }) => 
       .insertInto('vaultKeys')
       .values({ ...key, userId, isFirst: !current, createdAt: context.clock.now() })
       .execute();
-    const joined = await trx.selectFrom('memberships').select('spaceId').where('userId', '=', userId).execute();
+    const joined = await trx
+      .selectFrom('memberships')
+      .select('spaceId')
+      .where('userId', '=', userId)
+      .execute();
     for (const { spaceId } of joined) await announce(trx, spaceId, 'vault');
     return { created: true };
   });
@@ -76,7 +84,9 @@ async function requireRelative(trx: Db, userId: string, theirKeyId: string): Pro
     .forShare()
     .executeTakeFirst();
   if (!relative)
-    throw new ORPCError('CONFLICT', { message: 'They cannot be your recovery contact just now. Please choose again.' });
+    throw new ORPCError('CONFLICT', {
+      message: 'They cannot be your recovery contact just now. Please choose again.',
+    });
 }
 
 const setContact = signedIn.vault.keys.setContact.handler(({ context, input: { holder, contact } }) =>
@@ -85,7 +95,11 @@ const setContact = signedIn.vault.keys.setContact.handler(({ context, input: { h
     await requireHolder(trx, context.user.id, holder);
     await requireCurrent(trx, context.user.id, keyId);
     if (contact) await requireRelative(trx, context.user.id, contact.keyId);
-    await trx.updateTable('vaultKeys').set({ namedContact: contact !== null }).where('id', '=', keyId).execute();
+    await trx
+      .updateTable('vaultKeys')
+      .set({ namedContact: contact !== null })
+      .where('id', '=', keyId)
+      .execute();
     await trx.deleteFrom('vaultContacts').where('keyId', '=', keyId).execute();
     if (!contact) return;
     await trx

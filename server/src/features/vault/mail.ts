@@ -19,7 +19,7 @@ const WORDS = {
   helpWanted: (name: string) => [
     `${name} has asked you to help unlock their documents`,
     `${name} chose you as their recovery contact, and has asked to open their document vault on a new phone or computer.`,
-    `Please speak to ${name} by phone or in person, not by email, and open Grief Support Companion. You will each see a number. Say yes only if the two are the same.`,
+    `Please speak to ${name} by phone or in person, not by email, and open the Document vault in Grief Support Companion. You will each see a number. Say yes only if the two are the same.`,
   ],
   contactAsked: (name: string) => [
     'Your recovery contact has been asked to unlock your vault',
@@ -39,7 +39,10 @@ export function queueMail(db: Db, mail: VaultMail): Promise<void> {
   return queueJob(db, MAIL_JOB, mail);
 }
 
-export async function sendMail({ db, mailer, appUrl }: Services, { kind, toId, aboutId }: VaultMail): Promise<void> {
+export async function sendMail(
+  { db, mailer, appUrl }: Services,
+  { kind, toId, aboutId }: VaultMail,
+): Promise<void> {
   const people = await db
     .selectFrom(['users as reader', 'users as relative'])
     .select(['reader.email', 'relative.displayName'])

@@ -3,7 +3,14 @@ import type { KeyRequest } from '@grief/shared/vault/stored';
 import { ORPCError } from '@orpc/server';
 import { signedIn, type UserContext } from '../../core/procedures';
 import type { Db } from '../../db/connect';
-import { notAHolder, requireCurrent, requireHolder, requireValid, tellDevicesOf, writeOwnVault } from './holders';
+import {
+  notAHolder,
+  requireCurrent,
+  requireHolder,
+  requireValid,
+  tellDevicesOf,
+  writeOwnVault,
+} from './holders';
 import { queueMail } from './mail';
 
 /** Long enough for a relative who is asleep or at work. */
@@ -24,7 +31,9 @@ export function openRequests(db: Db, { user, clock }: UserContext): Promise<Open
     .selectFrom('vaultRequests as request')
     .innerJoin('vaultKeys as wanted', 'wanted.id', 'request.keyId')
     .innerJoin('users', 'users.id', 'wanted.userId')
-    .leftJoin('vaultContacts as copy', (join) => join.onRef('copy.keyId', '=', 'wanted.id').on('toContact', '=', true))
+    .leftJoin('vaultContacts as copy', (join) =>
+      join.onRef('copy.keyId', '=', 'wanted.id').on('toContact', '=', true),
+    )
     .leftJoin('vaultKeys as contact', 'contact.id', 'copy.contactKeyId')
     .select(['request.id', 'request.keyId', 'request.publicKey', 'toContact', 'answer'])
     .select(['wanted.userId', 'displayName as name'])
@@ -41,7 +50,8 @@ async function findRequest(db: Db, context: UserContext, id: string): Promise<Op
 
 async function answerable(context: UserContext, id: string, holder: Holder): Promise<OpenRequest> {
   const request = await findRequest(context.db, context, id);
-  if (!request || request.answer) throw new ORPCError('NOT_FOUND', { message: 'That device is no longer waiting.' });
+  if (!request || request.answer)
+    throw new ORPCError('NOT_FOUND', { message: 'That device is no longer waiting.' });
   await requireHolder(context.db, context.user.id, holder);
   if (![request.keyId, request.contactKeyId].includes(holder.keyId)) throw notAHolder();
   return request;

@@ -8,7 +8,7 @@ import { checked, PlainError } from '../../api';
 import type { VaultClient } from '../client';
 import type { HeldKey } from '../keyring';
 import { openSpaceKeys, type SpaceKeys } from './space-keys';
-import { asHolder, requireKey } from './user-key';
+import { asHolder, ensureKey } from './user-key';
 
 /** A document whose key and details have been opened. It is only ever held in memory. */
 export interface VaultDocument extends StoredDocument, Details {
@@ -72,7 +72,10 @@ export async function download(client: VaultClient, { id, fileKey, type }: Vault
   if (response.status === 404) throw new PlainError('This document is no longer available.');
   if (!response.ok) throw new Error(`The server answered ${response.status}`);
   const boxed = new Uint8Array(await response.arrayBuffer());
-  const bytes = await wraps.contents(id).open(fileKey, boxed).catch(() => undefined);
+  const bytes = await wraps
+    .contents(id)
+    .open(fileKey, boxed)
+    .catch(() => undefined);
   // The type is checked again because a relative's device made the first check.
   if (bytes && typeOf(bytes) === type) return bytes;
   throw new PlainError('Cannot open this document, because it is damaged. It will need to be added again.');
@@ -90,7 +93,7 @@ export async function describe(
 
 /** Seals to the current key every document that is sealed to a retired key on this device. */
 export async function bringBack(client: VaultClient): Promise<void> {
-  const current = await requireKey(client, await client.api.vault.state());
+  const current = await ensureKey(client);
   const { documents: all } = await fetchShelf(client);
   for (const old of (await client.keyring.read()).keys.filter(({ id }) => id !== current.id)) {
     const left = all.filter(({ own }) => own?.keyId === old.id);

@@ -19,7 +19,10 @@ export async function openSpaceKeys(space: VaultSpace, held: HeldKey[]): Promise
     if (!key || (await checkValueOf(key)) !== checkValue) continue;
     keys.set(epoch, key);
     if (previousKey)
-      chained = await wraps.spaceKeyBefore(space.id, epoch).open(key, previousKey).catch(() => undefined);
+      chained = await wraps
+        .spaceKeyBefore(space.id, epoch)
+        .open(key, previousKey)
+        .catch(() => undefined);
   }
   return keys;
 }

@@ -19,7 +19,11 @@ export interface QueuedDocument {
 }
 
 async function sealedTo(key: HeldKey, id: string, fileKey: Bytes): Promise<Omit<QueuedDocument, 'details'>> {
-  return { id, keyId: key.id, sealedKey: await wraps.fileKeyForOwner(id, key.id).close(key.publicKey, fileKey) };
+  return {
+    id,
+    keyId: key.id,
+    sealedKey: await wraps.fileKeyForOwner(id, key.id).close(key.publicKey, fileKey),
+  };
 }
 
 /** Checks a file and encrypts it. Needs no network. */
@@ -35,14 +39,20 @@ export async function lockFile(
   }
   // A file that is too large is never read.
   if (file.size) requireSize(file.size);
-  const plain = await file.read();
+  const plain = await file.read().catch(() => {
+    throw new PlainError(`Cannot open ${file.name}. Please choose it again.`);
+  });
   requireSize(plain.length);
   const type = typeOf(plain);
   if (!type) throw new PlainError(typeProblem(file.name, plain));
 
   await testCryptography();
   const [id, fileKey] = [newId(), newSecretKey()];
-  const details = await closeDetails(id, fileKey, checked(Details, { name: nameFrom(file.name), folder, type }));
+  const details = await closeDetails(
+    id,
+    fileKey,
+    checked(Details, { name: nameFrom(file.name), folder, type }),
+  );
   return {
     queued: { ...(await sealedTo(await requireKey(client, state), id, fileKey)), details },
     bytes: await wraps.contents(id).close(fileKey, plain),

@@ -9,9 +9,26 @@ import { finishUpload, lockFile, queuedDetails } from './uploads';
 import { startAgain } from './user-key';
 
 const FLOWS = {
-  bringBack, confirmMember, describe, download, draftSheet, fetchShelf, finishUpload, lockFile, nameContact,
-  openShelf, queuedDetails, requestKey, restartSharing, reviewRequest, saveSheet, share, startAgain, tend,
-  unlockWithSheet, withdrawRequest,
+  bringBack,
+  confirmMember,
+  describe,
+  download,
+  draftSheet,
+  fetchShelf,
+  finishUpload,
+  lockFile,
+  nameContact,
+  openShelf,
+  queuedDetails,
+  requestKey,
+  restartSharing,
+  reviewRequest,
+  saveSheet,
+  share,
+  startAgain,
+  tend,
+  unlockWithSheet,
+  withdrawRequest,
 };
 
 type Bound<Flow> = Flow extends (client: VaultClient, ...rest: infer Rest) => infer Result
@@ -25,5 +42,8 @@ export type Vault = { [Name in keyof typeof FLOWS]: Bound<(typeof FLOWS)[Name]> 
 /** Every flow, for one user on one device. Screens reach this folder only through here, so it loads on demand. */
 export function createVault(client: VaultClient): Vault {
   const flows = Object.entries<(client: VaultClient, ...rest: never[]) => unknown>(FLOWS);
-  return { ...Object.fromEntries(flows.map(([name, flow]) => [name, flow.bind(null, client)])), fingerprintOf } as Vault;
+  return {
+    ...Object.fromEntries(flows.map(([name, flow]) => [name, flow.bind(null, client)])),
+    fingerprintOf,
+  } as Vault;
 }

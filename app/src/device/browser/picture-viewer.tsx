@@ -1,0 +1,27 @@
+import { MIME_TYPES } from '@grief/shared/vault/details';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { Loading } from '../../ui/progress';
+import type { ViewerProps } from '../abilities/vault';
+import { Zoomable } from '../zoomable';
+import { toJpeg } from './pictures';
+
+const LONGEST_SIDE = 4096;
+
+export function PictureViewer({ bytes, type, label, onError, children }: ViewerProps): ReactNode {
+  const [address, setAddress] = useState<string>();
+  const onFailure = useEffectEvent(onError);
+
+  useEffect(() => {
+    const picture = new Blob([bytes], { type: MIME_TYPES[type] });
+    const showable = type === 'heic' ? toJpeg(picture, LONGEST_SIDE) : Promise.resolve(picture);
+    const making = showable.then((blob) => URL.createObjectURL(blob));
+    making.then(setAddress, () => onFailure());
+    return () => void making.then(URL.revokeObjectURL, () => undefined);
+  }, [bytes, type]);
+
+  return (
+    <Zoomable heading={children}>
+      {address ? <img src={address} alt={label} onError={onError} style={{ width: '100%', borderRadius: 4 }} /> : <Loading />}
+    </Zoomable>
+  );
+}
