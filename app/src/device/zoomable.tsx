@@ -24,7 +24,11 @@ export function Zoomable({ heading, children }: { heading: ReactNode; children: 
           onPress={() => setEnlarged(!enlarged)}
         />
       </View>
-      <ScrollView horizontal tabIndex={0} contentContainerStyle={[pageMargins, { width: enlarged && width < ENLARGED ? ENLARGED : '100%' }]}>
+      <ScrollView
+        horizontal
+        tabIndex={0}
+        contentContainerStyle={[pageMargins, { width: enlarged && width < ENLARGED ? ENLARGED : '100%' }]}
+      >
         <View style={{ flex: 1, gap: 16 }}>{children}</View>
       </ScrollView>
     </ScrollView>

@@ -102,7 +102,7 @@ const documents = {
     .meta(openapi({ method: 'PATCH', path: '/vault/documents/{id}' }))
     .input(z.object({ id: Id, details: BoxedDetails })),
   remove: oc.meta(openapi({ method: 'DELETE', path: '/vault/documents/{id}' })).input(z.object({ id: Id })),
-  /** Moves documents from the holder's retired key to the current one. */
+  /** Moves documents that the holder's key can open, itself or through a space, to the current key. */
   rewrap: oc.meta(openapi({ method: 'POST', path: '/vault/rewrap' })).input(
     z.object({
       holder: Holder,

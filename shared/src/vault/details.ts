@@ -21,7 +21,12 @@ export type Details = z.infer<typeof Details>;
 export function safeName(name: string): string {
   const plain = name.replace(/[\p{Cc}\u202A-\u202E\u2066-\u2069/\\:*?"<>|]/gu, '-');
   // File systems count bytes, and a character can take four.
-  return [...plain].slice(0, 60).join('').replace(/^[. ]+|[. ]+$/g, '') || 'Untitled';
+  return (
+    [...plain]
+      .slice(0, 60)
+      .join('')
+      .replace(/^[. ]+|[. ]+$/g, '') || 'Untitled'
+  );
 }
 
 export function fileNameOf({ name, type }: Details): string {

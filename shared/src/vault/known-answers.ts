@@ -21,7 +21,7 @@ export async function givesKnownAnswers(): Promise<boolean> {
     unseal(PAIR, SEALED, CONTEXT),
     box(key, fromBase64(PLAIN), CONTEXT).then((boxed) => unbox(key, boxed, CONTEXT)),
     seal(pair.publicKey, fromBase64(PLAIN), CONTEXT).then((sealed) => unseal(pair, sealed, CONTEXT)),
-  ]);
+  ]).catch(() => null);
   const forged = await unbox(key, fromBase64(BOXED), ['another context']).catch(() => null);
-  return forged === null && answers.every((answer) => toBase64(answer) === PLAIN);
+  return forged === null && answers !== null && answers.every((answer) => toBase64(answer) === PLAIN);
 }

@@ -33,9 +33,10 @@ export type MemberKey = z.infer<typeof MemberKey>;
 const VaultSpace = z.object({
   id: Id,
   title: z.string(),
-  name: z.string(),
   role: z.enum(ROLES),
   hasShares: z.boolean(),
+  /** Some of what the user shared here is sealed to a key that they have since retired. */
+  toReclaim: z.boolean(),
   /** Newest first. */
   epochs: z.array(
     z.object({
@@ -90,6 +91,10 @@ export type StoredDocument = z.infer<typeof StoredDocument>;
 
 export function currentKeyOf({ keys }: VaultState): UserKey | undefined {
   return keys.find(({ retired }) => !retired);
+}
+
+export function isSharedWith({ shares }: StoredDocument, spaceId: string): boolean {
+  return shares.some((share) => share.spaceId === spaceId && !share.lapsed);
 }
 
 export function awaitsGrant({ trusted, granted }: MemberKey): boolean {

@@ -1,3 +1,4 @@
+import { isSharedWith } from '@grief/shared/vault/stored';
 import type { ReactNode } from 'react';
 import { Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -10,11 +11,14 @@ const MOST_NAMED = 8;
 export function DepartingDocuments({ spaceId, userId }: { spaceId: string; userId: string }): ReactNode {
   const { data: view, error } = useVaultView();
   const [they, them] = useProfile().id === userId ? ['you', 'you'] : ['they', 'them'];
-  if (!view) return error ? <Text>Any documents that {they} shared here will go with {them}.</Text> : null;
+  if (!view)
+    return error ? (
+      <Text>
+        Any documents that {they} shared here will go with {them}.
+      </Text>
+    ) : null;
 
-  const going = view.stored.filter(
-    ({ ownerId, shares }) => ownerId === userId && shares.some((share) => share.spaceId === spaceId && !share.lapsed),
-  );
+  const going = view.stored.filter((each) => each.ownerId === userId && isSharedWith(each, spaceId));
   if (going.length === 0) return null;
   const ids = new Set(going.map(({ id }) => id));
   const named = view.documents.filter(({ id }) => ids.has(id)).slice(0, MOST_NAMED);
@@ -29,7 +33,9 @@ export function DepartingDocuments({ spaceId, userId }: { spaceId: string; userI
           • {name}
         </Text>
       ))}
-      {named.length > 0 && named.length < going.length && <Text>and {going.length - named.length} more.</Text>}
+      {named.length > 0 && named.length < going.length && (
+        <Text>and {going.length - named.length} more.</Text>
+      )}
     </Stack>
   );
 }

@@ -20,7 +20,8 @@ export async function ownDocuments({ load }: UserVault): Promise<OwnDocuments> {
       .map((document) => {
         const first = `${safeName(document.folder)}/${fileNameOf(document)}`;
         let path = first;
-        for (let copy = 2; taken.has(path.toLowerCase()); copy++) path = first.replace(/\.\w+$/, ` (${copy})$&`);
+        for (let copy = 2; taken.has(path.toLowerCase()); copy++)
+          path = first.replace(/\.\w+$/, ` (${copy})$&`);
         taken.add(path.toLowerCase());
         return { path, uploadedAt: document.uploadedAt, read: () => vault.download(document) };
       }),

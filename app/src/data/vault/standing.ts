@@ -1,5 +1,11 @@
-import { awaitsGrant, currentKeyOf, type KeyRequest, type VaultSpace, type VaultState } from '@grief/shared/vault/stored';
-import type { HeldKey } from './keyring';
+import {
+  awaitsGrant,
+  currentKeyOf,
+  type KeyRequest,
+  type VaultSpace,
+  type VaultState,
+} from '@grief/shared/vault/stored';
+import type { HeldKey, Kept } from './keyring';
 
 // What follows from the server's state and the keys on this device. No cryptography, so any screen can ask.
 
@@ -23,32 +29,36 @@ export function requestsToAnswer(state: VaultState, held: HeldKey[]): KeyRequest
   return heldCurrentKey(state, held) ? state.requests.filter(({ answer }) => !answer) : [];
 }
 
-/** The user's grant of the space's newest key, if this device can open it. */
-export function usableGrant(
-  { grants, epochs }: VaultSpace,
-  held: HeldKey[],
-): (VaultSpace['grants'][number] & { key: HeldKey }) | undefined {
-  return grants
-    .filter(({ epoch }) => epoch === epochs[0]?.epoch)
-    .flatMap((grant) => held.filter(({ id }) => id === grant.keyId).map((key) => ({ ...grant, key })))[0];
+/** The key on this device to which the space's newest key has been granted. */
+export function grantedKey({ grants, epochs }: VaultSpace, held: HeldKey[]): HeldKey | undefined {
+  return held.find(({ id }) => grants.some(({ keyId, epoch }) => keyId === id && epoch === epochs[0]?.epoch));
 }
 
-/** An earlier key that the family trusted. A device that has both can vouch for the new one by itself. */
-export function vouchingKey(state: VaultState, space: VaultSpace, held: HeldKey[]): HeldKey | undefined {
+export interface Duty {
+  task: 'vouch' | 'rotate' | 'grant' | 'reclaim';
+  /** The key that it takes. */
+  key: HeldKey;
+}
+
+/** The next thing that this device should do for a space, unasked. */
+export function dutyIn(space: VaultSpace, state: VaultState, held: HeldKey[]): Duty | undefined {
   const current = heldCurrentKey(state, held);
-  if (!space.members.some(({ keyId, trusted }) => keyId === current?.id && !trusted)) return undefined;
-  return held.find(({ id }) => space.grants.some(({ keyId, trusted }) => keyId === id && trusted));
+  const self = space.members.find(({ keyId }) => keyId === current?.id);
+  // A device with both a new key and one that the family trusted needs no relative to confirm the change.
+  const earlier = held.find(({ id }) => space.grants.some(({ keyId, trusted }) => keyId === id && trusted));
+  if (self && !self.trusted && earlier) return { task: 'vouch', key: earlier };
+
+  const key = grantedKey(space, held);
+  if (key && space.epochs[0]?.closed) return { task: 'rotate', key };
+  if (key && space.members.some(awaitsGrant)) return { task: 'grant', key };
+  if (current && self?.granted && space.toReclaim) return { task: 'reclaim', key: current };
 }
 
 /** Whether `tend` would do anything. */
-export function needsTending(state: VaultState, held: HeldKey[], requestId: string | undefined): boolean {
+export function needsTending(state: VaultState, { keys, request }: Kept): boolean {
   if (!currentKeyOf(state)) return state.spaces.length > 0;
-  if (state.requests.some(({ id, answer }) => id === requestId && answer)) return true;
-  return state.spaces.some(
-    (space) =>
-      vouchingKey(state, space, held) ||
-      (usableGrant(space, held) && (space.epochs[0]?.closed || space.members.some(awaitsGrant))),
-  );
+  if (state.requests.some(({ id, answer }) => id === request?.id && answer)) return true;
+  return state.spaces.some((space) => dutyIn(space, state, keys));
 }
 
 /** "Ann", "Ann or Peter", "Ann, Peter or Jo": the relatives whose devices could let the user in. */

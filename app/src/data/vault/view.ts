@@ -17,7 +17,12 @@ export interface VaultView extends Shelf {
 /** Only in memory. What the device stores for offline use is the server's ciphertext. */
 const lastViews = new WeakMap<UserVault, VaultView>();
 
-async function openView(vault: UserVault, state: VaultState, stored: StoredDocument[], kept: Kept): Promise<VaultView> {
+async function openView(
+  vault: UserVault,
+  state: VaultState,
+  stored: StoredDocument[],
+  kept: Kept,
+): Promise<VaultView> {
   const last = lastViews.get(vault);
   if (last?.state === state && last.stored === stored && last.kept === kept) return last;
   return { state, stored, kept, ...(await (await vault.load()).openShelf(state, stored, last?.documents)) };

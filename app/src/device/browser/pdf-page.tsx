@@ -11,11 +11,16 @@ const A4 = 210 / 297;
 async function draw(page: PDFPageProxy): Promise<HTMLCanvasElement> {
   const { width, height } = page.getViewport({ scale: 1 });
   const viewport = page.getViewport({ scale: Math.sqrt(PIXELS / (width * height)) });
-  const canvas = Object.assign(document.createElement('canvas'), { width: viewport.width, height: viewport.height });
+  const canvas = Object.assign(document.createElement('canvas'), {
+    width: viewport.width,
+    height: viewport.height,
+  });
   canvas.style.cssText = 'display: block; width: 100%';
   const [{ items }] = await Promise.all([page.getTextContent(), page.render({ canvas, viewport }).promise]);
   // Screen readers read what is inside a canvas.
-  canvas.textContent = items.map((item) => ('str' in item ? item.str + (item.hasEOL ? '\n' : '') : '')).join('');
+  canvas.textContent = items
+    .map((item) => ('str' in item ? item.str + (item.hasEOL ? '\n' : '') : ''))
+    .join('');
   page.cleanup();
   return canvas;
 }
@@ -59,7 +64,10 @@ export function PdfPage({ pdf, number }: { pdf: PDFDocumentProxy; number: number
   return (
     <div role="group" aria-label={label} style={{ display: 'grid', gap: 4 }}>
       <Notice text={failed && 'This page cannot be shown here. You can download the document to read it.'} />
-      <div ref={sheet} style={{ aspectRatio, background: colors.surface, outline: `1px solid ${colors.line}` }} />
+      <div
+        ref={sheet}
+        style={{ aspectRatio, background: colors.surface, outline: `1px solid ${colors.line}` }}
+      />
       <Text variant="small" color="textSoft">
         {label}
       </Text>

@@ -39,7 +39,9 @@ function PdfViewer({ pdfJs, bytes, onError, children }: ViewerProps & { pdfJs: t
   return (
     <Zoomable heading={children}>
       {pdf ? (
-        Array.from({ length: pdf.numPages }, (_, index) => <PdfPage key={index} pdf={pdf} number={index + 1} />)
+        Array.from({ length: pdf.numPages }, (_, index) => (
+          <PdfPage key={index} pdf={pdf} number={index + 1} />
+        ))
       ) : (
         <Loading />
       )}

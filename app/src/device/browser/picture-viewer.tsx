@@ -21,7 +21,11 @@ export function PictureViewer({ bytes, type, label, onError, children }: ViewerP
 
   return (
     <Zoomable heading={children}>
-      {address ? <img src={address} alt={label} onError={onError} style={{ width: '100%', borderRadius: 4 }} /> : <Loading />}
+      {address ? (
+        <img src={address} alt={label} onError={onError} style={{ width: '100%', borderRadius: 4 }} />
+      ) : (
+        <Loading />
+      )}
     </Zoomable>
   );
 }

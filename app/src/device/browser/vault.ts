@@ -15,5 +15,7 @@ export const vaultAbilities: VaultAbilities = {
     );
   },
   loadViewer: async (type) =>
-    type === 'pdf' ? (await import('./pdf-viewer')).loadPdfViewer() : (await import('./picture-viewer')).PictureViewer,
+    type === 'pdf'
+      ? (await import('./pdf-viewer')).loadPdfViewer()
+      : (await import('./picture-viewer')).PictureViewer,
 };

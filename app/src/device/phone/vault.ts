@@ -19,7 +19,9 @@ export const vaultAbilities: VaultAbilities = {
   async chooseFiles(take) {
     try {
       const { assets } = await getDocumentAsync({ type: ['application/pdf', 'image/*'], multiple: true });
-      await take((assets ?? []).map(({ name, size, uri }) => ({ name, size, read: () => new File(uri).bytes() })));
+      await take(
+        (assets ?? []).map(({ name, size, uri }) => ({ name, size, read: () => new File(uri).bytes() })),
+      );
     } finally {
       erase(picked);
     }

@@ -31,7 +31,9 @@ export function SignOut(): ReactNode {
     const uploads = await database.read((reader) => reader.all('uploads'));
     if (writing + uploads.length === 0) return true;
     return confirm({
-      title: writing ? 'Some of your writing is not backed up yet' : 'Something you added is not backed up yet',
+      title: writing
+        ? 'Some of your writing is not backed up yet'
+        : 'Something you added is not backed up yet',
       text: `It is only on this ${noun}. If you stay signed in, it will be backed up as soon as it can be.`,
       action: 'Discard it and sign out',
       ...OR_STAY,
@@ -73,8 +75,8 @@ export function SignOut(): ReactNode {
       {askingWhose && (
         <Dialog title={`Is this your own ${noun}?`} onClose={() => setAskingWhose(false)}>
           <Text>
-            If it is, your document vault will open as usual when you sign in here again. If not, this {noun} will
-            forget how to open it.
+            If it is, your document vault will open as usual when you sign in here again. If not, this {noun}{' '}
+            will forget how to open it.
           </Text>
           <Stack>
             <Button kind="main" label="Yes, it is mine" onPress={() => finish.run(true)} />

@@ -33,9 +33,13 @@ function photosFrom(choose: () => Promise<ChosenPhoto[] | 'refused'>): Source {
   return async (take) => {
     const photos = await choose();
     if (photos === 'refused')
-      throw new PlainError("The app isn't allowed to use the camera. You can allow it in your phone's settings.");
+      throw new PlainError(
+        "The app isn't allowed to use the camera. You can allow it in your phone's settings.",
+      );
     const name = `Photo, ${formatDay(localDay())}`;
-    await take(photos.map(({ jpeg }, index) => ({ name: index ? `${name} (${index + 1})` : name, read: jpeg })));
+    await take(
+      photos.map(({ jpeg }, index) => ({ name: index ? `${name} (${index + 1})` : name, read: jpeg })),
+    );
   };
 }
 
@@ -45,7 +49,11 @@ interface Props {
 }
 
 export function AddScreen({ navigation }: ScreenProps<'VaultAdd'>): ReactNode {
-  return <WithVault title={TITLE}>{(view) => <Steps view={view} onDone={() => navigation.popTo('Vault')} />}</WithVault>;
+  return (
+    <WithVault title={TITLE}>
+      {(view) => <Steps view={view} onDone={() => navigation.popTo('Vault')} />}
+    </WithVault>
+  );
 }
 
 function Steps({ view, onDone }: Props): ReactNode {
@@ -61,7 +69,9 @@ function Steps({ view, onDone }: Props): ReactNode {
     );
   }
   if (stayOnSheet ?? !hasSheet)
-    return <FirstTime state={state} onPrint={() => setStayOnSheet(true)} onDone={() => setStayOnSheet(false)} />;
+    return (
+      <FirstTime state={state} onPrint={() => setStayOnSheet(true)} onDone={() => setStayOnSheet(false)} />
+    );
   return <Chooser view={view} onDone={onDone} />;
 }
 
@@ -96,16 +106,29 @@ function Chooser({ view: { state, documents }, onDone }: Props): ReactNode {
   });
 
   return (
-    <Screen title={TITLE} intro={`It is locked before it leaves this ${noun}, and stays private unless you share it.`}>
+    <Screen
+      title={TITLE}
+      intro={`It is locked before it leaves this ${noun}, and stays private unless you share it.`}
+    >
       <FolderField documents={documents} value={choice} onChange={setChoice} />
       <Notice tone="danger" text={add.error ?? refused.join('\n\n')} />
       <Notice tone="primary" text={added.length > 0 && `We have added the other ${countOf(added)}.`} />
       <Stack>
-        <Button kind="main" icon={FileUp} label="Choose files" busy={add.busy} onPress={() => add.run(chooseFiles)} />
+        <Button
+          kind="main"
+          icon={FileUp}
+          label="Choose files"
+          busy={add.busy}
+          onPress={() => add.run(chooseFiles)}
+        />
         {takePhoto && (
           <>
             <Button icon={Camera} label="Take a photo" onPress={() => add.run(photosFrom(takePhoto))} />
-            <Button icon={Images} label="Choose from your photos" onPress={() => add.run(photosFrom(() => choosePhotos(20)))} />
+            <Button
+              icon={Images}
+              label="Choose from your photos"
+              onPress={() => add.run(photosFrom(() => choosePhotos(20)))}
+            />
           </>
         )}
         <Text variant="small" color="textSoft">

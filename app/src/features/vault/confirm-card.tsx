@@ -7,7 +7,13 @@ import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
 
 /** A relative's key has changed, which is also what a stolen mailbox looks like. */
-export function ConfirmCard({ spaceId, member: { name, keyId } }: { spaceId: string; member: MemberKey }): ReactNode {
+export function ConfirmCard({
+  spaceId,
+  member: { name, keyId },
+}: {
+  spaceId: string;
+  member: MemberKey;
+}): ReactNode {
   const confirm = useVaultAction((vault) => vault.confirmMember(spaceId, keyId));
   return (
     <Card tone="primary">
@@ -19,7 +25,12 @@ export function ConfirmCard({ spaceId, member: { name, keyId } }: { spaceId: str
         email. Once you say yes, that device can read the family's documents.
       </Text>
       <Notice tone="danger" text={confirm.error} />
-      <Button label="Yes, it was them" spokenLabel={`Yes, it was them: ${name}`} busy={confirm.busy} onPress={confirm.run} />
+      <Button
+        label="Yes, it was them"
+        spokenLabel={`Yes, it was them: ${name}`}
+        busy={confirm.busy}
+        onPress={confirm.run}
+      />
       <Text variant="small" color="textSoft">
         If it was not, leave this unanswered. They should change their email password, then sign out of their
         other devices in Settings.

@@ -7,7 +7,9 @@ import { Notice } from '../../ui/notice';
 
 /** Everyone else in the user's spaces, once each. */
 export function relativesOf({ spaces, keys }: VaultState): MemberKey[] {
-  const others = spaces.flatMap(({ members }) => members).filter(({ keyId }) => !keys.some(({ id }) => id === keyId));
+  const others = spaces
+    .flatMap(({ members }) => members)
+    .filter(({ keyId }) => !keys.some(({ id }) => id === keyId));
   return [...new Map(others.map((member) => [member.userId, member])).values()];
 }
 
@@ -22,7 +24,11 @@ export function ContactChoice({ state }: { state: VaultState }): ReactNode {
       title="A relative who can help"
       hint="If you lose the sheet too, a recovery contact can unlock your vault for you. They are not shown your documents."
     >
-      <Notice text={relatives.length === 0 && 'You can choose someone once they have joined a family space with you.'} />
+      <Notice
+        text={
+          relatives.length === 0 && 'You can choose someone once they have joined a family space with you.'
+        }
+      />
       {(relatives.length > 0 || state.contactLost) && (
         <Choice
           labelHidden

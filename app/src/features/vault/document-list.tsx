@@ -24,8 +24,12 @@ export function DocumentList({ view: { documents, state } }: { view: VaultView }
   const folders = foldersOf(documents);
   const open = (many && folders.find((folder) => folder === chosen)) || null;
   const words = many ? folded(search).split(/\s+/) : [];
-  const matching = documents.filter(({ name, folder }) => words.every((word) => folded(`${name} ${folder}`).includes(word)));
-  const found = (open ? [open] : folders).flatMap((folder) => matching.filter((each) => each.folder === folder));
+  const matching = documents.filter(({ name, folder }) =>
+    words.every((word) => folded(`${name} ${folder}`).includes(word)),
+  );
+  const found = (open ? [open] : folders).flatMap((folder) =>
+    matching.filter((each) => each.folder === folder),
+  );
   const shown = found.slice(0, most);
 
   return (
@@ -36,7 +40,10 @@ export function DocumentList({ view: { documents, state } }: { view: VaultView }
           chips
           labelHidden
           label="Folder"
-          options={[{ value: null, label: 'All folders' }, ...folders.map((folder) => ({ value: folder, label: folder }))]}
+          options={[
+            { value: null, label: 'All folders' },
+            ...folders.map((folder) => ({ value: folder, label: folder })),
+          ]}
           value={open}
           onChange={setChosen}
         />

@@ -33,7 +33,12 @@ export function DocumentScreen({ route: { params }, navigation }: ScreenProps<'V
   return (
     <WithDocument id={params.id}>
       {(document, { state }) => (
-        <Preview key={document.id} document={document} state={state} onDeleted={() => navigation.popTo('Vault')} />
+        <Preview
+          key={document.id}
+          document={document}
+          state={state}
+          onDeleted={() => navigation.popTo('Vault')}
+        />
       )}
     </WithDocument>
   );
@@ -61,7 +66,10 @@ function Preview(props: Props): ReactNode {
         <Button label="Try again" onPress={open.run} />
       </Notice>
       <Notice
-        text={opened?.Viewer === null && 'Cannot open this document here. It may have a password, or be damaged. You can download it and try another app.'}
+        text={
+          opened?.Viewer === null &&
+          'Cannot open this document here. It may have a password, or be damaged. You can download it and try another app.'
+        }
       />
       {!opened && !open.error && <Loading />}
     </Stack>
@@ -94,7 +102,15 @@ function Heading({ document, state, bytes, onDeleted }: Props & { bytes: Bytes |
 
   async function askToDelete(): Promise<void> {
     const text = `${shares.length > 0 ? 'Your family will lose it too. ' : ''}This cannot be undone.`;
-    if (await confirm({ title: `Delete "${name}"?`, text, action: 'Delete it', cancel: 'Keep it', danger: true }))
+    if (
+      await confirm({
+        title: `Delete "${name}"?`,
+        text,
+        action: 'Delete it',
+        cancel: 'Keep it',
+        danger: true,
+      })
+    )
       await remove.run();
   }
 
@@ -104,8 +120,17 @@ function Heading({ document, state, bytes, onDeleted }: Props & { bytes: Bytes |
       <Title eyebrow={folder} title={name} intro={`${readersOf(document, state)}.\n${facts}.`} />
       <Inline style={{ rowGap: 4 }}>
         <Inline style={{ maxWidth: '100%' }}>
-          {own && <Button kind="main" icon={Users} label="Share" to={{ screen: 'VaultShare', params: { id } }} />}
-          <Button icon={Download} label="Download" disabled={!bytes} busy={save.busy} onPress={save.run} style={{ alignSelf: 'stretch' }} />
+          {own && (
+            <Button kind="main" icon={Users} label="Share" to={{ screen: 'VaultShare', params: { id } }} />
+          )}
+          <Button
+            icon={Download}
+            label="Download"
+            disabled={!bytes}
+            busy={save.busy}
+            onPress={save.run}
+            style={{ alignSelf: 'stretch' }}
+          />
         </Inline>
         {own && (
           <Inline gap={24} style={{ maxWidth: '100%', rowGap: 0 }}>

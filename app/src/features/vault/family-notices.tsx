@@ -36,11 +36,22 @@ function Waiting({ space, self: { userId, trusted } }: { space: VaultSpace; self
   const restart = useVaultAction((vault) => vault.restartSharing(space.id));
 
   // The server sends at most one a day, and refuses the rest.
-  useEffect(() => void api.vault.spaces.remind({ spaceId: space.id }).catch(() => undefined), [api, space.id, trusted]);
+  useEffect(
+    () => void api.vault.spaces.remind({ spaceId: space.id }).catch(() => undefined),
+    [api, space.id, trusted],
+  );
 
   async function askToRestart(): Promise<void> {
     const text = `Do this only if nobody can let you in. No document is deleted, but everyone in ${space.title} will need to share theirs again.`;
-    if (await confirm({ title: 'Start sharing afresh?', text, action: 'Start afresh', cancel: 'Keep waiting', danger: true }))
+    if (
+      await confirm({
+        title: 'Start sharing afresh?',
+        text,
+        action: 'Start afresh',
+        cancel: 'Keep waiting',
+        danger: true,
+      })
+    )
       await restart.run();
   }
 

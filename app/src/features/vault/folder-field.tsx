@@ -39,7 +39,12 @@ export function FolderField({ documents, value, onChange }: Props): ReactNode {
         onChange={(name) => onChange({ name, isNew: name === '' })}
       />
       {value.isNew && (
-        <Field serif label="Name of the new folder" value={value.name} onChangeText={(name) => onChange({ name, isNew: true })} />
+        <Field
+          serif
+          label="Name of the new folder"
+          value={value.name}
+          onChangeText={(name) => onChange({ name, isNew: true })}
+        />
       )}
     </>
   );

@@ -21,7 +21,7 @@ export function KeyGranter(): ReactNode {
   });
 
   // SWR tries again after a failure, and on each return to the app or the network.
-  const due = state && kept && needsTending(state, kept.keys, kept.request?.id);
+  const due = state && kept && needsTending(state, kept);
   useSWR(due ? ['vault/tending', state] : null, async () => {
     await (await load()).tend();
     await refresh();

@@ -1,8 +1,13 @@
-import type { StoredDocument, VaultState } from '@grief/shared/vault/stored';
+import { isSharedWith, type StoredDocument, type VaultState } from '@grief/shared/vault/stored';
 
 /** Without case or accents, for comparing. */
 export function folded(text: string): string {
-  return text.normalize('NFD').replace(/[\u0300-\u036F]/g, '').toLowerCase().replace(/\s+/g, ' ').trim();
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036F]/g, '')
+    .toLowerCase()
+    .replace(/\s+/g, ' ')
+    .trim();
 }
 
 /** A folder exists for as long as a document is in it. */
@@ -10,11 +15,10 @@ export function foldersOf(documents: { folder: string }[]): string[] {
   return [...new Set(documents.map(({ folder }) => folder))].sort((a, b) => a.localeCompare(b));
 }
 
-export function readersOf({ own, ownerName, shares }: StoredDocument, { spaces }: VaultState): string {
+export function readersOf(document: StoredDocument, { spaces }: VaultState): string {
+  const { own, ownerName, shares } = document;
   if (!own) return `Shared by ${ownerName}`;
-  const titles = spaces
-    .filter(({ id }) => shares.some(({ spaceId, lapsed }) => spaceId === id && !lapsed))
-    .map(({ title }) => title);
+  const titles = spaces.filter(({ id }) => isSharedWith(document, id)).map(({ title }) => title);
   const readers = titles.length > 0 ? `Shared with ${titles.join(' and ')}` : 'Only you can see it';
   return shares.some(({ lapsed }) => lapsed) ? `${readers}. It needs sharing again` : readers;
 }

@@ -29,7 +29,9 @@ export function NewSheet({ replaces, onPrint, onDone, children }: Props): ReactN
   const { load } = useVault();
   const profile = useProfile();
   const [printed, setPrinted] = useState(false);
-  const { data: groups, error } = useSWRImmutable(['vault/sheet', useId()], async () => (await load()).draftSheet());
+  const { data: groups, error } = useSWRImmutable(['vault/sheet', useId()], async () =>
+    (await load()).draftSheet(),
+  );
 
   // It is saved first, so that no sheet is ever printed that would not work.
   const printSheet = useVaultAction(async (vault, code: string[]) => {
@@ -41,7 +43,12 @@ export function NewSheet({ replaces, onPrint, onDone, children }: Props): ReactN
   const finish = useVaultAction((vault, code: string[]) => vault.saveSheet(code), onDone);
 
   if (!groups) return error ? <Notice tone="danger" text={messageOf(error, true)} /> : <Loading />;
-  const tile = { backgroundColor: colors.surface, borderRadius: 8, paddingHorizontal: 12, paddingVertical: 8 };
+  const tile = {
+    backgroundColor: colors.surface,
+    borderRadius: 8,
+    paddingHorizontal: 12,
+    paddingVertical: 8,
+  };
   return (
     <>
       <Card tone="primary" style={{ gap: 16 }}>
@@ -50,7 +57,12 @@ export function NewSheet({ replaces, onPrint, onDone, children }: Props): ReactN
         </Text>
         <Inline gap={8} role="group" aria-label="Your recovery code">
           {groups.map((group, index) => (
-            <Text key={index} selectable variant="label" style={[tile, { letterSpacing: 3, minWidth: 96, textAlign: 'center' }]}>
+            <Text
+              key={index}
+              selectable
+              variant="label"
+              style={[tile, { letterSpacing: 3, minWidth: 96, textAlign: 'center' }]}
+            >
               {group}
             </Text>
           ))}

@@ -14,7 +14,9 @@ interface Props extends Pick<UploadQueue<QueuedDocument>, 'retry' | 'discard'> {
 export function QueuedCard(props: Props): ReactNode {
   const { load } = useVault();
   const { id, details: queued } = props.upload;
-  const { data: details } = useSWRImmutable(`vault/queued/${id}`, async () => (await load()).queuedDetails(queued));
+  const { data: details } = useSWRImmutable(`vault/queued/${id}`, async () =>
+    (await load()).queuedDetails(queued),
+  );
   return (
     <Card>
       <Text variant="name">{details?.name ?? 'A document'}</Text>

@@ -4,12 +4,39 @@ import { html } from '@grief/shared/html';
 import { paper } from '../../ui/paper';
 
 const STYLES = html`<style>
-  .code { display: grid; grid-template-columns: repeat(4, 1fr); gap: 8pt; margin: 18pt 0 6pt; }
-  .code div { padding: 4pt 0 6pt; border: 1pt solid; border-radius: 6pt; text-align: center; }
-  .code small { display: block; font-size: 10pt; }
-  .code b { font: 600 22pt/1.3 Menlo, Consolas, 'DejaVu Sans Mono', monospace; letter-spacing: 3pt; }
-  h2 { margin: 16pt 0 0; font-size: 15pt; }
-  p, ol { margin: 4pt 0; white-space: normal; }
+  .code {
+    display: grid;
+    grid-template-columns: repeat(4, 1fr);
+    gap: 8pt;
+    margin: 18pt 0 6pt;
+  }
+  .code div {
+    padding: 4pt 0 6pt;
+    border: 1pt solid;
+    border-radius: 6pt;
+    text-align: center;
+  }
+  .code small {
+    display: block;
+    font-size: 10pt;
+  }
+  .code b {
+    font:
+      600 22pt/1.3 Menlo,
+      Consolas,
+      'DejaVu Sans Mono',
+      monospace;
+    letter-spacing: 3pt;
+  }
+  h2 {
+    margin: 16pt 0 0;
+    font-size: 15pt;
+  }
+  p,
+  ol {
+    margin: 4pt 0;
+    white-space: normal;
+  }
 </style>`;
 
 export function recoverySheet(groups: string[], { displayName, email }: Profile, serverUrl: string): string {

@@ -23,7 +23,10 @@ function Form({ document, documents }: { document: VaultDocument; documents: Vau
   const [choice, setChoice] = useState({ name: document.folder, isNew: false });
   const folder = folderNamed(choice, documents);
   const leave = useLeaveGuard(name !== document.name || folder !== document.folder);
-  const save = useVaultAction((vault) => vault.describe(document, { name, folder }), () => leave());
+  const save = useVaultAction(
+    (vault) => vault.describe(document, { name, folder }),
+    () => leave(),
+  );
   return (
     <Screen title="Rename or move">
       <Field serif label="Name" value={name} onChangeText={setName} autoComplete="off" />

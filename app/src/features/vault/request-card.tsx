@@ -19,7 +19,9 @@ export function RequestCard({ request: { id, userId, name } }: { request: KeyReq
   const { load } = useVault();
   const { toast } = useDevice();
   const own = useProfile().id === userId;
-  const { data: review, error } = useSWRImmutable(`vault/requests/${id}`, async () => (await load()).reviewRequest(id));
+  const { data: review, error } = useSWRImmutable(`vault/requests/${id}`, async () =>
+    (await load()).reviewRequest(id),
+  );
   const approve = useVaultAction(
     async () => review?.approve(),
     () => toast(own ? 'Your vault will now open on the other device.' : `${name} can now open their vault.`),
@@ -38,7 +40,13 @@ export function RequestCard({ request: { id, userId, name } }: { request: KeyReq
       </Text>
       <Fingerprint digits={review?.fingerprint} />
       <Notice tone="danger" text={approve.error ?? refuse.error ?? (error && messageOf(error, online))} />
-      <Button kind="main" label="Yes, the numbers match" disabled={!review} busy={approve.busy} onPress={approve.run} />
+      <Button
+        kind="main"
+        label="Yes, the numbers match"
+        disabled={!review}
+        busy={approve.busy}
+        onPress={approve.run}
+      />
       <Button label="No, keep it locked" busy={refuse.busy} onPress={refuse.run} />
     </Card>
   );

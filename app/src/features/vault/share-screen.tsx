@@ -1,5 +1,5 @@
 import { can } from '@grief/shared/roles';
-import type { VaultSpace } from '@grief/shared/vault/stored';
+import { isSharedWith, type VaultSpace } from '@grief/shared/vault/stored';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useApi } from '../../data/app-services';
@@ -29,7 +29,11 @@ export function ShareScreen({ route: { params } }: ScreenProps<'VaultShare'>): R
             <SpaceSharing key={space.id} document={document} space={space} only={spaces.length === 1} />
           ))}
           {spaces.length === 0 && (
-            <EmptyState icon={Users} title="Only you, for now" text="To share a document, first make or join a family space.">
+            <EmptyState
+              icon={Users}
+              title="Only you, for now"
+              text="To share a document, first make or join a family space."
+            >
               <Button kind="main" label="Go to Family" to={{ screen: 'Family' }} />
             </EmptyState>
           )}
@@ -39,14 +43,24 @@ export function ShareScreen({ route: { params } }: ScreenProps<'VaultShare'>): R
   );
 }
 
-function SpaceSharing({ document, space, only }: { document: VaultDocument; space: VaultSpace; only: boolean }): ReactNode {
+function SpaceSharing({
+  document,
+  space,
+  only,
+}: {
+  document: VaultDocument;
+  space: VaultSpace;
+  only: boolean;
+}): ReactNode {
   const api = useApi();
   const members = useSpaces().data?.find(({ id }) => id === space.id)?.members;
   const others = members?.filter(({ userId }) => userId !== document.ownerId).map(({ name }) => name);
-  const shared = document.shares.some(({ spaceId, lapsed }) => spaceId === space.id && !lapsed);
+  const shared = isSharedWith(document, space.id);
   const mayChange = document.own && (shared || can(space.role, 'shareDocument'));
   const change = useVaultAction(async (vault) =>
-    shared ? api.vault.spaces.unshare({ spaceId: space.id, id: document.id }) : vault.share(document, space.id),
+    shared
+      ? api.vault.spaces.unshare({ spaceId: space.id, id: document.id })
+      : vault.share(document, space.id),
   );
 
   return (
@@ -55,7 +69,11 @@ function SpaceSharing({ document, space, only }: { document: VaultDocument; spac
         <Text variant="heading" level={2}>
           {space.title}
         </Text>
-        {others && <Text variant="excerpt" color="textSoft">{others.join(', ') || 'Nobody else has joined yet.'}</Text>}
+        {others && (
+          <Text variant="excerpt" color="textSoft">
+            {others.join(', ') || 'Nobody else has joined yet.'}
+          </Text>
+        )}
         <Tag tone={shared ? 'primary' : undefined} text={shared ? 'They can see it' : 'Not shared'} />
         <Notice tone="danger" text={change.error} />
         {mayChange ? (

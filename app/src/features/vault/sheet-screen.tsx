@@ -8,7 +8,10 @@ import { Screen } from '../../ui/screen';
 export function SheetScreen({ navigation }: ScreenProps<'VaultSheet'>): ReactNode {
   // Unlike other typed words, a recovery code is never put in the device's database.
   const [typed, setTyped] = useState('');
-  const unlock = useVaultAction((vault) => vault.unlockWithSheet(typed), () => navigation.popTo('Vault'));
+  const unlock = useVaultAction(
+    (vault) => vault.unlockWithSheet(typed),
+    () => navigation.popTo('Vault'),
+  );
   return (
     <Screen title="Type the code from your sheet">
       <Field

@@ -26,7 +26,10 @@ export function UnlockScreen({ navigation }: ScreenProps<'VaultUnlock'>): ReactN
   return <WithVault title={TITLE}>{(view) => <Steps view={view} navigation={navigation} />}</WithVault>;
 }
 
-function Steps({ view, navigation }: { view: VaultView } & Pick<ScreenProps<'VaultUnlock'>, 'navigation'>): ReactNode {
+function Steps({
+  view,
+  navigation,
+}: { view: VaultView } & Pick<ScreenProps<'VaultUnlock'>, 'navigation'>): ReactNode {
   const { state, kept } = view;
   const finished = useIsFocused() && !isLocked(state, kept.keys);
   useEffect(() => {
@@ -35,7 +38,9 @@ function Steps({ view, navigation }: { view: VaultView } & Pick<ScreenProps<'Vau
 
   const asked = state.requests.find(({ id }) => id === kept.request?.id);
   if (!asked || !kept.request) return <Ways view={view} />;
-  return <Waiting publicKey={kept.request.publicKey} contact={asked.toContact ? state.contact?.name : undefined} />;
+  return (
+    <Waiting publicKey={kept.request.publicKey} contact={asked.toContact ? state.contact?.name : undefined} />
+  );
 }
 
 function Ways({ view: { state, kept, locked } }: { view: VaultView }): ReactNode {
@@ -48,16 +53,35 @@ function Ways({ view: { state, kept, locked } }: { view: VaultView }): ReactNode
     const own = locked.filter((document) => document.own && document.shares.length === 0);
     const text = [
       'Nothing is deleted.',
-      own.length > 0 && `${countOf(own)} of yours will stay locked, unless your old phone, computer or recovery sheet turns up.`,
-      locked.length > own.length && "Your family's documents will come back once a relative confirms that this is you.",
-    ].filter(Boolean).join(' ');
-    if (await confirm({ title: 'Start your vault again?', text, action: 'Start again', cancel: 'Not yet', danger: true }))
+      own.length > 0 &&
+        `${countOf(own)} of yours will stay locked, unless your old phone, computer or recovery sheet turns up.`,
+      locked.length > own.length &&
+        "Your family's documents will come back once a relative confirms that this is you.",
+    ]
+      .filter(Boolean)
+      .join(' ');
+    if (
+      await confirm({
+        title: 'Start your vault again?',
+        text,
+        action: 'Start again',
+        cancel: 'Not yet',
+        danger: true,
+      })
+    )
       await startAgain.run();
   }
 
   return (
     <Screen title={TITLE} intro="Choose whichever is easiest.">
-      <Notice text={kept.request && !ask.busy && !ask.error && 'Your last request was turned down, or ran out of time. You can ask again.'} />
+      <Notice
+        text={
+          kept.request &&
+          !ask.busy &&
+          !ask.error &&
+          'Your last request was turned down, or ran out of time. You can ask again.'
+        }
+      />
       <Stack>
         <Row
           title="Use my other phone or computer"
@@ -90,7 +114,9 @@ function Ways({ view: { state, kept, locked } }: { view: VaultView }): ReactNode
 
 function Waiting({ publicKey, contact }: { publicKey: string; contact: string | undefined }): ReactNode {
   const { load } = useVault();
-  const { data: digits } = useSWRImmutable(['vault/fingerprint', publicKey], async () => (await load()).fingerprintOf(publicKey));
+  const { data: digits } = useSWRImmutable(['vault/fingerprint', publicKey], async () =>
+    (await load()).fingerprintOf(publicKey),
+  );
   const withdraw = useVaultAction((vault) => vault.withdrawRequest());
   return (
     <Screen

@@ -15,13 +15,19 @@ function DeleteAll({ documents }: { documents: StoredDocument[] }): ReactNode {
   const confirm = useConfirm();
   const remove = useVaultAction(async () => {
     const title = `Delete ${countOf(documents)}?`;
-    if (!(await confirm({ title, text: 'This cannot be undone.', action: 'Delete for good', danger: true }))) return;
+    if (!(await confirm({ title, text: 'This cannot be undone.', action: 'Delete for good', danger: true })))
+      return;
     for (const { id } of documents) await api.vault.documents.remove({ id });
   });
   if (documents.length === 0) return null;
   return (
     <>
-      <Button kind="quietDanger" label={`Delete ${countOf(documents)}`} busy={remove.busy} onPress={remove.run} />
+      <Button
+        kind="quietDanger"
+        label={`Delete ${countOf(documents)}`}
+        busy={remove.busy}
+        onPress={remove.run}
+      />
       <Notice tone="danger" text={remove.error} />
     </>
   );
@@ -34,10 +40,13 @@ export function OlderDocuments({ view: { state, kept, documents, locked } }: { v
   const retired = kept.keys.filter(({ id }) => id !== currentKeyOf(state)?.id);
   const found = documents.filter(({ own }) => retired.some(({ id }) => id === own?.keyId));
   const lost = locked.filter(({ own }) => own);
-  const onlyHere = found.length > 0 && `Your vault was started again, so ${countOf(found)} from before can be opened only on this ${noun}.`;
+  const onlyHere =
+    found.length > 0 &&
+    `Your vault was started again, so ${countOf(found)} from before can be opened only on this ${noun}.`;
 
   if (isLocked(state, kept.keys)) {
-    const next = 'Unlock your vault to put that right. If it was not you who started again, sign out of your other devices in Settings.';
+    const next =
+      'Unlock your vault to put that right. If it was not you who started again, sign out of your other devices in Settings.';
     return <Notice text={onlyHere && `${onlyHere} ${next}`} />;
   }
   return (
@@ -48,7 +57,10 @@ export function OlderDocuments({ view: { state, kept, documents, locked } }: { v
       <Notice tone="danger" text={bringBack.error} />
       <Notice
         icon={LockKeyhole}
-        text={lost.length > 0 && `We are keeping ${countOf(lost)} from before you started again, in case your old phone, computer or recovery sheet turns up.`}
+        text={
+          lost.length > 0 &&
+          `We are keeping ${countOf(lost)} from before you started again, in case your old phone, computer or recovery sheet turns up.`
+        }
       >
         <Button label="I have found my old sheet" to={{ screen: 'VaultSheet' }} />
         <DeleteAll documents={lost} />
@@ -60,7 +72,12 @@ export function OlderDocuments({ view: { state, kept, documents, locked } }: { v
 export function DamagedDocuments({ view: { damaged } }: { view: VaultView }): ReactNode {
   const owners = [...new Set(damaged.map(({ own, ownerName }) => (own ? 'you' : ownerName)))].join(' and ');
   return (
-    <Notice text={damaged.length > 0 && `Cannot open ${countOf(damaged)} added by ${owners}. What is stored has been damaged, and will need to be added again.`}>
+    <Notice
+      text={
+        damaged.length > 0 &&
+        `Cannot open ${countOf(damaged)} added by ${owners}. What is stored has been damaged, and will need to be added again.`
+      }
+    >
       <DeleteAll documents={damaged.filter(({ own }) => own)} />
     </Notice>
   );

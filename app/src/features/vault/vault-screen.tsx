@@ -38,7 +38,12 @@ function Contents({ view }: { view: VaultView }): ReactNode {
   const locked = isLocked(state, kept.keys);
   const requests = requestsToAnswer(state, kept.keys);
   const add = (
-    <Button kind={requests.length > 0 ? 'outline' : 'main'} icon={Plus} label="Add a document" to={{ screen: 'VaultAdd' }} />
+    <Button
+      kind={requests.length > 0 ? 'outline' : 'main'}
+      icon={Plus}
+      label="Add a document"
+      to={{ screen: 'VaultAdd' }}
+    />
   );
 
   return (
@@ -78,13 +83,19 @@ function RecoveryNotice({ view: { state, stored } }: { view: VaultView }): React
   const to = { screen: 'VaultRecovery' } as const;
   if (key && !key.sheet && stored.some(({ own }) => own?.keyId === key.id)) {
     return (
-      <Notice icon={KeyRound} text="You need a new recovery sheet. An earlier one will not open these documents.">
+      <Notice
+        icon={KeyRound}
+        text="You need a new recovery sheet. An earlier one will not open these documents."
+      >
         <Button label="Make a recovery sheet" to={to} />
       </Notice>
     );
   }
   return (
-    <Notice icon={KeyRound} text={state.contactLost && 'The relative you chose can no longer help you unlock your vault.'}>
+    <Notice
+      icon={KeyRound}
+      text={state.contactLost && 'The relative you chose can no longer help you unlock your vault.'}
+    >
       <Button label="Choose a recovery contact" to={to} />
     </Notice>
   );

@@ -6,7 +6,13 @@ import { Loaded } from '../../ui/loaded';
 import { Screen } from '../../ui/screen';
 
 /** Gives a screen the vault, and until then shows why there is none. */
-export function WithVault({ title, children }: { title: string; children(view: VaultView): ReactNode }): ReactNode {
+export function WithVault({
+  title,
+  children,
+}: {
+  title: string;
+  children(view: VaultView): ReactNode;
+}): ReactNode {
   const view = useVaultView();
   if (view.data) return children(view.data);
   return (
@@ -28,7 +34,10 @@ export function WithDocument({
     if (document) return children(document, view);
     const [title, intro] = view.stored.some((each) => each.id === id)
       ? ['Cannot open this document here', 'The vault will tell you why, and what you can do.']
-      : ['This document is not available', 'It may have been deleted, or it may no longer be shared with you.'];
+      : [
+          'This document is not available',
+          'It may have been deleted, or it may no longer be shared with you.',
+        ];
     return (
       <Screen title={title} intro={intro}>
         <Button kind="main" label="Go to the vault" to={{ screen: 'Vault' }} />

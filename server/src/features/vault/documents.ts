@@ -87,7 +87,12 @@ export const documents = {
       await sql`
         update vault_documents set key_id = ${keyId}, sealed_key = wrap."sealedKey"
         from json_to_recordset(${JSON.stringify(wraps)}) as wrap (id uuid, "sealedKey" text)
-        where vault_documents.id = wrap.id and key_id = ${holder.keyId}`.execute(trx);
+        where vault_documents.id = wrap.id and owner_id = ${context.user.id} and (
+          key_id = ${holder.keyId} or exists (
+            select from vault_shares join vault_member_keys as member using (space_id)
+            where document_id = wrap.id and not lapsed and member.key_id = ${holder.keyId} and granted
+          )
+        )`.execute(trx);
     }),
   ),
 };

@@ -1,3 +1,4 @@
+import { usualTitle } from '@grief/shared/contract/spaces';
 import type { MemberKey, VaultSpace } from '@grief/shared/vault/stored';
 import { signedIn } from '../../core/procedures';
 import type { Db } from '../../db/connect';
@@ -34,6 +35,18 @@ export async function hasShares(db: Db, spaceId: string): Promise<boolean> {
   return share !== undefined;
 }
 
+async function toReclaim(db: Db, spaceId: string, userId: string): Promise<boolean> {
+  const share = await db
+    .selectFrom('vaultKeys')
+    .innerJoin('vaultDocuments', 'keyId', 'vaultKeys.id')
+    .innerJoin('vaultShares', 'documentId', 'vaultDocuments.id')
+    .select('documentId')
+    .where((row) => row.and({ userId, retired: true, spaceId, lapsed: false }))
+    .limit(1)
+    .executeTakeFirst();
+  return share !== undefined;
+}
+
 function grantsOf(db: Db, spaceId: string, userId: string): Promise<VaultSpace['grants']> {
   return db
     .selectFrom('vaultGrants as given')
@@ -60,7 +73,9 @@ async function spacesOf(db: Db, userId: string): Promise<VaultSpace[]> {
   for (const space of joined) {
     spaces.push({
       ...space,
+      title: space.title || usualTitle(space.name),
       hasShares: await hasShares(db, space.id),
+      toReclaim: await toReclaim(db, space.id, userId),
       epochs: await epochsOf(db, space.id),
       grants: await grantsOf(db, space.id, userId),
       members: await memberKeysOf(db, space.id),

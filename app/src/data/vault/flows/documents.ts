@@ -1,4 +1,3 @@
-import { REWRAP_BATCH } from '@grief/shared/contract/vault';
 import type { Bytes } from '@grief/shared/vault/crypto';
 import { Details } from '@grief/shared/vault/details';
 import { typeOf } from '@grief/shared/vault/file-check';
@@ -8,7 +7,6 @@ import { checked, PlainError } from '../../api';
 import type { VaultClient } from '../client';
 import type { HeldKey } from '../keyring';
 import { openSpaceKeys, type SpaceKeys } from './space-keys';
-import { asHolder, ensureKey } from './user-key';
 
 /** A document whose key and details have been opened. It is only ever held in memory. */
 export interface VaultDocument extends StoredDocument, Details {
@@ -89,22 +87,4 @@ export async function describe(
   const { id, fileKey } = document;
   const details = await closeDetails(id, fileKey, checked(Details, { ...document, ...changes }));
   await api.vault.documents.describe({ id, details });
-}
-
-/** Seals to the current key every document that is sealed to a retired key on this device. */
-export async function bringBack(client: VaultClient): Promise<void> {
-  const current = await ensureKey(client);
-  const { documents: all } = await fetchShelf(client);
-  for (const old of (await client.keyring.read()).keys.filter(({ id }) => id !== current.id)) {
-    const left = all.filter(({ own }) => own?.keyId === old.id);
-    while (left.length > 0) {
-      const documents = await Promise.all(
-        left.splice(0, REWRAP_BATCH).map(async ({ id, fileKey }) => ({
-          id,
-          sealedKey: await wraps.fileKeyForOwner(id, current.id).close(current.publicKey, fileKey),
-        })),
-      );
-      await client.api.vault.documents.rewrap({ holder: await asHolder(old), keyId: current.id, documents });
-    }
-  }
 }

@@ -2,7 +2,7 @@ import type { VaultSpace, VaultState } from '@grief/shared/vault/stored';
 import { wraps } from '@grief/shared/vault/wraps';
 import { PlainError } from '../../api';
 import type { VaultClient } from '../client';
-import { usableGrant, waitingFor } from '../standing';
+import { grantedKey, waitingFor } from '../standing';
 import type { VaultDocument } from './documents';
 import { newestSpaceKey, startEpoch } from './space-keys';
 import { ignoreConflict, MAX_ROUNDS } from './tend';
@@ -22,14 +22,14 @@ async function tryToShare(
 ): Promise<boolean> {
   const state = await client.api.vault.state();
   const space = spaceIn(state, spaceId);
-  const grant = usableGrant(space, (await client.keyring.read()).keys);
-  if (grant && !space.epochs[0]?.closed) {
-    const [epoch, spaceKey] = await newestSpaceKey(space, grant.key);
+  const key = grantedKey(space, (await client.keyring.read()).keys);
+  if (key && !space.epochs[0]?.closed) {
+    const [epoch, spaceKey] = await newestSpaceKey(space, key);
     const boxedKey = await wraps.fileKeyForSpace(id, spaceId, epoch).close(spaceKey, fileKey);
-    await client.api.vault.spaces.share({ spaceId, id, epoch, boxedKey, holder: await asHolder(grant.key) });
+    await client.api.vault.spaces.share({ spaceId, id, epoch, boxedKey, holder: await asHolder(key) });
     return true;
   }
-  if (grant) await startEpoch(client, space, grant.key, 'rotate');
+  if (key) await startEpoch(client, space, key, 'rotate');
   else if (!space.hasShares) await startEpoch(client, space, await requireKey(client, state), 'begin');
   else {
     const who = waitingFor(space, client.userId) || "the space's owner";

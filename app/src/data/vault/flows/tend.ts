@@ -1,8 +1,9 @@
-import { awaitsGrant, currentKeyOf, type VaultSpace, type VaultState } from '@grief/shared/vault/stored';
+import { currentKeyOf, type VaultSpace } from '@grief/shared/vault/stored';
 import { refusalOf } from '../../api';
 import type { VaultClient } from '../client';
-import { needsTending, usableGrant, vouchingKey } from '../standing';
+import { dutyIn, needsTending, type Duty } from '../standing';
 import { collectAnswer } from './requests';
+import { reclaimShares } from './rewrap';
 import { grantToNewcomers, startEpoch } from './space-keys';
 import { asHolder, makeKey } from './user-key';
 
@@ -13,26 +14,37 @@ export function ignoreConflict(error: unknown): undefined {
   if (refusalOf(error) !== 'CONFLICT') throw error;
 }
 
-async function tendSpace(client: VaultClient, state: VaultState, space: VaultSpace): Promise<unknown> {
-  const { keys } = await client.keyring.read();
-  const [current, earlier] = [currentKeyOf(state), vouchingKey(state, space, keys)];
-  if (current && earlier) {
-    const holder = await asHolder(earlier);
-    return client.api.vault.spaces.confirmKey({ spaceId: space.id, keyId: current.id, holder });
+async function tendSpace(
+  client: VaultClient,
+  space: VaultSpace,
+  duty: Duty | undefined,
+  keyId: string,
+): Promise<unknown> {
+  switch (duty?.task) {
+    case 'vouch':
+      return client.api.vault.spaces.confirmKey({
+        spaceId: space.id,
+        keyId,
+        holder: await asHolder(duty.key),
+      });
+    case 'rotate':
+      return startEpoch(client, space, duty.key, 'rotate');
+    case 'grant':
+      return grantToNewcomers(client, space, duty.key);
+    case 'reclaim':
+      return reclaimShares(client, space.id, duty.key);
   }
-  const grant = usableGrant(space, keys);
-  if (grant && space.epochs[0]?.closed) return startEpoch(client, space, grant.key, 'rotate');
-  if (grant && space.members.some(awaitsGrant)) return grantToNewcomers(client, space, grant.key);
 }
 
-/** All that a device does unasked: makes the first key, collects an answer, rotates, and lets newcomers in. */
+/** All that a device does unasked: it makes the first key, collects an answer, and does its duty in each space. */
 export async function tend(client: VaultClient): Promise<void> {
   for (let round = 0; round < MAX_ROUNDS; round++) {
-    const [state, { keys, request }] = await Promise.all([client.api.vault.state(), client.keyring.read()]);
-    if (!needsTending(state, keys, request?.id)) return;
-    const steps = currentKeyOf(state)
-      ? [collectAnswer(client, state), ...state.spaces.map((space) => tendSpace(client, state, space))]
+    const [state, kept] = await Promise.all([client.api.vault.state(), client.keyring.read()]);
+    if (!needsTending(state, kept)) return;
+    const current = currentKeyOf(state);
+    const steps = current
+      ? state.spaces.map((space) => tendSpace(client, space, dutyIn(space, state, kept.keys), current.id))
       : [makeKey(client, null)];
-    await Promise.all(steps.map((step) => step.catch(ignoreConflict)));
+    await Promise.all([collectAnswer(client, state), ...steps.map((step) => step.catch(ignoreConflict))]);
   }
 }

@@ -1,8 +1,9 @@
 import { fingerprintOf } from '@grief/shared/vault/wraps';
 import type { VaultClient } from '../client';
-import { bringBack, describe, download, fetchShelf, openShelf } from './documents';
+import { describe, download, fetchShelf, openShelf } from './documents';
 import { draftSheet, nameContact, saveSheet, unlockWithSheet } from './recovery';
 import { requestKey, reviewRequest, withdrawRequest } from './requests';
+import { bringBack } from './rewrap';
 import { confirmMember, restartSharing, share } from './sharing';
 import { tend } from './tend';
 import { finishUpload, lockFile, queuedDetails } from './uploads';
