@@ -1,3 +1,4 @@
+import { DAILY_MESSAGES } from '@grief/shared/contract/chat';
 import Compass from 'lucide-react-native/icons/compass';
 import Headphones from 'lucide-react-native/icons/headphones';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -10,15 +11,15 @@ export function Benefits(): ReactNode {
   const { adult } = useProfile();
   return (
     <Card style={{ gap: 20 }}>
-      <Point icon={Headphones} title="Every recording" text="To play, or to keep for when you are offline" />
+      <Point icon={Headphones} title="Every recording" text="To play online or offline" />
       {/* Under 18 the AI stays off, with premium too. */}
       {adult && (
         <>
           <Point icon={Compass} title="Every guided session" text="Led by the AI, one step at a time" />
           <Point
             icon={MessageCircle}
-            title="Up to 200 AI messages a day"
-            text="Without Premium there are 10"
+            title={`Up to ${DAILY_MESSAGES.premium} AI messages a day`}
+            text={`Without Premium there are ${DAILY_MESSAGES.free}`}
           />
         </>
       )}

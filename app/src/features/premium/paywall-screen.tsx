@@ -1,3 +1,4 @@
+import { DAILY_MESSAGES } from '@grief/shared/contract/chat';
 import type { PremiumStatus } from '@grief/shared/contract/premium';
 import { formatDay, localDay } from '@grief/shared/dates';
 import Smartphone from 'lucide-react-native/icons/smartphone';
@@ -22,7 +23,7 @@ import { Offer } from './offer';
 const REASONS = new Map<unknown, string>([
   [
     'messages',
-    "You've used today's 10 free messages. We've kept this one. You can send it tomorrow, or now with Premium.",
+    `You've used today's ${DAILY_MESSAGES.free} free messages. We've kept this one. You can send it tomorrow, or now with Premium.`,
   ],
   ['audio', 'That recording is part of Premium. The free ones are always here.'],
   ['session', 'That guided session is part of Premium. The free ones are always here.'],

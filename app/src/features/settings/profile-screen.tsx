@@ -18,13 +18,11 @@ export function ProfileScreen(): ReactNode {
   // Only what was changed is sent, so a change made on another device stands.
   const [changes, setChanges] = useState<Partial<ProfileFields>>({});
   const { displayName, focus, region } = { ...useProfile(), region: deviceRegion, ...changes };
-  const [nameError, setNameError] = useState<string>();
+  const nameError = ProfileFields.shape.displayName.safeParse(displayName).error?.issues[0]?.message;
   const leave = useLeaveGuard(Object.keys(changes).length > 0);
 
   const save = useAction(async () => {
-    const { error } = ProfileFields.shape.displayName.safeParse(displayName);
-    setNameError(error?.issues[0]?.message);
-    if (error) return;
+    if (nameError) return;
     await saveProfile(changes);
     if (changes.region) setDeviceRegion(undefined);
     leave();
