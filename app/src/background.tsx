@@ -3,6 +3,7 @@ import { LiveUpdates } from './features/family/live-updates';
 import { HardDateReminders } from './features/hard-dates/hard-date-reminders';
 import { UploadRunner } from './features/memories/upload-runner';
 import { PurchaseWatcher } from './features/premium/purchase-watcher';
+import { ArticleKeeper } from './features/reading/article-keeper';
 import { DailyReminder } from './features/settings/daily-reminder';
 import { KeyGranter } from './features/vault/key-granter';
 
@@ -16,6 +17,7 @@ export function Background(): ReactNode {
       <PurchaseWatcher />
       <DailyReminder />
       <KeyGranter />
+      <ArticleKeeper />
     </>
   );
 }
