@@ -6,4 +6,12 @@ declare module '../../routes' {
   }
 }
 
-export const breathingScreens: Screens = {};
+export const breathingScreens: Screens = {
+  // Help leads here, so it opens signed out too.
+  Breathing: {
+    path: 'breathe',
+    title: 'Breathe',
+    phase: 'always',
+    load: async () => (await import('./breathing-screen')).BreathingScreen,
+  },
+};

@@ -1,0 +1,5 @@
+/** A length of time as a timer shows it, such as 3:05. */
+export function clockTime(seconds: number): string {
+  const whole = Math.floor(seconds);
+  return `${Math.floor(whole / 60)}:${String(whole % 60).padStart(2, '0')}`;
+}
