@@ -6,6 +6,7 @@ import { serveApi } from './api';
 import { SetupError, type Config } from './config';
 import { createAi } from './core/ai/ai';
 import { answerError } from './core/answer-error';
+import { checkAppContent } from './core/app-content';
 import type { BaseServices } from './core/base-services';
 import { createEvents } from './core/events';
 import { createJobs } from './core/jobs';
@@ -25,6 +26,7 @@ export interface Server {
 
 /** Migrates the database and builds a server that is ready to listen. */
 export async function createServer(config: Config, ports: Ports, log: Logger): Promise<Server> {
+  checkAppContent();
   const { db, pool } = connect(config.DATABASE_URL, (error) =>
     log.warn(describeError(error), 'lost a database connection'),
   );

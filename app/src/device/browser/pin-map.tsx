@@ -17,5 +17,5 @@ export function PinMap(props: PinMapProps): ReactNode {
     return () => void drawing.then((map) => map?.remove());
   }, []);
 
-  return <div ref={container} style={{ flex: 1 }} />;
+  return <div ref={container} style={{ position: 'absolute', inset: 0 }} />;
 }
