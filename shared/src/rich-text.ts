@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { text } from './text';
+import { cleanText, text } from './text';
 
 /**
  * Everything that an entry may contain. The phone's editor shows a blank page when it meets a node that
@@ -16,12 +16,19 @@ export interface RichText {
   content?: RichText[];
 }
 
+/** A pasted list can start at anything, and that is no reason to refuse the words in it. */
+const count = z.int().optional().catch(undefined);
+
 export const RichText: z.ZodType<RichText, RichText> = z.object({
   type: z.enum(['doc', 'paragraph', 'text', ...NODES]),
   text: text(200_000).optional(),
-  attrs: z.object({ level: z.int().optional(), start: z.int().optional() }).optional(),
+  attrs: z.object({ level: count, start: count }).optional(),
   marks: z.array(z.object({ type: z.enum(MARKS) })).optional(),
-  content: z.array(z.lazy(() => RichText)).optional(),
+  // Cleaning can leave a text node empty, and one of those blanks the whole page in either editor.
+  content: z
+    .array(z.lazy(() => RichText))
+    .overwrite((nodes) => nodes.filter((node) => node.type !== 'text' || node.text))
+    .optional(),
 });
 
 export function toPlainText(node: RichText): string {
@@ -33,9 +40,18 @@ export function toPlainText(node: RichText): string {
 
 export function fromPlainText(plain: string): RichText {
   const content = plain
-    .split('\n')
+    .split(/\r?\n/)
     .map((text): RichText =>
       text ? { type: 'paragraph', content: [{ type: 'text', text }] } : { type: 'paragraph' },
     );
   return { type: 'doc', content };
+}
+
+const EXCERPT_LENGTH = 110;
+
+/** The first few words, on one line. It ends between words where the script has spaces. */
+export function excerptOf(body: RichText): string {
+  const plain = toPlainText(body).replace(/\s+/g, ' ').trim();
+  if (plain.length <= EXCERPT_LENGTH) return plain;
+  return `${cleanText(plain.slice(0, EXCERPT_LENGTH)).replace(/[.,;:]? \S{0,30}$/, '')}…`;
 }

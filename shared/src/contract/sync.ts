@@ -69,6 +69,11 @@ export function revisionsOf({ mid, base }: Pick<Mutation, 'mid' | 'base'>): stri
   return [mid, ...base].slice(0, REVISIONS_KEPT);
 }
 
+/** Whether a change was made without seeing the version that is there now. Nothing collides with a deletion. */
+export function collides({ base }: Pick<Mutation, 'base'>, current: Pick<Row, 'revs' | 'data'>): boolean {
+  return current.data !== null && !base.some((rev) => rev === current.revs[0]);
+}
+
 export const sync = oc
   .meta(openapi({ method: 'POST', path: '/sync' }))
   .input(SyncRequest)

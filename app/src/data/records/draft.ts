@@ -6,6 +6,8 @@ import type { RecordStore } from './store';
 export type DraftStatus = 'untouched' | 'saving' | 'saved' | 'failed';
 
 export interface DraftState<K extends Kind> {
+  /** It changes if the record turns out to have been written elsewhere too, and this becomes its twin. */
+  id: string;
   value: DataOf<K>;
   status: DraftStatus;
 }
@@ -25,7 +27,8 @@ export function openDraft<K extends Kind>(
   version: Version,
   value: DataOf<K>,
 ): Draft<K> {
-  const state = createSignal<DraftState<K>>({ value, status: 'untouched' });
+  const state = createSignal<DraftState<K>>({ id: version.id, value, status: 'untouched' });
+  const show = (status: DraftStatus): void => state.set({ id: version.id, value, status });
   let stored = value;
   let saving: Promise<void> | undefined;
 
@@ -37,9 +40,9 @@ export function openDraft<K extends Kind>(
         version = await store.save(kind, version, latest);
         stored = latest;
       }
-      state.set({ value, status: 'saved' });
+      show('saved');
     } catch {
-      state.set({ value, status: 'failed' });
+      show('failed');
     }
     saving = undefined;
   }
@@ -54,7 +57,7 @@ export function openDraft<K extends Kind>(
     subscribe: state.subscribe,
     change(fields) {
       value = { ...value, ...fields };
-      state.set({ value, status: state.get().status === 'failed' ? 'failed' : 'saving' });
+      show(state.get().status === 'failed' ? 'failed' : 'saving');
       void settle();
     },
     settle,
@@ -62,7 +65,7 @@ export function openDraft<K extends Kind>(
       await saving;
       if (version.revs.length > 0) version = await store.save(kind, version, null);
       stored = value;
-      state.set({ value, status: 'untouched' });
+      show('untouched');
     },
   };
 }

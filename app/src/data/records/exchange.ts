@@ -26,19 +26,19 @@ export interface Exchanged {
 }
 
 /** Drafts are frozen only when nothing is under way, so each knows what became of the one before it. */
-async function readOutbox(writer: Writer): Promise<Change[]> {
+async function readOutbox(writer: Writer): Promise<{ outbox: Change[]; draftsWait: boolean }> {
   const changes = inOrder(await writer.all<Change>('changes'));
   const unanswered = changes.filter(({ state }) => state === 'sent');
-  if (unanswered.length > 0) return unanswered;
-  const frozen = changes
-    .filter(({ state }) => state === 'draft')
+  const drafts = changes.filter(({ state }) => state === 'draft');
+  if (unanswered.length > 0) return { outbox: unanswered, draftsWait: drafts.length > 0 };
+  const frozen = drafts
     .map((draft): Change =>
       JSON.stringify(draft.data).length > MAX_RECORD_LENGTH
         ? { ...draft, state: 'parked', problem: TOO_LONG }
         : { ...draft, state: 'sent' },
     );
   await Promise.all(frozen.map((change) => putChange(writer, change)));
-  return frozen.filter(({ state }) => state === 'sent');
+  return { outbox: frozen.filter(({ state }) => state === 'sent'), draftsWait: false };
 }
 
 function firstBatch(outbox: Change[]): Mutation[] {
@@ -85,8 +85,8 @@ async function startOver(writer: Writer): Promise<void> {
 
 /** One request: sends a batch of changes and stores a page of the server's. Only one may run at a time. */
 export async function exchange(store: RecordStore, send: Send): Promise<Exchanged> {
-  const { outbox, position } = await store.write(async (writer) => ({
-    outbox: await readOutbox(writer),
+  const { outbox, draftsWait, position } = await store.write(async (writer) => ({
+    ...(await readOutbox(writer)),
     position: (await writer.get<Position>('sync', 'position')) ?? START,
   }));
   const reply = await send({ ...position, mutations: firstBatch(outbox) });
@@ -102,7 +102,7 @@ export async function exchange(store: RecordStore, send: Send): Promise<Exchange
     await writer.put('sync', 'position', { cursor, seen: head });
   });
   return {
-    more: remaining > 0 || outbox.length > results.length,
+    more: remaining > 0 || outbox.length > results.length || draftsWait,
     pulled: rows.length,
     remaining,
     deleteRefused: results.some(({ status }) => status === 'deleteRefused'),

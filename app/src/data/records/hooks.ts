@@ -15,14 +15,17 @@ export function useRecords<K extends Kind>(kind: K): Saved<K>[] | undefined {
   return useSyncExternalStore(records.subscribe, () => records.peek(kind));
 }
 
+export type Start<K extends Kind> = Version & { data: DataOf<K> };
+export type OpenDraft<K extends Kind> = DraftState<K> & Pick<Draft<K>, 'change' | 'settle' | 'remove'>;
+
 /**
  * Writing that saves itself. `from` is read once: a saved record, or `{ id, revs: [], data }` for a new one,
  * which is stored only when something is typed.
  */
 export function useDraft<K extends Kind>(
   kind: K,
-  from: Version & { data: DataOf<K> },
-): DraftState<K> & Pick<Draft<K>, 'change' | 'settle' | 'remove'> {
+  from: Start<K>,
+): OpenDraft<K> {
   const { records } = useUserData();
   const [draft] = useState(() => openDraft(records, kind, from, from.data));
   return { ...draft, ...useSignal(draft) };

@@ -1,5 +1,5 @@
-import { revisionsOf, type Row } from '@grief/shared/contract/sync';
-import type { DataOf, Kind } from '@grief/shared/records/kinds';
+import { collides, revisionsOf, type Row } from '@grief/shared/contract/sync';
+import { KINDS, type DataOf, type Kind } from '@grief/shared/records/kinds';
 import type { Reader } from '../../device/abilities/database';
 import { inOrder, keyOf, type Change, type Version } from './changes';
 
@@ -22,14 +22,15 @@ export interface Shelf {
   changes: Map<string, Change>;
 }
 
-export async function readShelf(reader: Reader, kind: Kind): Promise<Shelf> {
+/** With `ids`, only those of the server's copies are read. */
+export async function readShelf(reader: Reader, kind: Kind, ids?: string[]): Promise<Shelf> {
   const prefix = keyOf(kind, '');
   const [copies, changes] = await Promise.all([
-    reader.all<Row>('copies', prefix),
+    ids ? Promise.all(ids.map((id) => reader.get<Row>('copies', keyOf(kind, id)))) : reader.all<Row>('copies', prefix),
     reader.all<Change>('changes', prefix),
   ]);
   return {
-    copies: new Map(copies.map((row) => [keyOf(kind, row.id), row])),
+    copies: new Map(copies.filter((row) => row !== undefined).map((row) => [keyOf(kind, row.id), row])),
     changes: new Map(changes.map((change) => [keyOf(kind, change.mid), change])),
   };
 }
@@ -45,26 +46,30 @@ export async function refreshShelf(reader: Reader, shelf: Shelf, keys: StoredKey
 
 const views = new WeakMap<Change, Saved<Kind>>();
 
-function viewOf(change: Change, twin: boolean): Saved<Kind> {
-  const { id, data, problem } = change;
-  const view = views.get(change) ?? {
-    id,
-    revs: revisionsOf(change),
-    data: data as DataOf<Kind>,
-    twin,
-    unsynced: true,
-    problem,
-  };
+function viewOf(change: Change, id: string, twin: boolean): Saved<Kind> {
+  const known = views.get(change);
+  if (known?.id === id && known.twin === twin) return known;
+  const data = change.data as DataOf<Kind>;
+  const view = { id, revs: revisionsOf(change), data, twin, unsynced: true, problem: change.problem };
   views.set(change, view);
   return view;
 }
 
-/** The server's copies with this device's changes laid over them, less what is deleted. */
+/**
+ * The server's copies with this device's changes laid over them, less what is deleted. Prose that collides is
+ * shown as the twin that the server will make of it, so that no words are out of sight while offline or parked.
+ */
 export function recordsOn({ copies, changes }: Shelf): Saved<Kind>[] {
-  const records = new Map(copies as Map<string, Saved<Kind>>);
+  const superseded = new Set([...changes.values()].flatMap(({ base }) => base));
+  const changed = new Map<string, Saved<Kind>>();
   for (const change of inOrder(changes.values())) {
-    const key = keyOf(change.kind, change.id);
-    records.set(key, viewOf(change, copies.get(key)?.twin ?? false));
+    const { mid, id, kind, data } = change;
+    if (superseded.has(mid)) continue;
+    const current = changed.get(id) ?? copies.get(keyOf(kind, id));
+    if (!current || !KINDS[kind].prose || !collides(change, current))
+      changed.set(id, viewOf(change, id, current?.twin ?? false));
+    else if (data !== null) changed.set(mid, viewOf(change, mid, true));
   }
-  return [...records.values()].filter(({ data }) => data !== null);
+  const unchanged = [...copies.values()].filter(({ id }) => !changed.has(id)) as Saved<Kind>[];
+  return [...unchanged, ...changed.values()].filter(({ data }) => data !== null);
 }

@@ -16,6 +16,8 @@ export interface RecordStore {
   list<K extends Kind>(kind: K): Promise<Saved<K>[]>;
   /** What `list` gives, if it has been read already. */
   peek<K extends Kind>(kind: K): Saved<K>[] | undefined;
+  /** These records and any that are unsynced, without the wait for a long list to be read. */
+  glance<K extends Kind>(kind: K, ids: string[]): Promise<Saved<K>[]>;
   subscribe(onChange: () => void): () => void;
   /**
    * Resolves once it is safe on this device. `from` is the record as the user saw it, or `{ id, revs: [] }`
@@ -57,6 +59,7 @@ export function createRecordStore(userId: string, database: LocalDatabase, tabs:
     lists.set({ ...lists.get(), [kind]: recordsOn(shelf) });
   }
 
+  /** Never throws: the write that it follows has been committed, and must not be taken for a failure. */
   function refresh(touched: StoredKey[]): Promise<void> {
     return inTurn(async () => {
       for (const [kind, shelf] of shelves) {
@@ -65,10 +68,9 @@ export function createRecordStore(userId: string, database: LocalDatabase, tabs:
         await database.read((reader) => refreshShelf(reader, shelf, keys));
         show(kind, shelf);
       }
-    });
+    }).catch(() => undefined);
   }
-  // It fails only once sign-out has erased the database.
-  tabs?.listen<StoredKey[]>(topic, (touched) => refresh(touched).catch(() => undefined));
+  tabs?.listen(topic, refresh);
 
   const write: RecordStore['write'] = async (work) => {
     const touched: StoredKey[] = [];
@@ -86,6 +88,8 @@ export function createRecordStore(userId: string, database: LocalDatabase, tabs:
         if (!shelves.has(kind)) show(kind, await database.read((reader) => readShelf(reader, kind)));
         return peek(kind) ?? [];
       }),
+    glance: async <K extends Kind>(kind: K, ids: string[]) =>
+      recordsOn(await database.read((reader) => readShelf(reader, kind, ids))) as Saved<K>[],
     subscribe: lists.subscribe,
     async save(kind, from, data) {
       const version = await write((writer) => saveDraft(writer, kind, from, data)).catch((cause: unknown) => {

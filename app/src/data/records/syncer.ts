@@ -31,7 +31,7 @@ export function createSyncer(
   const status = createSignal<SyncStatus>({ caughtUp: false });
   const inTurn = oneAtATime();
   let next: { at: number; timer: ReturnType<typeof setTimeout> } | undefined;
-  let started = false;
+  let phase: 'new' | 'started' | 'stopped' = 'new';
   let failures = 0;
 
   function cancel(): void {
@@ -41,13 +41,15 @@ export function createSyncer(
 
   function syncWithin(ms: number): void {
     const at = performance.now() + ms;
-    if (!started || (next && next.at <= at)) return;
+    if (phase !== 'started' || (next && next.at <= at)) return;
     cancel();
     next = { at, timer: setTimeout(syncNow, ms) };
   }
 
   async function drain(): Promise<void> {
     for (let total = 0, more = true; more;) {
+      // Someone else may have signed in, and this user's words must not travel under their name.
+      if (phase === 'stopped') return;
       const done = await exchange(store, send);
       if (done.deleteRefused)
         toast('Something you deleted was changed on another device, so it has been kept.');
@@ -76,10 +78,10 @@ export function createSyncer(
     status,
     syncNow,
     start() {
-      started = true;
+      phase = 'started';
       const stopListening = store.onSave(() => failures === 0 && syncWithin(AFTER_SAVE_MS));
       return () => {
-        started = false;
+        phase = 'stopped';
         stopListening();
         cancel();
       };

@@ -8,6 +8,8 @@ export interface RichTextEditorProps {
   /** Called with the whole text after each edit, and never for opening it or moving the caret. */
   onChange(body: RichText): void;
   placeholder?: string;
+  /** Opens with the caret after the last word. */
+  autoFocus?: boolean;
 }
 
 export interface EditorAbilities {

@@ -29,7 +29,7 @@ const FRAME_CSS = `
   .editor-tools { top: 0; z-index: 1; background: inherit; border-radius: ${RADIUS.control}px ${RADIUS.control}px 0 0; }
 `;
 
-export function TiptapEditor({ label, initial, onChange, placeholder = '' }: RichTextEditorProps): ReactNode {
+export function TiptapEditor({ label, initial, onChange, placeholder = '', autoFocus }: RichTextEditorProps): ReactNode {
   const theme = useTheme();
   const [content] = useState(initial);
   const editorProps = useMemo(
@@ -51,6 +51,7 @@ export function TiptapEditor({ label, initial, onChange, placeholder = '' }: Ric
   const editor = useEditor({
     extensions,
     content,
+    autofocus: autoFocus ? 'end' : false,
     editorProps,
     onUpdate: ({ editor }) => onChange(editor.getJSON() as RichText),
   });

@@ -29,28 +29,32 @@ async function open(secretName: string): Promise<{ database: SQLiteDatabase; fil
   return { database, file };
 }
 
-function writerOf(database: SQLiteDatabase): Writer {
-  return {
+/**
+ * Runs `work`'s statements one after another, and none after one has failed. SQLite may roll back by itself
+ * when the disk is full, and a statement that was still on its way would then be committed alone.
+ */
+async function run<T>(database: SQLiteDatabase, work: (writer: Writer) => Promise<T>): Promise<T> {
+  let last = Promise.resolve<{ value: Stored }[]>([]);
+  const query = (sql: string, ...values: Stored[]): typeof last =>
+    (last = last.then(() => database.getAllAsync<{ value: Stored }>(sql, values)));
+
+  const writer: Writer = {
     async get(table, key) {
-      const row = await database.getFirstAsync<{ value: Stored }>(
-        'select value from items where store = ? and key = ?',
-        table,
-        key,
-      );
+      const [row] = await query('select value from items where store = ? and key = ?', table, key);
       return decode(row?.value);
     },
-    async all<T>(table: Table, prefix = '') {
-      const query = 'select value from items where store = ? and key between ? and ? order by key';
-      const rows = await database.getAllAsync<{ value: Stored }>(query, table, prefix, `${prefix}\uffff`);
-      return rows.map(({ value }) => decode<T>(value));
+    async all<Value>(table: Table, prefix = '') {
+      const sql = 'select value from items where store = ? and key between ? and ? order by key';
+      return (await query(sql, table, prefix, `${prefix}\uffff`)).map(({ value }) => decode<Value>(value));
     },
     async put(table, key, value) {
-      await database.runAsync('insert or replace into items values (?, ?, ?)', table, key, encode(value));
+      await query('insert or replace into items values (?, ?, ?)', table, key, encode(value));
     },
     async delete(table, key) {
-      await database.runAsync('delete from items where store = ? and key = ?', table, key);
+      await query('delete from items where store = ? and key = ?', table, key);
     },
   };
+  return work(writer).finally(() => last);
 }
 
 export function openDatabase(userId: string): LocalDatabase {
@@ -60,13 +64,13 @@ export function openDatabase(userId: string): LocalDatabase {
   const inTurn = oneAtATime();
 
   return {
-    read: (work) => inTurn(async () => work(writerOf((await opening).database))),
+    read: (work) => inTurn(async () => run((await opening).database, work)),
     write: <T>(work: (writer: Writer) => Promise<T>) =>
       inTurn(async () => {
         const { database } = await opening;
         let result: T | undefined;
         await database.withTransactionAsync(async () => {
-          result = await work(writerOf(database));
+          result = await run(database, work);
         });
         return result as T;
       }),

@@ -39,12 +39,14 @@ function TentapEditor({
   initial,
   onChange,
   placeholder = '',
+  autoFocus,
   onEnded,
 }: RichTextEditorProps & { onEnded: () => void }): ReactNode {
   const theme = useTheme();
   const editor = useEditorBridge({
     bridgeExtensions: BRIDGES,
     initialContent: initial,
+    autofocus: autoFocus,
     disableColorHighlight: true,
     theme: CLEAR,
   });

@@ -6,4 +6,10 @@ declare module '../../routes' {
   }
 }
 
-export const checkInScreens: Screens = {};
+export const checkInScreens: Screens = {
+  CheckIn: {
+    path: 'check-in',
+    title: 'Check in',
+    load: async () => (await import('./check-in-screen')).CheckInScreen,
+  },
+};
