@@ -13,7 +13,12 @@ interface Props<Item> {
 }
 
 /** A `Screen` that ends in a list of any length. Only the rows near the window are drawn. */
-export function ListScreen<Item extends { id: string }>({ items, row, children, ...title }: Props<Item>): ReactNode {
+export function ListScreen<Item extends { id: string }>({
+  items,
+  row,
+  children,
+  ...title
+}: Props<Item>): ReactNode {
   return (
     <Frame>
       <FlatList

@@ -47,12 +47,13 @@ async function currentId(writer: Writer, kind: Kind, { id, revs }: Version): Pro
 export async function saveDraft(writer: Writer, kind: Kind, from: Version, data: unknown): Promise<Version> {
   const previous = await writer.get<Change>('changes', keyOf(kind, from.revs[0] ?? ''));
   const replaces = previous !== undefined && previous.state !== 'sent';
+  const seen = previous ? revisionsOf(previous) : from.revs;
   const order = ((await writer.get<number>('sync', 'order')) ?? 0) + 1;
   const draft: Change = {
     mid: newId(),
     id: previous?.id ?? (await currentId(writer, kind, from)),
     kind,
-    base: replaces ? previous.base : from.revs,
+    base: replaces ? previous.base : seen,
     data,
     state: 'draft',
     order,

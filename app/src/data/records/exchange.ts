@@ -31,12 +31,11 @@ async function readOutbox(writer: Writer): Promise<{ outbox: Change[]; draftsWai
   const unanswered = changes.filter(({ state }) => state === 'sent');
   const drafts = changes.filter(({ state }) => state === 'draft');
   if (unanswered.length > 0) return { outbox: unanswered, draftsWait: drafts.length > 0 };
-  const frozen = drafts
-    .map((draft): Change =>
-      JSON.stringify(draft.data).length > MAX_RECORD_LENGTH
-        ? { ...draft, state: 'parked', problem: TOO_LONG }
-        : { ...draft, state: 'sent' },
-    );
+  const frozen = drafts.map((draft): Change =>
+    JSON.stringify(draft.data).length > MAX_RECORD_LENGTH
+      ? { ...draft, state: 'parked', problem: TOO_LONG }
+      : { ...draft, state: 'sent' },
+  );
   await Promise.all(frozen.map((change) => putChange(writer, change)));
   return { outbox: frozen.filter(({ state }) => state === 'sent'), draftsWait: false };
 }
@@ -58,18 +57,18 @@ async function storeResults(writer: Writer, results: Result[]): Promise<void> {
   for (const result of results) {
     const sent = changes.find(({ mid }) => mid === result.mid);
     if (!sent) continue;
-    const later = changes.filter(({ base }) => base.includes(sent.mid));
+    const later = changes.filter(({ base, state }) => state !== 'sent' && base.includes(sent.mid));
     await writer.delete('changes', keyOf(sent.kind, sent.mid));
 
     if (result.status === 'invalid') {
       if (later.length === 0) await putChange(writer, { ...sent, state: 'parked', problem: result.problem });
+      // Refused revisions would in time crowd out the one that the server knows.
+      for (const draft of later) await putChange(writer, { ...draft, base: sent.base });
       continue;
     }
     await putCopy(writer, result.row);
-    for (const draft of later) {
-      if (draft.state !== 'sent' && result.row.id !== sent.id)
-        await putChange(writer, { ...draft, id: result.row.id });
-    }
+    if (result.row.id === sent.id) continue;
+    for (const draft of later) await putChange(writer, { ...draft, id: result.row.id });
   }
 }
 

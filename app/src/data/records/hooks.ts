@@ -22,10 +22,7 @@ export type OpenDraft<K extends Kind> = DraftState<K> & Pick<Draft<K>, 'change' 
  * Writing that saves itself. `from` is read once: a saved record, or `{ id, revs: [], data }` for a new one,
  * which is stored only when something is typed.
  */
-export function useDraft<K extends Kind>(
-  kind: K,
-  from: Start<K>,
-): OpenDraft<K> {
+export function useDraft<K extends Kind>(kind: K, from: Start<K>): OpenDraft<K> {
   const { records } = useUserData();
   const [draft] = useState(() => openDraft(records, kind, from, from.data));
   return { ...draft, ...useSignal(draft) };

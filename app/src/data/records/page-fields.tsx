@@ -16,7 +16,13 @@ type PageDraft = OpenDraft<'journalEntry'> | OpenDraft<'letter'>;
 type PageScreen = ScreenProps<'JournalEntry' | 'Letter'>;
 
 /** It has no `maxLength`, which would cut a pasted title short without a word. */
-export function TitleField({ value, onChange }: { value: string; onChange: (title: string) => void }): ReactNode {
+export function TitleField({
+  value,
+  onChange,
+}: {
+  value: string;
+  onChange: (title: string) => void;
+}): ReactNode {
   const problem = JournalEntry.shape.title.safeParse(value).error?.issues[0]?.message;
   return (
     <Field
@@ -64,7 +70,9 @@ export function PageActions({ draft, noun, list, children }: Props): ReactNode {
       <Notice tone="danger" text={action.error} />
       <Button kind="main" label="Done" onPress={() => action.run(finish)} />
       {stored && children}
-      {stored && <Button kind="quietDanger" label={`Delete this ${noun}`} onPress={() => action.run(remove)} />}
+      {stored && (
+        <Button kind="quietDanger" label={`Delete this ${noun}`} onPress={() => action.run(remove)} />
+      )}
     </Stack>
   );
 }

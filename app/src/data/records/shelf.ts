@@ -26,7 +26,9 @@ export interface Shelf {
 export async function readShelf(reader: Reader, kind: Kind, ids?: string[]): Promise<Shelf> {
   const prefix = keyOf(kind, '');
   const [copies, changes] = await Promise.all([
-    ids ? Promise.all(ids.map((id) => reader.get<Row>('copies', keyOf(kind, id)))) : reader.all<Row>('copies', prefix),
+    ids
+      ? Promise.all(ids.map((id) => reader.get<Row>('copies', keyOf(kind, id))))
+      : reader.all<Row>('copies', prefix),
     reader.all<Change>('changes', prefix),
   ]);
   return {
@@ -64,8 +66,8 @@ export function recordsOn({ copies, changes }: Shelf): Saved<Kind>[] {
   const changed = new Map<string, Saved<Kind>>();
   for (const change of inOrder(changes.values())) {
     const { mid, id, kind, data } = change;
-    if (superseded.has(mid)) continue;
     const current = changed.get(id) ?? copies.get(keyOf(kind, id));
+    if (superseded.has(mid) || current?.revs.includes(mid)) continue;
     if (!current || !KINDS[kind].prose || !collides(change, current))
       changed.set(id, viewOf(change, id, current?.twin ?? false));
     else if (data !== null) changed.set(mid, viewOf(change, mid, true));

@@ -1,4 +1,4 @@
-import { deleteDB, openDB, type IDBPTransaction } from 'idb';
+import { deleteDB, openDB, type IDBPDatabase, type IDBPTransaction } from 'idb';
 import { decode, encode, TABLES, type LocalDatabase, type Reader, type Table } from '../abilities/database';
 
 function readerOf(transaction: IDBPTransaction<unknown, typeof TABLES, IDBTransactionMode>): Reader {
@@ -15,11 +15,15 @@ function readerOf(transaction: IDBPTransaction<unknown, typeof TABLES, IDBTransa
 
 export function openDatabase(userId: string): LocalDatabase {
   const name = `user-${userId}`;
-  const opening = openDB(name, 1, {
-    upgrade: (database) => TABLES.forEach((table) => database.createObjectStore(table)),
-    // This or another tab is erasing it.
-    blocking: (_from, _to, event) => (event.target as IDBDatabase).close(),
-  });
+  const open = (): Promise<IDBPDatabase> =>
+    openDB(name, 1, {
+      upgrade: (database) => TABLES.forEach((table) => database.createObjectStore(table)),
+      // This or another tab is erasing it.
+      blocking: (_from, _to, event) => (event.target as IDBDatabase).close(),
+      // Safari drops the connection of a tab that was in the background, after which every save would fail.
+      terminated: () => void (opening = open()),
+    });
+  let opening = open();
   // Asks the browser not to clear unsynced writing when the disk runs low.
   void navigator.storage.persist();
 

@@ -29,7 +29,13 @@ const FRAME_CSS = `
   .editor-tools { top: 0; z-index: 1; background: inherit; border-radius: ${RADIUS.control}px ${RADIUS.control}px 0 0; }
 `;
 
-export function TiptapEditor({ label, initial, onChange, placeholder = '', autoFocus }: RichTextEditorProps): ReactNode {
+export function TiptapEditor({
+  label,
+  initial,
+  onChange,
+  placeholder = '',
+  autoFocus,
+}: RichTextEditorProps): ReactNode {
   const theme = useTheme();
   const [content] = useState(initial);
   const editorProps = useMemo(

@@ -29,10 +29,21 @@ export function CheckInScreen(): ReactNode {
   const named = [...new Set([...Object.keys(EMOTIONS), ...emotions])];
   return (
     <Screen eyebrow={dayName(date)} title={date === today ? 'How is today, so far?' : 'How was that day?'}>
-      <Notice text={date !== today && `You began this on ${dayName(date)}, so it will be saved for that day.`}>
-        <Button kind="quiet" label="Use it for today instead" onPress={() => form.change({ date: today, revs: [] })} />
+      <Notice
+        text={date !== today && `You began this on ${dayName(date)}, so it will be saved for that day.`}
+      >
+        <Button
+          kind="quiet"
+          label="Use it for today instead"
+          onPress={() => form.change({ date: today, revs: [] })}
+        />
       </Notice>
-      <Choice label="The day feels" options={MOOD_OPTIONS} value={mood} onChange={(mood) => form.change({ mood })} />
+      <Choice
+        label="The day feels"
+        options={MOOD_OPTIONS}
+        value={mood}
+        onChange={(mood) => form.change({ mood })}
+      />
       <MultiChoice
         chips
         label="What are you feeling?"

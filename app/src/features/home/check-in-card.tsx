@@ -25,7 +25,12 @@ export function CheckInCard(): ReactNode {
           {eyebrow}
           <Text variant="label">{MOODS[saved.mood]}</Text>
         </Stack>
-        <Button kind="quiet" label="Change" spokenLabel="Change today's check-in" to={{ screen: 'CheckIn' }} />
+        <Button
+          kind="quiet"
+          label="Change"
+          spokenLabel="Change today's check-in"
+          to={{ screen: 'CheckIn' }}
+        />
       </Inline>
     </Card>
   ) : (

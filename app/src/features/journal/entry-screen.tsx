@@ -21,7 +21,16 @@ export function EntryScreen({ route: { params } }: ScreenProps<'JournalEntry'>):
   function blank(): JournalEntry {
     const now = new Date().toISOString();
     const promptId = promptById(params?.promptId)?.id ?? null;
-    return { title: '', body: fromPlainText(''), mood: null, tags: [], promptId, date: localDay(), createdAt: now, updatedAt: now };
+    return {
+      title: '',
+      body: fromPlainText(''),
+      mood: null,
+      tags: [],
+      promptId,
+      date: localDay(),
+      createdAt: now,
+      updatedAt: now,
+    };
   }
   return <Opened kind="journalEntry" id={params?.id} blank={blank} Editor={EntryEditor} />;
 }
@@ -30,14 +39,20 @@ function EntryEditor({ draft }: { draft: OpenDraft<'journalEntry'> }): ReactNode
   const { RichTextEditor } = useDevice();
   const entry = draft.value;
   const prompt = promptById(entry.promptId);
-  const change = (fields: Partial<JournalEntry>): void => draft.change({ ...fields, updatedAt: new Date().toISOString() });
+  const change = (fields: Partial<JournalEntry>): void =>
+    draft.change({ ...fields, updatedAt: new Date().toISOString() });
 
   return (
     <Screen eyebrow="Journal" title={dayName(entry.date)}>
       {prompt && <PromptCard eyebrow="The question" question={prompt.text} />}
       <TitleField value={entry.title} onChange={(title) => change({ title })} />
       <Stack gap={8}>
-        <RichTextEditor label="Your entry" placeholder="Begin anywhere." initial={entry.body} onChange={(body) => change({ body })} />
+        <RichTextEditor
+          label="Your entry"
+          placeholder="Begin anywhere."
+          initial={entry.body}
+          onChange={(body) => change({ body })}
+        />
         <SaveStatus draft={draft} />
       </Stack>
       <Choice

@@ -53,7 +53,13 @@ export function JournalScreen({ route, navigation }: ScreenProps<'Journal'>): Re
       {tab === 'entries' && entries.length > 0 && (
         <>
           {write}
-          <Field label="Search your entries" inputMode="search" autoCorrect={false} value={query} onChangeText={setQuery} />
+          <Field
+            label="Search your entries"
+            inputMode="search"
+            autoCorrect={false}
+            value={query}
+            onChangeText={setQuery}
+          />
           <Notice text={asked && complete && describeMatches(found.length)} />
         </>
       )}

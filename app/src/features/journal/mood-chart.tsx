@@ -46,17 +46,27 @@ export function MoodChart({ days, label }: { days: DayMood[]; label: string }): 
           ))}
         </View>
       )}
-      <View style={{ flex: 1, gap: 4 }} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}>
+      <View
+        style={{ flex: 1, gap: 4 }}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
+      >
         {!beside && <Caption>{MOOD_OPTIONS.at(-1)?.label}</Caption>}
         <Svg width="100%" height={HEIGHT}>
           <Path d={shape(days) ?? ''} fill={colors.primarySoft} />
           {MOOD_OPTIONS.map(({ value }) => (
             <Line key={value} x1={0} x2={width} y1={y(value)} y2={y(value)} stroke={colors.line} />
           ))}
-          <Path d={shape.lineY1()(days) ?? ''} fill="none" stroke={colors.primary} strokeWidth={step < 4 ? 1.25 : 2} />
+          <Path
+            d={shape.lineY1()(days) ?? ''}
+            fill="none"
+            stroke={colors.primary}
+            strokeWidth={step < 4 ? 1.25 : 2}
+          />
           {days.map(
             ({ day, mood }, index) =>
-              mood && <Circle key={day} cx={x(index)} cy={y(mood)} r={step < 4 ? 2 : 3.5} fill={colors.primary} />,
+              mood && (
+                <Circle key={day} cx={x(index)} cy={y(mood)} r={step < 4 ? 2 : 3.5} fill={colors.primary} />
+              ),
           )}
         </Svg>
         {!beside && <Caption>{MOOD_OPTIONS[0]?.label}</Caption>}

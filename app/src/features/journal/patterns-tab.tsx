@@ -53,7 +53,11 @@ export function PatternsTab({ checkIns, entries }: Props): ReactNode {
           <Text variant="small" color="textSoft">
             Grief comes and goes, so this is not a score. A gap is only a day when you didn't say.
           </Text>
-          <Button kind="quiet" label={inWords ? 'Hide the list' : 'Read it as a list'} onPress={() => setInWords(!inWords)} />
+          <Button
+            kind="quiet"
+            label={inWords ? 'Hide the list' : 'Read it as a list'}
+            onPress={() => setInWords(!inWords)}
+          />
           {inWords && (
             <Stack role="list" aria-label="Mood by day" gap={8}>
               {[...noted].reverse().map(({ day, mood }) => (
@@ -95,7 +99,14 @@ function Frequent({ title, counts }: { title: string; counts: { tag: string; cou
       <Stack role="list" aria-label={title}>
         {counts.map(({ tag, count }) => (
           <Pair key={tag} name={tag} value={count === 1 ? 'Once' : `${count} times`}>
-            <View style={{ height: 6, width: `${(100 * count) / most}%`, borderRadius: 3, backgroundColor: colors.primary }} />
+            <View
+              style={{
+                height: 6,
+                width: `${(100 * count) / most}%`,
+                borderRadius: 3,
+                backgroundColor: colors.primary,
+              }}
+            />
           </Pair>
         ))}
       </Stack>

@@ -18,8 +18,15 @@ interface Patterns {
 }
 
 /** What the `span` days up to and including today hold. */
-export function findPatterns(allCheckIns: CheckIn[], allEntries: JournalEntry[], today: string, span: number): Patterns {
-  const moods = new Map(Array.from({ length: span }, (_, index) => [addDays(today, index + 1 - span), [] as number[]]));
+export function findPatterns(
+  allCheckIns: CheckIn[],
+  allEntries: JournalEntry[],
+  today: string,
+  span: number,
+): Patterns {
+  const moods = new Map(
+    Array.from({ length: span }, (_, index) => [addDays(today, index + 1 - span), [] as number[]]),
+  );
   const checkIns = allCheckIns.filter(({ date }) => moods.has(date));
   const entries = allEntries.filter(({ date }) => moods.has(date));
   for (const { date, mood } of [...checkIns, ...entries]) if (mood) moods.get(date)?.push(mood);

@@ -9,7 +9,11 @@ declare module '../../routes' {
 }
 
 export const journalScreens: Screens = {
-  Journal: { path: 'journal', title: 'Journal', load: async () => (await import('./journal-screen')).JournalScreen },
+  Journal: {
+    path: 'journal',
+    title: 'Journal',
+    load: async () => (await import('./journal-screen')).JournalScreen,
+  },
   JournalEntry: {
     path: 'journal/entry/:id?',
     title: 'Journal entry',

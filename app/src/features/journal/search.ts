@@ -33,7 +33,9 @@ function wordsOf(entry: JournalEntry): string {
 
 /** The entries that have every word of `query`, whole or in part, in any order. */
 export function search<Entry extends { data: JournalEntry }>(entries: Entry[], query: string): Entry[] {
-  const terms = fold(query).split(/[\s,]+/).filter(Boolean);
+  const terms = fold(query)
+    .split(/[\s,]+/)
+    .filter(Boolean);
   return entries.filter(({ data }) => terms.every((term) => wordsOf(data).includes(term)));
 }
 

@@ -8,7 +8,13 @@ import { countTags, problemWith, readTags, spelling, withoutRepeats } from './ta
 const USUAL = ['Memories', 'Family', 'Sleep', 'Firsts', 'Paperwork', 'Friends'];
 
 /** Tags to tick, and a field for others. What is typed there is saved at once, like the rest of the entry. */
-export function TagsField({ value, onChange }: { value: string[]; onChange: (tags: string[]) => void }): ReactNode {
+export function TagsField({
+  value,
+  onChange,
+}: {
+  value: string[];
+  onChange: (tags: string[]) => void;
+}): ReactNode {
   const { records } = useUserData();
   const [offered] = useState(() => {
     const used = countTags(records.peek('journalEntry')?.flatMap(({ data }) => data.tags) ?? []);

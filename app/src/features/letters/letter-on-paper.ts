@@ -26,7 +26,8 @@ export function letterOnPaper({ title, body, createdAt }: Letter, address: strin
   const heading = title.trim() || address;
   const day = formatDay(localDay(new Date(createdAt)));
   const page = html`<header>
-      ${heading && html`<h1>${heading}</h1>`} ${address && address !== heading && html`<p class="soft">${address}</p>`}
+      ${heading && html`<h1>${heading}</h1>`}
+      ${address && address !== heading && html`<p class="soft">${address}</p>`}
       <p class="soft">${day}</p>
     </header>
     ${richTextHtml(body)}`;

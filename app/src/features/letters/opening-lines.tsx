@@ -20,7 +20,13 @@ export function OpeningLines({ onChoose }: { onChoose: (opening: string) => void
   return (
     <Labelled label="Some ways to begin" hint="Choose one, and carry on in your own words.">
       {OPENINGS.map((opening) => (
-        <Row key={opening} tone="memory" title={`${opening}…`} titleVariant="excerpt" onPress={() => onChoose(opening)} />
+        <Row
+          key={opening}
+          tone="memory"
+          title={`${opening}…`}
+          titleVariant="excerpt"
+          onPress={() => onChoose(opening)}
+        />
       ))}
     </Labelled>
   );

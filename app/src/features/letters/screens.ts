@@ -9,6 +9,14 @@ declare module '../../routes' {
 }
 
 export const lettersScreens: Screens = {
-  Letters: { path: 'letters', title: 'Letters', load: async () => (await import('./letters-screen')).LettersScreen },
-  Letter: { path: 'letter/:id?', title: 'A letter', load: async () => (await import('./letter-screen')).LetterScreen },
+  Letters: {
+    path: 'letters',
+    title: 'Letters',
+    load: async () => (await import('./letters-screen')).LettersScreen,
+  },
+  Letter: {
+    path: 'letter/:id?',
+    title: 'A letter',
+    load: async () => (await import('./letter-screen')).LetterScreen,
+  },
 };

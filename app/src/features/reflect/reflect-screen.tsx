@@ -11,7 +11,10 @@ import { CATEGORIES } from './categories';
 
 export function ReflectScreen(): ReactNode {
   return (
-    <Screen title="Reflect" intro="Questions for when a blank page is too much. Your answers go in your journal.">
+    <Screen
+      title="Reflect"
+      intro="Questions for when a blank page is too much. Your answers go in your journal."
+    >
       <Stack>
         {CATEGORIES.map(({ id, hint, icon }) => (
           <Row
@@ -33,7 +36,11 @@ export function CategoryScreen({ route }: ScreenProps<'ReflectCategory'>): React
   if (!category) return <ReflectScreen />;
   const answered = new Set(entries?.map(({ data }) => data.promptId));
   return (
-    <Screen eyebrow="Reflect" title={REFLECT_CATEGORIES[category]} intro="Pass over any that don't fit. You can stop at any point.">
+    <Screen
+      eyebrow="Reflect"
+      title={REFLECT_CATEGORIES[category]}
+      intro="Pass over any that don't fit. You can stop at any point."
+    >
       <Stack>
         {reflectPrompts(category).map(({ id, text }) => (
           <Row

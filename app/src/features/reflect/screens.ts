@@ -11,5 +11,9 @@ const code = (): Promise<typeof import('./reflect-screen')> => import('./reflect
 
 export const reflectScreens: Screens = {
   Reflect: { path: 'reflect', title: 'Reflect', load: async () => (await code()).ReflectScreen },
-  ReflectCategory: { path: 'reflect/:category', title: 'Reflect', load: async () => (await code()).CategoryScreen },
+  ReflectCategory: {
+    path: 'reflect/:category',
+    title: 'Reflect',
+    load: async () => (await code()).CategoryScreen,
+  },
 };

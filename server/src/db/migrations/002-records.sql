@@ -6,6 +6,7 @@ create table records (
   seq bigint not null,
   twin boolean not null,
   data jsonb,
+  size integer generated always as (coalesce(octet_length(data::text), 0)) stored,
   primary key (user_id, id)
 );
 create index on records (user_id, seq);

@@ -1,4 +1,5 @@
 import type { Kind } from '@grief/shared/records/kinds';
+import type { GeneratedAlways } from 'kysely';
 import type { Json } from '../columns';
 
 export interface RecordTables {
@@ -11,6 +12,7 @@ export interface RecordTables {
     twin: boolean;
     /** Null once deleted. */
     data: Json<unknown> | null;
+    size: GeneratedAlways<number>;
   };
   syncHeads: { userId: string; seq: number; tag: string | null };
   syncLog: { userId: string; seq: number; tag: string };

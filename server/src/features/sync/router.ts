@@ -36,6 +36,6 @@ export const sync = signedIn.sync.handler(({ context: { db, user, clock }, input
     const head = await lockHead(trx, userId);
     if (seen && seen.tag !== head?.tag && !(await isInLog(trx, userId, seen))) return { reset: true };
     const pushed = await push(trx, userId, head, mutations, clock.now());
-    return { reset: false, ...pushed, ...(await pull(trx, userId, cursor)) };
+    return { reset: false, ...pushed, ...(await pull(trx, userId, cursor, pushed.head)) };
   });
 });

@@ -1,0 +1,124 @@
+import { addDays, localDay } from '@grief/shared/dates';
+import { MARKS, NODES, RichText, toPlainText } from '@grief/shared/rich-text';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { editorAbilities } from '../../app/src/device/phone/editor';
+import { closeWebViews, webViews } from '../stand-ins/web-view';
+import { addPerson, saveRecords } from '../support/clients';
+import { checkIn, entry, onServer, paste, SCRIPTS, TABLE, wordsOnServer } from '../support/writing';
+import { openApp, press, server, type } from './phone';
+
+jest.mock('react-native-webview', () => jest.requireActual('../stand-ins/web-view'));
+
+test('a check-in leads to an entry, and both show in the journal', async () => {
+  const user = await server.signUp();
+  await saveRecords(
+    user,
+    'checkIn',
+    [-2, -3].map((ago) => checkIn(user, addDays(localDay(), ago))),
+  );
+  await openApp(user);
+  await press('Check in');
+  await press('Heavy');
+  await press('Lonely');
+  await press('Save check-in');
+  await press('Write about this');
+  await type('Your entry', 'Nobody rang.');
+  await press('Done');
+  await type('Search your entries', 'RANG');
+  expect(await screen.findByText('1 entry matches.')).toBeOnTheScreen();
+  await press('Check-ins');
+  expect(await screen.findByText('Lonely')).toBeOnTheScreen();
+  await press('Patterns');
+  expect(await screen.findByLabelText(/Mood chart, with 3 of/)).toBeOnTheScreen();
+});
+
+test('a Reflect prompt opens an entry', async () => {
+  await openApp(await server.signUp(), '/reflect');
+  await press(/Anger/);
+  await press(/most unfair/);
+  expect(await screen.findByLabelText('Your entry')).toBeOnTheScreen();
+});
+
+test('a letter is written and printed', async () => {
+  const user = await server.signUp();
+  await addPerson(user);
+  const device = await openApp(user, '/letters');
+  await screen.findByText("Write what you'd like to say to Tom");
+  await press('Write a letter');
+  await press('Help me begin');
+  await press('Thank you for…');
+  await press('Print or save as PDF');
+  expect(device.print).toHaveBeenCalledWith(expect.stringContaining('<p>Dear Tom,</p>'));
+});
+
+describe("the phone's own editor, with tentap's page in Chromium", () => {
+  afterAll(closeWebViews);
+
+  const text = (words, ...marks) => ({
+    type: 'text',
+    text: words,
+    ...(marks.length > 0 && { marks: marks.map((type) => ({ type })) }),
+  });
+  const node = (type, ...content) => ({ type, content });
+  const line = (words) => node('paragraph', text(words));
+  const body = node(
+    'doc',
+    { ...node('heading', text('Sunday')), attrs: { level: 2 } },
+    node('paragraph', text('both', ...MARKS), { type: 'hardBreak' }, text('---')),
+    node('bulletList', node('listItem', line('milk'))),
+    { ...node('orderedList', node('listItem', line('ring Anna'))), attrs: { start: 3 } },
+    node('blockquote', line(SCRIPTS.join(' '))),
+    line('Tom\'s "best" `${window.ran = 1}` \\n \u2028 </script>'),
+  );
+
+  async function editorPage() {
+    await waitFor(() => expect(webViews.current).toBeDefined());
+    const page = webViews.current;
+    const box = page.getByRole('textbox', { name: 'Your entry' });
+    await box.waitFor();
+    return { page, box };
+  }
+
+  test('gives back all that it was given, and each edit as it is made', async () => {
+    for (const name of NODES) expect(JSON.stringify(body)).toContain(name);
+    const user = await server.signUp();
+    const withNul = { ...body, content: [line('\0'), ...body.content] };
+    await saveRecords(user, 'journalEntry', [entry('', { body: withNul })]);
+    await openApp(user, '/journal', editorAbilities);
+
+    await press(/Sunday both/);
+    await (await editorPage()).box.click();
+    await press('Back');
+    await screen.findByText(/Sunday both/);
+    expect(screen.queryByText(/Only on this phone/)).toBeNull();
+
+    await press(/Sunday both/);
+    const first = await editorPage();
+    await first.box.press('Control+End');
+    await first.box.press('Enter');
+    await paste(first.box, TABLE);
+    await first.box.press('Enter');
+    expect(await first.page.evaluate('window.ran')).toBeUndefined();
+
+    fireEvent(screen.getByTestId('web-view'), 'contentProcessDidTerminate');
+    const { page, box } = await editorPage();
+    await box.press('Control+End');
+    await page.keyboard.type('\n'.repeat(40));
+    await press('Bold');
+    await screen.findByRole('checkbox', { name: 'Bold', checked: true });
+    await page.keyboard.type('I miss');
+    await page.setViewportSize({ width: 350, height: 200 });
+    await page.waitForFunction('getSelection().getRangeAt(0).getBoundingClientRect().bottom <= innerHeight');
+    await page.keyboard.type(' you');
+    await page.evaluate('true');
+    fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+    const words = `\n${toPlainText(body)}\nFlowers £40\nHall £90${'\n'.repeat(41)}I miss you`;
+    await waitFor(async () => expect(await wordsOnServer(user, 'journalEntry')).toEqual([words]), {
+      interval: 300,
+    });
+    const { content } = RichText.parse((await onServer(user, 'journalEntry'))[0].body);
+    expect(content.slice(1, 1 + body.content.length)).toEqual(body.content);
+    expect(content.at(-1)).toEqual(node('paragraph', text('I miss you', 'bold')));
+  });
+});
