@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { Day, Instant } from '../dates';
 import { derivedId } from '../ids';
 import { RichText } from '../rich-text';
-import { Id, line, text } from '../text';
+import { cleanText, Id, line, text } from '../text';
 
 export const MOODS = { 1: 'Very heavy', 2: 'Heavy', 3: 'In between', 4: 'Lighter', 5: 'Light' } as const;
 export type Mood = keyof typeof MOODS;
@@ -22,8 +22,10 @@ export function checkInId(userId: string, day: string): string {
   return derivedId(userId, day);
 }
 
+export const Title = z.string().overwrite(cleanText).max(120, 'Please keep the title to 120 characters.');
+
 export const JournalEntry = z.object({
-  title: text(120),
+  title: Title,
   body: RichText,
   mood: Mood.nullable(),
   tags: z.array(line(40)).max(10, 'An entry can have up to 10 tags.'),
@@ -37,7 +39,7 @@ export type JournalEntry = z.infer<typeof JournalEntry>;
 
 export const Letter = z.object({
   personId: Id.nullable(),
-  title: text(120),
+  title: Title,
   body: RichText,
   createdAt: Instant,
 });

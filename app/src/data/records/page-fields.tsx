@@ -1,4 +1,4 @@
-import { JournalEntry } from '@grief/shared/records/writing';
+import { Title } from '@grief/shared/records/writing';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '../../routes';
@@ -23,7 +23,7 @@ export function TitleField({
   value: string;
   onChange: (title: string) => void;
 }): ReactNode {
-  const problem = JournalEntry.shape.title.safeParse(value).error?.issues[0]?.message;
+  const problem = Title.safeParse(value).error?.issues[0]?.message;
   return (
     <Field
       serif

@@ -10,7 +10,8 @@ export const HEADING_LEVEL = 2;
  */
 export const PASTE_RULES = [
   ['<(/?)(?:table|thead|tbody|tfoot|tr)\\b[^>]*>', '<$1div>'],
-  ['</?t[dh]\\b[^>]*>', ' '],
+  ['</t[dh]>\\s*<t[dh]\\b[^>]*>', ' '],
+  ['\\s*</?t[dh]\\b[^>]*>\\s*', ''],
 ] as const;
 
 /** How writing looks in both editors. */
