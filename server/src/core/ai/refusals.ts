@@ -16,6 +16,7 @@ export function overLimit({ premium }: Profile): Error {
       })
     : new ORPCError('PAYMENT_REQUIRED', {
         message: `You've used today's ${DAILY_MESSAGES.free} free messages.`,
+        data: { reason: 'messages' },
       });
 }
 

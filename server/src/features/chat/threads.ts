@@ -70,7 +70,10 @@ export function sessionRefusal(
     });
   }
   if (template.premium && !user.premium && !row.charged) {
-    return new ORPCError('PAYMENT_REQUIRED', { message: 'This guided session is part of Premium.' });
+    return new ORPCError('PAYMENT_REQUIRED', {
+      message: 'This guided session is part of Premium.',
+      data: { reason: 'session' },
+    });
   }
   return undefined;
 }

@@ -1,0 +1,112 @@
+import {
+  MessageText,
+  type ChatMessage,
+  type Conversation,
+  type ThreadRef,
+} from '@grief/shared/contract/chat';
+import { showsCard, type Risk } from '@grief/shared/crisis/risk';
+import { screenText } from '@grief/shared/crisis/rules';
+import { riskInThread } from '@grief/shared/crisis/thread';
+import { newId } from '@grief/shared/ids';
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useSWRConfig } from 'swr';
+import { checked, messageOf, PlainError, refusalOf } from '../../data/api';
+import { useApi } from '../../data/app-services';
+import { useKept } from '../../data/use-kept';
+import { useDevice } from '../../device/context';
+import { useReplies, type LiveReply } from './use-replies';
+import type { OpenThread } from './use-thread';
+
+interface Draft {
+  text: string;
+  /** Kept from a try whose answer may have been lost, so that the next is a resend. */
+  messageId?: string;
+}
+
+export interface Talk {
+  draft: string;
+  type(text: string): void;
+  send(): void;
+  /** The words stay in the field until the server has stored them. */
+  sending: boolean;
+  /** What the device's own rules made of words that the server has not stored. */
+  unsentRisk: Risk;
+  resend(message: ChatMessage): void;
+  live: LiveReply | undefined;
+  stop(): void;
+  problem: { messageId: string; text: string } | undefined;
+}
+
+function explain(error: unknown, online: boolean): string {
+  if (refusalOf(error) === 'PAYMENT_REQUIRED') return `${messageOf(error, online)} We've kept this one.`;
+  const known = refusalOf(error) || error instanceof PlainError;
+  const what = known ? messageOf(error, online) : online ? "That didn't send." : "You're offline.";
+  return `${what} Your words are still here.`;
+}
+
+export function useTalk(ref: ThreadRef, thread: OpenThread, onReply: (done: Conversation) => void): Talk {
+  const api = useApi();
+  const { network } = useDevice();
+  const navigation = useNavigation();
+  const { mutate } = useSWRConfig();
+  const { live, ask, stop } = useReplies(thread.merge);
+  const [threadDraft, keepInThread] = useKept<Draft>(`chat/${ref.threadId}`);
+  // A thread that was never saved cannot be returned to, so its words wait in the next new one.
+  const firstDraft = useKept<Draft>(`chat/${ref.sessionTemplateId ?? 'new'}`);
+  const [draft, keep] = thread.saved ? [threadDraft, keepInThread] : firstDraft;
+  const [sending, setSending] = useState(false);
+  const [unsentRisk, setUnsentRisk] = useState<Risk>('none');
+  const [problem, setProblem] = useState<Talk['problem']>();
+  const typed = useRef('');
+  const preloaded = useRef(false);
+
+  async function deliver(
+    messageId: string,
+    text: string,
+    risk: Risk,
+    onAccepted?: () => void,
+  ): Promise<void> {
+    setProblem(undefined);
+    try {
+      const done = await ask({ ...ref, messageId, text: checked(MessageText, text) }, onAccepted);
+      if (done) onReply(done);
+    } catch (error) {
+      setSending(false);
+      setProblem({ messageId, text: explain(error, network.isOnline()) });
+      if (refusalOf(error) === 'PAYMENT_REQUIRED' && !showsCard(risk)) {
+        navigation.navigate('Paywall', (error as { data: { reason: 'messages' | 'session' } }).data);
+      }
+    }
+    preloaded.current = false;
+    void mutate('ai/usage');
+  }
+
+  function type(text: string): void {
+    typed.current = text;
+    keep(text ? { text } : undefined);
+    if (preloaded.current || live) return;
+    preloaded.current = true;
+    api.chat.preload(ref).catch(() => undefined);
+  }
+
+  function send(): void {
+    if (sending || !draft?.text.trim()) return;
+    const { text, messageId = newId() } = draft;
+    const earlier = thread.messages.flatMap(({ role, risk }) => (role === 'user' ? risk : []));
+    const risk = riskInThread(text, screenText(text), earlier);
+    setUnsentRisk(risk);
+    setSending(true);
+    keep({ text: (typed.current = text), messageId });
+    void deliver(messageId, text, risk, () => {
+      const typedSince = typed.current.replace(text, '').trimStart();
+      keep(undefined);
+      if (typedSince) keepInThread({ text: typedSince });
+      setUnsentRisk('none');
+      setSending(false);
+    });
+  }
+
+  const resend: Talk['resend'] = ({ id, text, risk }) => void (sending || deliver(id, text, risk));
+  return { draft: draft?.text ?? '', type, send, sending, unsentRisk, resend, live, stop, problem };
+}
