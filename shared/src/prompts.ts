@@ -14,6 +14,23 @@ export const REFLECT_CATEGORIES = {
 } as const;
 export type ReflectCategory = keyof typeof REFLECT_CATEGORIES;
 
+/** The feelings that a check-in offers. */
+export const EMOTIONS = [
+  'Sad',
+  'Longing',
+  'Lonely',
+  'Numb',
+  'Tired',
+  'Anxious',
+  'Overwhelmed',
+  'Angry',
+  'Guilty',
+  'Relieved',
+  'Calm',
+  'Grateful',
+  'Hopeful',
+];
+
 /** Check-ins and entries keep a prompt's id, so an id is never given to a different question. */
 const question = { id: z.string().regex(/^[a-z-]{1,80}$/), text: z.string().min(10).max(160) };
 
@@ -27,6 +44,8 @@ const Prompt = z.discriminatedUnion('kind', [
     ...question,
     kind: z.literal('reflect'),
     category: z.enum(Object.keys(REFLECT_CATEGORIES) as ReflectCategory[]),
+    /** The feelings after which a check-in may suggest it. */
+    suits: z.array(z.enum(EMOTIONS)).optional(),
   }),
 ]);
 export type Prompt = z.infer<typeof Prompt>;

@@ -1,6 +1,6 @@
 import prompts from '@grief/content/prompts.json';
 import { addDays } from '@grief/shared/dates';
-import { Prompts } from '@grief/shared/prompts';
+import { EMOTIONS, Prompts } from '@grief/shared/prompts';
 import { excerptOf, fromPlainText, RichText } from '@grief/shared/rich-text';
 import { describe, expect, test } from 'vitest';
 import { CHECK_IN_PROMPTS, promptFor } from '../../app/src/data/prompts';
@@ -23,10 +23,16 @@ describe('prompts', () => {
     expect(new Set(days.map((day) => promptFor(day, CHECK_IN_PROMPTS))).size).toBe(60);
   });
 
+  test('every feeling has prompts of its own, and none of them is about the death itself', () => {
+    const suggested = prompts.filter(({ suits }) => suits);
+    expect(new Set(suggested.flatMap(({ suits }) => suits))).toEqual(new Set(EMOTIONS));
+    expect(suggested.map(({ category }) => category)).not.toContain('what-happened');
+  });
+
   test.each([
     [1, ['Guilty'], 'getting-through'],
     [2, ['Guilty', 'Sad'], 'guilt'],
-    [2, ['Hopeful', 'Angry'], 'anger'],
+    [2, ['Angry', 'Hopeful'], 'anger'],
     [3, ['Homesick', 'Lonely'], 'other-people'],
     [4, [], 'remembering'],
     [5, ['Relieved'], 'mixed-feelings'],

@@ -14,6 +14,10 @@ export function reflectPrompts(category: ReflectCategory): Prompt[] {
   return PROMPTS.filter((prompt) => prompt.kind === 'reflect' && prompt.category === category);
 }
 
+export function promptsSuiting(emotion: string): Prompt[] {
+  return PROMPTS.filter((prompt) => prompt.kind === 'reflect' && prompt.suits?.includes(emotion));
+}
+
 /** Takes prompts in turn, a day each, so that every device shows the same one. */
 export function promptFor(day: string, from: Prompt[]): Prompt {
   return from.at(daysBetween('2000-01-01', day) % from.length) as Prompt;

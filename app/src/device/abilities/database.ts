@@ -16,6 +16,8 @@ export interface Writer extends Reader {
   /** A value is JSON, or a Uint8Array by itself. */
   put(table: Table, key: string, value: unknown): Promise<void>;
   delete(table: Table, key: string): Promise<void>;
+  /** Deletes every key that starts with `prefix`. Not for records, whose screens follow them key by key. */
+  clear(table: Exclude<Table, 'copies' | 'changes'>, prefix: string): Promise<void>;
 }
 
 /** One user's storage on this device. Inside `work`, await nothing else: a browser would end the transaction. */

@@ -1,13 +1,15 @@
 import { deleteDB, openDB, type IDBPDatabase, type IDBPTransaction } from 'idb';
 import { decode, encode, TABLES, type LocalDatabase, type Reader, type Table } from '../abilities/database';
 
+function startingWith(prefix: string): IDBKeyRange {
+  return IDBKeyRange.bound(prefix, `${prefix}\uffff`);
+}
+
 function readerOf(transaction: IDBPTransaction<unknown, typeof TABLES, IDBTransactionMode>): Reader {
   return {
     get: async (table, key) => decode(await transaction.objectStore(table).get(key)),
     async all<T>(table: Table, prefix = '') {
-      const values = await transaction
-        .objectStore(table)
-        .getAll(IDBKeyRange.bound(prefix, `${prefix}\uffff`));
+      const values = await transaction.objectStore(table).getAll(startingWith(prefix));
       return values.map(decode<T>);
     },
   };
@@ -35,6 +37,7 @@ export function openDatabase(userId: string): LocalDatabase {
         ...readerOf(transaction),
         put: async (table, key, value) => void (await transaction.objectStore(table).put(encode(value), key)),
         delete: (table, key) => transaction.objectStore(table).delete(key),
+        clear: (table, prefix) => transaction.objectStore(table).delete(startingWith(prefix)),
       });
       // A failed request has aborted the transaction already, and aborting it again throws.
       working.catch(() => transaction.abort()).catch(() => undefined);

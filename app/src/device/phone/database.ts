@@ -53,6 +53,14 @@ async function run<T>(database: SQLiteDatabase, work: (writer: Writer) => Promis
     async delete(table, key) {
       await query('delete from items where store = ? and key = ?', table, key);
     },
+    async clear(table, prefix) {
+      await query(
+        'delete from items where store = ? and key between ? and ?',
+        table,
+        prefix,
+        `${prefix}\uffff`,
+      );
+    },
   };
   return work(writer).finally(() => last);
 }

@@ -1,3 +1,4 @@
+import { EMOTIONS } from '@grief/shared/prompts';
 import { CheckIn } from '@grief/shared/records/writing';
 import { useState, type ReactNode } from 'react';
 import { dayName } from '../../data/day-name';
@@ -13,7 +14,6 @@ import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { LoadingScreen } from '../../ui/screen-boundary';
 import { CheckedIn } from './checked-in';
-import { EMOTIONS } from './suggestion';
 import { useCheckIn } from './use-check-in';
 
 export function CheckInScreen(): ReactNode {

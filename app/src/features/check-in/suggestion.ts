@@ -1,24 +1,8 @@
 import type { Prompt, ReflectCategory } from '@grief/shared/prompts';
 import type { CheckIn, Mood } from '@grief/shared/records/writing';
-import { promptFor, reflectPrompts } from '../../data/prompts';
+import { promptFor, promptsSuiting, reflectPrompts } from '../../data/prompts';
 
 /** Nothing leads to "What happened": a question about the death itself is for the user to go looking for. */
-export const EMOTIONS: Record<string, ReflectCategory> = {
-  Sad: 'missing',
-  Longing: 'missing',
-  Lonely: 'other-people',
-  Numb: 'getting-through',
-  Tired: 'getting-through',
-  Anxious: 'change',
-  Overwhelmed: 'getting-through',
-  Angry: 'anger',
-  Guilty: 'guilt',
-  Relieved: 'mixed-feelings',
-  Calm: 'living-with-it',
-  Grateful: 'remembering',
-  Hopeful: 'living-with-it',
-};
-
 const BY_MOOD: Record<Mood, ReflectCategory> = {
   1: 'getting-through',
   2: 'getting-through',
@@ -27,10 +11,8 @@ const BY_MOOD: Record<Mood, ReflectCategory> = {
   5: 'living-with-it',
 };
 
-/** The first emotion that was named decides. A very heavy day is asked little, and a heavy one not to look ahead. */
+/** The first emotion that was named decides, except on a very heavy day, which is asked as little as can be. */
 export function suggestionFor({ date, mood, emotions }: Pick<CheckIn, 'date' | 'mood' | 'emotions'>): Prompt {
-  const fitting = emotions
-    .map((emotion) => EMOTIONS[emotion])
-    .find((category) => category && (mood > 2 || (mood === 2 && category !== 'living-with-it')));
-  return promptFor(date, reflectPrompts(fitting ?? BY_MOOD[mood]));
+  const suited = mood > 1 && emotions.map(promptsSuiting).find((prompts) => prompts.length > 0);
+  return promptFor(date, suited || reflectPrompts(BY_MOOD[mood]));
 }

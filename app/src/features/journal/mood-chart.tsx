@@ -1,5 +1,4 @@
 import { formatDay } from '@grief/shared/dates';
-import { area, curveMonotoneX } from 'd3-shape';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
@@ -26,14 +25,13 @@ export function MoodChart({ days, label }: { days: DayMood[]; label: string }): 
   const { colors, textScale } = useTheme();
   const [width, setWidth] = useState(240);
   const step = (width - 2 * INSET) / (days.length - 1);
-  const x = (index: number): number => INSET + index * step;
   const y = (mood: number): number => HEIGHT - (mood - 0.5) * ROW;
-  const shape = area<DayMood>()
-    .defined(({ mood }) => mood !== null)
-    .x((_, index) => x(index))
-    .y0(HEIGHT)
-    .y1(({ mood }) => y(mood as number))
-    .curve(curveMonotoneX);
+  const points = days.flatMap(({ day, mood }, index) =>
+    mood ? [{ day, x: INSET + index * step, y: y(mood), joined: Boolean(days[index - 1]?.mood) }] : [],
+  );
+  const stems = points.map(({ x, y }) => `M${x} ${y}V${HEIGHT}`).join('');
+  const line = points.map(({ x, y, joined }) => `${joined ? 'L' : 'M'}${x} ${y}`).join('');
+  const radius = Math.min(Math.max(step / 2, 2), 5);
   // With very large text the names of the moods would leave the chart no room, so two go above and below it.
   const beside = textScale <= 1.3;
 
@@ -52,22 +50,14 @@ export function MoodChart({ days, label }: { days: DayMood[]; label: string }): 
       >
         {!beside && <Caption>{MOOD_OPTIONS.at(-1)?.label}</Caption>}
         <Svg width="100%" height={HEIGHT}>
-          <Path d={shape(days) ?? ''} fill={colors.primarySoft} />
+          <Path d={stems} stroke={colors.primarySoft} strokeWidth={Math.min(step * 0.8, 2 * radius)} />
           {MOOD_OPTIONS.map(({ value }) => (
             <Line key={value} x1={0} x2={width} y1={y(value)} y2={y(value)} stroke={colors.line} />
           ))}
-          <Path
-            d={shape.lineY1()(days) ?? ''}
-            fill="none"
-            stroke={colors.primary}
-            strokeWidth={step < 4 ? 1.25 : 2}
-          />
-          {days.map(
-            ({ day, mood }, index) =>
-              mood && (
-                <Circle key={day} cx={x(index)} cy={y(mood)} r={step < 4 ? 2 : 3.5} fill={colors.primary} />
-              ),
-          )}
+          <Path d={line} fill="none" stroke={colors.primary} strokeWidth={radius / 2.5} />
+          {points.map(({ day, x, y }) => (
+            <Circle key={day} cx={x} cy={y} r={radius} fill={colors.primary} />
+          ))}
         </Svg>
         {!beside && <Caption>{MOOD_OPTIONS[0]?.label}</Caption>}
         <Inline style={{ justifyContent: 'space-between' }}>

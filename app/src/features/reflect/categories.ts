@@ -12,14 +12,14 @@ import Users from 'lucide-react-native/icons/users';
 import type { Glyph } from '../../ui/icon';
 
 export const CATEGORIES: { id: ReflectCategory; hint: string; icon: Glyph }[] = [
-  { id: 'getting-through', hint: 'For when the next hour is enough', icon: Anchor },
+  { id: 'getting-through', hint: 'One hour at a time', icon: Anchor },
   { id: 'missing', hint: 'The gaps they have left', icon: Armchair },
   { id: 'remembering', hint: 'What you want to keep', icon: Image },
   { id: 'guilt', hint: 'The "if only" thoughts', icon: RotateCcw },
   { id: 'anger', hint: 'Somewhere to put it', icon: CloudLightning },
-  { id: 'mixed-feelings', hint: "When it wasn't simple, and still isn't", icon: Blend },
+  { id: 'mixed-feelings', hint: "When it wasn't simple", icon: Blend },
   { id: 'what-happened', hint: 'About the death itself, only if you want to', icon: Footprints },
-  { id: 'other-people', hint: 'Family, friends and being alone', icon: Users },
+  { id: 'other-people', hint: 'Company, and being alone', icon: Users },
   { id: 'change', hint: 'A life you did not plan for', icon: Compass },
   { id: 'living-with-it', hint: 'What you carry with you', icon: Sprout },
 ];
