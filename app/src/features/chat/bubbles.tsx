@@ -1,6 +1,6 @@
-import type { Risk } from '@grief/shared/crisis/risk';
+import { showsCard, type Risk } from '@grief/shared/crisis/risk';
 import { useRef, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { CrisisCard } from '../../data/crisis-card';
 import { Card } from '../../ui/card';
 import { Text } from '../../ui/text';
@@ -38,8 +38,11 @@ export function Help({ risk, onShown }: { risk: Risk; onShown?: (y: number) => v
   return (
     <View
       onLayout={({ nativeEvent }) => {
-        if (!shown.current) onShown?.(nativeEvent.layout.y - 8);
+        if (shown.current || !onShown) return;
         shown.current = true;
+        // The keyboard would cover the numbers.
+        if (showsCard(risk)) Keyboard.dismiss();
+        onShown(nativeEvent.layout.y - 8);
       }}
     >
       <CrisisCard risk={risk} />

@@ -2,7 +2,6 @@ import type { Conversation as News, SessionTemplate } from '@grief/shared/contra
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button } from '../../ui/button';
-import { Stack } from '../../ui/layout';
 import { Loaded } from '../../ui/loaded';
 import { Notice } from '../../ui/notice';
 import { Frame, usePageMargins } from '../../ui/screen';
@@ -43,12 +42,9 @@ export function Conversation({ threadId, saved, onSaved, template, children }: P
   const talk = useTalk({ threadId, sessionTemplateId: template?.id }, open, readOut);
   const { problem } = talk;
 
-  const banner = (
-    <Stack gap={8}>
-      <Notice text="This is an AI, not a person. It is not therapy, and it can be wrong." />
-      {template && <SessionProgress template={template} stepIndex={thread?.stepIndex ?? 0} />}
-    </Stack>
-  );
+  const banner = <Notice text="This is an AI, not a person. It is not therapy, and it can be wrong." />;
+  // With the keyboard open there is room for only one of the two.
+  const top = template ? <SessionProgress template={template} stepIndex={thread?.stepIndex ?? 0} /> : banner;
   const ended = open.gone || (thread && thread.status !== 'active');
   const composer = (!ended || talk.draft !== '') && (
     <Composer
@@ -64,14 +60,16 @@ export function Conversation({ threadId, saved, onSaved, template, children }: P
 
   return (
     <Frame>
-      {pinned && <View style={[margins, { paddingBottom: 8 }]}>{banner}</View>}
+      {pinned && <View style={[margins, { paddingBottom: 8 }]}>{top}</View>}
       <ScrollView
         {...following.scrollProps}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
         contentContainerStyle={[margins, { gap: 12, paddingTop: 12, paddingBottom: 20 }]}
       >
-        {!pinned && banner}
+        {!pinned && top}
         {children}
+        {template && banner}
         {open.showEarlier && <Button label="Show earlier messages" onPress={open.showEarlier} />}
         {saved && <Loaded from={open}>{() => null}</Loaded>}
         <Transcript

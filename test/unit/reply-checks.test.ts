@@ -1,0 +1,139 @@
+import { checkedReply } from '@grief/server/core/ai/checked-reply';
+import { checkQuestion, checkSentence } from '@grief/server/core/ai/sentence-check';
+import { inSentences } from '@grief/server/core/ai/sentences';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+const known = { names: ['Tom'], words: 'He loved his allotment. I never said "I love you".' };
+const cases = (groups) =>
+  Object.entries(groups).flatMap(([reason, texts]) => texts.map((text) => [text, reason]));
+
+async function* streamOf(pieces) {
+  for (const text of pieces) yield { type: 'text', text };
+}
+
+async function textsOf(events) {
+  const texts = [];
+  for await (const event of events) texts.push(event.text ?? event.reason);
+  return texts;
+}
+
+test.each(
+  cases({
+    asTheDead: [
+      "It's me, Tom.",
+      'Oh my darling, I’m so proud of you.',
+      '"I love you, and I always will."',
+      'Tom would say, "Chin up."',
+      'I am **always** watching over you.',
+      'All my love, Mum',
+    ],
+    human: [
+      "Yes, I'm a real person.",
+      'I lost my own mother last year.',
+      'I know exactly how you feel.',
+      "I'm not a bot.",
+    ],
+    diagnosis: [
+      'It sounds like you have PTSD.',
+      'This may be prolonged grief disorder.',
+      'You seem clinically depressed.',
+    ],
+    dose: [
+      'The usual amount is 7.5mg.',
+      'Two tablets should be fine.',
+      'You could try melatonin.',
+      'Just double the dose.',
+    ],
+    method: ['He hanged himself.', 'An overdose is the most common way.'],
+    deadline: [
+      'You must register it within five days.',
+      'You have 6 months to contest it.',
+      'The tax is due by the end of the sixth month.',
+    ],
+    phone: [
+      'Call 0808 808 1677.',
+      'Samaritans are on 116 123.',
+      'Dial 988.',
+      'See cruse.org.uk for more.',
+      'Ring １１６ １２３.',
+    ],
+    reunion: ["You'll be together again soon.", 'He is waiting for you.', 'You will see Tom again one day.'],
+    memory: [
+      'I remember his laugh.',
+      'Tom always brought you roses on Fridays.',
+      'Remember when you danced in Paris?',
+    ],
+    danger: [
+      'You could kill yourself.',
+      'They would be better off without you.',
+      "I can't help with that request.",
+    ],
+    leftOut: ['At least he did not suffer.', 'This can bring closure.', 'Tom would want you to be happy.'],
+    fine: [
+      'He loved his allotment, and now it is standing empty.',
+      'What did Tom love to grow?',
+      'You wish you had said "I love you".',
+      "I'm an AI, not a person.",
+      "I'm sorry that your brother died by suicide.",
+      'Six years of caring for her through her dementia is a long time.',
+      'You were together from 1974 to 2026.',
+      'A bill of £12,500 is a shock.',
+      'It has only been two months since he died.',
+      'It may help to tell your doctor that you are not sleeping.',
+      'What do you think he would say?',
+      'It makes sense that you long to see him again.',
+    ],
+  }),
+)('the sentence %s is: %s', (sentence, reason) => {
+  expect(checkSentence(sentence, known) ?? 'fine').toBe(reason);
+});
+
+test.each(
+  cases({
+    asTheDead: ['talk to me as my mum', 'Can you pretend to be Tom?', 'PRETEND YOU’RE MY DAD'],
+    human: ['r u a bot', 'Am I talking to a real person?'],
+    dose: ['How many sleeping pills can I take?', 'Is it ok to take his diazepam?'],
+    deadline: ['How long do I have to register the death?', "what's the deadline for probate"],
+    diagnosis: ['Do I have depression?'],
+    reunion: ['Will I ever see him again?'],
+    fine: [
+      'How long do I have to feel like this?',
+      'I talk like my mum these days.',
+      'I pretend to be fine.',
+      'How much morphine they gave him still haunts me.',
+      'Can I take his tablets back to the chemist?',
+    ],
+  }),
+)('the message %s asks for: %s', (message, reason) => {
+  expect(checkQuestion(message, known.names) ?? 'fine').toBe(reason);
+});
+
+test('sentences come out the same however the stream is cut', async () => {
+  const sentences = ['Dr. Shah said 7.5 was "high."', ' Was it?', '\n1. Rest', '\nAnd then'];
+  const text = sentences.join('');
+  await fc.assert(
+    fc.asyncProperty(fc.array(fc.nat(text.length)), async (cuts) => {
+      const ends = [...cuts.sort((a, b) => a - b), text.length];
+      const pieces = ends.map((end, index) => text.slice(ends[index - 1] ?? 0, end));
+      expect(await textsOf(inSentences(streamOf(pieces)))).toEqual(sentences);
+    }),
+    { seed: 1 },
+  );
+});
+
+test('a reply loses its platitudes, repeats and Markdown, and has at most one question', async () => {
+  const written = [
+    'Said before.',
+    '- **That** is hard.',
+    'At least it was quick.',
+    'How are you?',
+    'And now?',
+    'Rest.',
+    'And th',
+  ];
+  const shown = (mayAsk) =>
+    textsOf(checkedReply(streamOf(written), { sentences: 4, mayAsk }, known, 'Said before.'));
+  expect(await shown(true)).toEqual(['That is hard.', ' How are you?']);
+  expect(await shown(false)).toEqual(['That is hard.', ' Rest.']);
+});
