@@ -26,7 +26,7 @@ export function CheckInScreen(): ReactNode {
 
   const { date, mood, emotions, note, promptId } = form.answers;
   const prompt = promptById(promptId) ?? promptFor(date, CHECK_IN_PROMPTS);
-  const named = [...new Set([...Object.keys(EMOTIONS), ...emotions])];
+  const named = [...new Set([...EMOTIONS, ...emotions])];
   return (
     <Screen eyebrow={dayName(date)} title={date === today ? 'How is today, so far?' : 'How was that day?'}>
       <Notice
