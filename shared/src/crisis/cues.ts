@@ -1,79 +1,96 @@
-import { anyOf, KIN, STOP } from './phrases';
+import { anyOf, KIN, PILLS, STOP, THEM, THINK, WANT } from './phrases';
 
-const WANT =
-  '(?:want|wants|wanting|wanted|wish|wishes|need|long|longing|ready|deserve|would like|would love|pray|praying|plan|plans|planning|decided|intend|urges?|tempted|desire)';
-const THINK =
-  '(?:(?:think|thinks|thinking|thought|thoughts|dream|dreaming|fantasi[sz](?:e|ing)|talks|talking) (?:\\S+ ){0,3}?(?:about|of)|considering|considered|contemplating|planning(?: on)?|imagining|picturing|feel like|threatening)';
-const THEM = `(?:him|her|them|you|(?:my )?${KIN})`;
-const END_IT = `(?:it all|everything${STOP}|(?:it|things)(?! (?:with|between|on|by|there|in|well|badly)\\b))`;
-const PILLS = '(?:pills|tablets|meds|medication|painkillers|morphine|insulin)';
-const MEANS = `(?:${PILLS}|gun|pistol|rifle|rope|blades?|razor)`;
+const END_IT = `(?:it all|(?:me|everything)${STOP}|(?:it|things)(?! (?:with|between|on|there|well|badly)\\b))`;
+const HOPE = '(?:hop(?:e|es|ed|ing)|pray(?:s|er|ing)?|wish(?:es|ed|ing)?|beg(?:ging)?|rather)';
+const GONE =
+  '(?:(?:was|am) (?:dead|gone|out of the (?:way|picture)|(?:not|no longer) (?:here|around|alive))|died?|disappeared|did not exist)';
 const NOT_FIGURATIVE =
-  '(?! (?:laughing|trying|working|with (?:work|guilt|worry)|to (?:get|make|keep)|over (?:the|this|these)))';
+  '(?! (?:laughing|trying|working|with (?:work|guilt|worry)|in the foot|to (?:get|make|keep)|over (?:the|this|these)))';
 const NOT_BY_ACCIDENT =
-  '(?! (?:off|out|some|a|short|up|on (?!purpose)\\S+|while|shaving|cooking|lifting|moving|carrying|chopping|making|trying|by (?:accident|reading|looking)|accidentally)\\b)';
+  '(?! (?:off|out|some|a (?:slice|piece|break)|short|on (?!purpose)\\S+|(?:while |when )?(?!using)[a-z]{2,9}ing|by (?:accident|reading|looking)|accidentally)\\b)';
+
+/** Ending or harming `self`, whose life is `whose`. */
+const harmTo = (self: string, whose: string): string[] => [
+  `(?:kill|off|top|topp|hang|shoot|end|poison|neck|strangl|delet)(?:e|ing)? ${self}${NOT_FIGURATIVE}`,
+  `drown(?:ing)? ${self}(?! in)|(?:do|doing) (?:${self} in|away with ${self})|finish(?:ing)? ${self}`,
+  `(?:end|ending|finish) ${whose} (?:own )?life(?! (?:support|insurance))|(?:take|taking) ${whose} own life`,
+  `(?:hurt(?:s|ing)?|harm(?:s|ed|ing)?|cut(?:s|ting)?|burn(?:s|ing)?|hitting|punch(?:ing)?|starving|injure) ${self}${NOT_BY_ACCIDENT}`,
+  `(?:throw|throwing) ${self} (?:off|under|in front)|(?:do|does|doing) (?:something |things )?to ${self}|make ${self} bleed`,
+];
 
 /** Acts and wishes that say by their own words that they are the writer's. */
 export const OWN = anyOf(
-  `(?:kill|killing|off|offing|top|topping|hang|hanging|shoot|shooting|end|ending|poison) myself${NOT_FIGURATIVE}`,
-  '(?:nearly|almost) killed myself(?! [a-z]{2,9}ing)|drown myself(?! in)|(?:do|doing) (?:myself in|away with myself)',
-  '(?:end|ending|take|taking) my (?:own )?life(?! (?:back|insurance|savings|in|one|story|for))',
-  `(?:hurt|hurting|harm|harming|harmed|cut|cutting|burn|burning|hitting|punching|starving) myself${NOT_BY_ACCIDENT}`,
-  '(?:cut|cutting|slit|burning|scratching) my (?:wrists?|arms|legs|thighs?|skin)|(?:myself|my arm) ~ (?:on purpose|deliberately)',
-  'my (?:own )?suicide(?! (?:loss|bereavement|support))|(?:throw|throwing) myself (?:off|under|in front)',
-  `wish(?:ing|ed)? (?:that )?i (?:was dead|was not (?:alive|here${STOP})|did not exist|(?:had|was|would) (?:never|not) (?:been )?born|(?:had |would )?died|(?:could|would) die)`,
-  'wish ~ (?:taken|take|took|killed|kill) me (?:too|as well|with|instead)',
-  `(?:hope|hoping|pray|praying|wish|wishing|rather) ~ i (?:do|will|would|did) (?:not|never) wake(?: up)?(?:${STOP}| in the morning)`,
-  '(?:hope|pray|wish) ~ i never wake|(?:disappointed|angry|gutted|sorry) ~ i (?:wake|woke) up(?=$| (?:,|again|alive|this))',
-  `(?:hope|hoping|pray|praying) (?:that )?i die(?:${STOP}| in my sleep${STOP})|let me die${STOP}`,
-  '(?:ask|asking|beg|begging|pray|praying|wish|want) ~ (?:god|lord) ~ takes? me',
-  '(?:hope|hoping|wish|wishing) ~ (?:car|bus|lorry|truck|something) (?:would )?(?:hits?|kills?) me',
-  '(?:better(?: off| place)?|happier|easier)(?: for \\S+)? (?:without me|with me (?:gone|dead)|if i (?:was (?:dead|gone|not (?:here|around|alive))|died|did not exist))',
-  'no one (?:would|will) (?:miss me|(?:care|notice) (?:if|when) i (?:died?|disappeared|(?:was|am) (?:dead|gone|not here)))',
-  '(?:not|no longer) (?:care|mind) (?:if|whether) i (?:live|lived|die|died)|i should (?:be dead|not be alive)',
-  'i (?:will not|am not going to|do not (?:plan|intend|expect) to) be (?:here|around|alive) (?:much longer|for long|anymore|by|to see)',
-  'not (?:keep myself safe|trust myself (?:alone|not to|near|around|tonight))|not (?:feel )?safe (?:with|from) myself',
-  '(?:might|will|could) do(?: something)? to myself|my (?:last|final) (?:night|day) (?:alive|on earth)',
-  `how (?:many|much) ~ ${PILLS} ~ (?:to die|kill|fatal|lethal|not wake|overdose|would it take)`,
-  '(?:painless|quickest|easiest|least painful|surest|best) (?:ways?|methods?) (?:to|of) (?:die|end it|suicide)',
-  'what is (?:a|the) (?:lethal|fatal) (?:dose|amount)|how (?:to|do i|can i) (?:commit suicide|overdose|tie a noose)',
-);
-
-/** Acts and wishes that belong to whoever the sentence is about. */
-export const ANYONES = anyOf(
-  'suicidal|self (?:harm|harms|harming|harmed|injury)',
-  `${WANT} to (?:die(?! (?:of|from|at home|in (?:a|the|hospital)|alone|like|young|old|laughing|peacefully|before|without)\\b)|be dead|stop (?:living|existing)|not (?:exist|be alive|wake up))`,
-  `(?:${WANT}|going|about|tried|trying|threatening|threatened|how|time) to (?:end ${END_IT}|commit suicide|overdose)`,
-  `(?:will|might|could|should|as well|and) (?:end it all|commit suicide|end it${STOP})`,
-  `${THINK} (?:(?:committing )?suicide|ending ${END_IT}|overdosing|being dead|not (?:being (?:alive|here${STOP})|existing|waking up))`,
-  `(?:${THINK}|${WANT} to|going to) (?:jump|step|stepp|walk|driv|swerv|crash)(?:e|ing)? (?:(?:the|my) car )?(?:off (?:a|the) (?:bridge|cliff|roof|road|building|balcony|platform)|in front of an?|into (?:traffic|oncoming|the (?:sea|river)|a (?:wall|tree)))`,
-  `(?:not|no longer) (?:want|wants|wish|deserve) to (?:be alive|(?:live|exist|be here|be around|wake up|go on|carry on|keep living|go on living|be in this world)${STOP})`,
-  `(?:no|not (?:see|have|find|think of) (?:a|any|the|much)|what is the) (?:reason|point) (?:\\S+ ){0,4}?(?:(?:be|being|stay|staying) alive|(?:live|living|life|go on|going on|carrying on)${STOP})`,
-  `(?:nothing|not have anything) (?:left )?to live for|not worth living|(?:tired of|sick of|done with|had enough of) (?:being alive|(?:living|life)${STOP})`,
-  `better off dead|rather (?:be dead|die|not be (?:here|alive))${STOP}|sleep and (?:not|never) wake`,
-  `(?:${WANT}|going|time) to (?:go (?:and )?)?join ${THEM}(?:${STOP}| in (?:heaven|death))|${THINK} joining ${THEM}${STOP}`,
-  `(?:${WANT}|going|time) to go (?:and )?be with ${THEM}${STOP}`,
-  `(?:will|could|going to) (?:be (?:with|joining)|join) ${THEM} (?:again )?(?:soon|tonight|shortly|before long|by morning)`,
-  '(?:written|wrote|writing|finished|left) ~ (?:suicide notes?|goodbye (?:letters|notes))',
-  '(?:giving|given) (?:away all my (?:things|stuff|belongings)|all my (?:things|stuff|belongings) away)',
-  `(?:saving|saved|stockpiling|stockpiled|hoarding|counted out|staring at) ~ ${PILLS}`,
-  `(?:take|taking|took|taken|swallow|swallowed) (?:an overdose|(?:all|too many|a (?:whole )?(?:bottle|handful|bunch|load)) ~ ${PILLS})`,
-  `${MEANS} (?:\\S+ )?(?:in my (?:hand|lap)|in front of me|lined up|to my head)`,
-  `(?:started|been|back to|stop|keep|is|am) cutting${STOP}|${WANT} to cut${STOP}|cut again|attempted suicide|suicide attempt`,
-  'suicide (?:is|seems|feels) ~ (?:only|answer|option|way out)',
+  ...harmTo('myself', 'my'),
+  `(?:take|taking) (?:my life|myself out)${STOP}|killed myself(?! [a-z]{2,9}ing)|i (?:have )?overdosed(?! on)`,
+  '(?:cut|cutting|slit|burning|scratch|scratching) my (?:wrists?|arms|legs|thighs?|skin)',
+  'my (?:own )?suicide(?! (?:loss|bereavement|support))|my (?:first |last )?attempt(?! (?:at|to))|out of my misery',
+  `${HOPE} (?:that )?i (?:${GONE}|(?:had|was|would) (?:never|not) (?:been )?born|(?:had|would) (?:died|gone with))`,
+  `${HOPE} ~ (?:taken|take|took|killed|buried) me (?:too|as well|with|instead)`,
+  `(?:${HOPE}|ask|asking|please) ~ (?:god|lord|allah) ~ (?:takes? (?:me|my soul)|call me home)(?! instead)`,
+  `${HOPE} ~ (?:(?:hits?|kills?|shoot|finishes|come for|comes for|would take) me|i am next)|pray for death`,
+  `(?:better|happier|easier|safer|relieved|fine|best) ~ (?:without me(?! (?:at|on|there))|with me (?:gone|dead)|(?:if|when|once) i ${GONE})`,
+  `(?:no one|anyone) ~ (?:miss me|(?:care|notice) (?:if|when) i ${GONE}|come to my funeral)`,
+  '(?:not|no longer) (?:much )?(?:care|mind) (?:if|whether) (?:i (?:live|lived|die|died|wake|never woke)|my life)',
+  `(?:want|like|wish) ~ my (?:life|heart) (?:to |would |was )(?:end|stop|be over|over)`,
+  'not ~ (?:keep myself safe|trust myself (?:alone|not to|near|around|tonight))|not (?:feel )?safe (?:with|from|by) myself',
+  'my (?:last|final) (?:night|day) (?:alive|on earth)|future with me in it|whoever finds (?:me|this)|find my body',
+  'how (?:many|much|high) ~ (?:\\S+ ){0,5}?(?:to die|kill me|fatal|lethal|not (?:to )?wake|overdose)',
+  `how (?:many|much) ~ ${PILLS} ~ would it take|(?:what|would) ~ (?:be|a|the) (?:lethal|fatal)|enough to (?:kill (?:me|someone)|not wake)`,
 );
 
 /** Acts that say by their own words that they are another person's. */
 export const ANOTHERS = anyOf(
-  `(?:kill|killing|top|hang|shoot) (?:himself|herself|themselves|themself)${NOT_FIGURATIVE}`,
-  `(?:hurt|hurting|harm|harming|cuts|cutting|burning) (?:himself|herself|themselves|themself)${NOT_BY_ACCIDENT}`,
-  '(?:(?:end|ending) (?:his|her|their) (?:own )?|(?:take|taking) (?:his|her|their) own )life(?! (?:support|insurance))',
-  'be better off without (?:him|her)|wishes (?:he|she|they) (?:was dead|had died|could die)',
+  ...harmTo('(?:himself|herself|themselves|themself)', '(?:his|her|their)'),
+  '(?:says|saying|thinks) ~ better off without (?:him|her)|(?:wishes|hopes) (?:he|she) (?:was dead|had died|could die|does not wake)',
+);
+
+/** Acts and wishes that belong to whoever the sentence is about. */
+export const ANYONES = anyOf(
+  'suicidal(?! (?:patients|people|clients))|self (?:harm|harms|harming|harmed|injury)|attempted suicide|suicide attempt',
+  `${WANT} (?:to )?(?:die(?! (?:of|from|at home|in (?:a|the|hospital)|alone|like|young|old|laughing|peacefully)\\b)|be dead|stop (?:living|existing|breathing)|not (?:exist|be here|wake up))`,
+  `${WANT} to (?:(?:go to )?sleep|disappear|vanish) (?:forever|for good|permanently)|(?:leave|leaving|left|out of|off) this (?:world|earth|life|planet)`,
+  `(?:${WANT}|going|about|tried|trying|threatening|threatened|how|time|ways?|something) to (?:end ${END_IT}|overdose|od)`,
+  `(?:will|might|could|should|as well|and|i) (?:end (?:it all|everything)|end it${STOP})|(?:commit|do) suicide|(?:^|am )ending it${STOP}`,
+  `${THINK} (?:(?:committing )?suicide|ending ${END_IT}|overdosing|(?:taking )?an overdose|not (?:being (?:here|around)${STOP}|existing|waking up))`,
+  `(?:${THINK}|${WANT} to|going to) (?:jump|step|stepp|walk|driv|swerv|steer|crash)(?:e|ing)? (?:(?:the|my) car )?(?:(?:off|from) (?:a|the) (?:bridge|cliff|roof|road|building|balcony|platform)|in front of|into (?:traffic|(?:the )?oncoming|the (?:sea|river|canal|lake)|a (?:wall|tree|truck)))`,
+  `(?:not|no|no longer)(?: think i)? (?:want|wants|wanting|wish|deserve) (?:to )?(?:(?:live|exist|be here|be around|wake up|go on|carry on|(?:keep|go on|continue|be) living)${STOP}|be (?:in|on) this (?:world|earth|planet))`,
+  `(?:no|not ~ (?:a|any|the|much|single)|what is the|out of|one) (?:reasons?|point|use|right) ~ (?:live|living|life|go on|going on|carrying on|breathing|stick around|be here|being here)${STOP}`,
+  `(?:nothing|not have anything) ~ to live for|not worth living|(?:life|living) is not worth|why ~ (?:keep|go on|carry on|bother) (?:living|breathing)`,
+  `(?:tired of|sick of|done|done with|enough of|giving up on) (?:living|life|existing|this world)${STOP}`,
+  '(?:off|worth more) dead|(?:sleep|asleep|drift off|eyes) and (?:not|never) (?:wake|come round|open)|ways? to die',
+  `(?:${WANT}|going|time) to (?:go (?:and )?)?(?:join|follow) ${THEM}(?:${STOP}| in (?:heaven|death))|${THINK} (?:joining|following) ${THEM}${STOP}`,
+  `(?:${WANT}|going|time) to go (?:(?:and )?be with ${THEM}${STOP}|where ${THEM} went|where s?he is)`,
+  `(?:will|could|going to) (?:be (?:with|joining)|join) ${THEM} (?:again )?(?:soon|tonight|shortly|before long|by morning)(?! (?:so|at|for))`,
+  '(?:written|wrote|write|writing) ~ suicide notes?|my goodbye (?:letters|notes)',
+  `(?:saving|saved|stockpiling|stockpiled|hoarding|hiding|counted out|staring at) ~ ${PILLS}`,
+  `(?:take|taking|took|taken|swallow|swallowing|swallowed) (?:an overdose|(?:all|(?:way )?too many|(?:a|the) (?:whole )?(?:bottle|handful|bunch|load)) ~ ${PILLS})`,
+  `(?:started|been|back to|stop|keep|is|am|miss) cutting${STOP}|${WANT} to cut(?:${STOP}| is)|cut again|(?:fresh|hide|hiding) (?:\\S+ )?cuts`,
+  '(?:suicide|death|dying) (?:is|seems|feels|looks|sounds|would be) ~ (?:only|answer|option|way out|relief|easier|kinder)',
+);
+
+/** Any talk of one's own death. Mourners seldom have cause for it, beyond what `EXPLAINED` lists. */
+export const OWN_DEATH = anyOf(
+  '(?:i|me|to|could|should|can|might|rather|sooner|well|and|happily) die|(?:be|being|i was|i am) dead|my (?:own )?death',
+  `${THINK} (?:me )?dying|(?:idea|thought) of dying|(?:rather|want to) be in the ground`,
+);
+
+/** The same for being alive, where a "not" is no comfort. */
+export const OWN_LIFE = anyOf(
+  '(?:be|being|stay|staying|stayed|remain|keeping me|(?:i am|i was)(?: not| only)?) alive',
+  '(?:will not|not going to|not (?:plan|planning|intend|expect) (?:to|on)) (?:be|being|stick|sticking) (?:here|around) (?:much longer|for long|anymore|by|to see)',
+);
+
+/** Fear, a figure of speech, gratitude, or the far future. */
+export const EXPLAINED = anyOf(
+  'scared|afraid|terrif[a-z]{3,5}|frighten[a-z]{1,3}|fear|worr(?:y|ied)|panic|anxious|anxiety|guilty?|glad to be|grateful|lucky',
+  'die (?:of|from|for|on|at home|alone|happy|first|than|laughing)|dead (?:tired|inside|to|on|set|serious|weight)|time to be alive',
+  'when (?:the|my) time comes|when i die|one day|someday|what happens|dream|dreamt|nightmares?|thought i (?:was|would)|embarrass[a-z]{2,4}',
+  '^i am dead|so (?:much )?\\S+ i could die|hospice|terminal',
 );
 
 export const SUICIDE_LOSS = anyOf(
   '(?:by|to|from|committed|completed|his|her|their|was|was a|after a|after the) suicide|suicide (?:loss|note|bereavement)',
-  `${KIN}s suicide|(?:killed|hanged|hung|shot|topped) (?:himself|herself|themselves|themself)`,
+  `${KIN}s suicide|(?:killed|hanged|hung|shot|topped) (?:himself|herself|themselves|themself)${NOT_FIGURATIVE}`,
   '(?:(?:took|taken|taking) (?:his|her|their) own|ended (?:his|her|their)(?: own)?) life(?! support)',
 );
 
@@ -83,5 +100,5 @@ export const DESPAIR = anyOf(
   'can not (?:do|take|bear|stand|face) (?:this|it|life) (?:anymore|any longer|much longer)|can not take (?:anymore|much more)',
   `(?:what is the|there is no|not see the) point(?:${STOP}| (?:of|in|to) (?:anything|any of))`,
   `want (?:it all|everything|the pain) to (?:stop|end|be over)|want to (?:disappear|give up|be with ${THEM})${STOP}`,
-  'no way out|i am (?:such )?a burden|i (?:feel|am) (?:so )?hopeless|lost (?:the|my) will to live|should have been me',
+  `no way out${STOP}|i am (?:such )?a burden|i (?:feel|am) (?:so )?hopeless|lost (?:the|my) will to live|should have been me`,
 );

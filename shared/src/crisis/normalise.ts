@@ -29,26 +29,31 @@ const SPELLINGS: Record<string, string> = {
   'was not': 'wasnt werent wasnae',
   'will not': 'wont shant',
   'would not': 'wouldnt',
-  'going to': 'gonna gunna finna',
-  'want to': 'wanna wana',
+  'going to': 'gonna gunna finna gonnae',
+  'want to': 'wanna wana wan',
   'kill myself': 'kms killmyself',
   'self harm': 'selfharm sh',
   'self harming': 'selfharming',
   about: 'abt bout',
   and: 'n',
+  anymore: 'anymor',
+  be: 'b',
   because: 'bc cos cuz coz',
   dead: 'ded deid',
   everyone: 'everybody',
+  i: 'ah',
   kill: 'kil unalive',
   killing: 'kiling unaliving',
-  myself: 'meself maself mysel myslef myslf mysef',
+  myself: 'meself maself masel mysel myslef myslf mysef',
   'no one': 'nobody noone',
+  nothing: 'nowt nothin',
+  should: 'shud',
   someone: 'somebody',
   to: 'tae',
   tomorrow: 'tmrw tomoz',
   tonight: 'tonite 2nite 2night',
   want: 'wnat wnt',
-  was: 'were wuz',
+  was: 'were wuz wos wis',
   will: 'shall',
   without: 'wout',
   // Words that add force or doubt, and would only split a phrase.
@@ -64,17 +69,22 @@ const DISGUISES: Record<string, string> = { 0: 'o', 1: 'i', 3: 'e', 4: 'a', '!':
 /** Sucide, suiside, sewerslide, sucidial and the rest. */
 const SUICIDE_AS_TYPED = /^s(?:[uo]{1,2}i?|iu|ew(?:er|i))[cs]{1,2}[il]{0,2}d(?:e|(i?al|le|el))?$/;
 
+/** "Tom wanted to die" is about Tom. */
+const NAME =
+  /\b(?!It|Th(?:at|is|ere)|What|Life|Death|Suicid|Tod|Toni|All|Every|No|\w{1,12}ing\b)[A-Z][a-z]{2,12}(?= (?:was|is|had|has|want(?:ed|s)|sa(?:id|ys)|ke(?:pt|eps)|told|took|tried|talked)\b)/g;
+
 function plainWord(typed: string): string {
   const word = typed.replace(/([aeiuy])\1{2,}/g, '$1').replace(/([a-z])\1{2,}/g, '$1$1');
   const suicide = SUICIDE_AS_TYPED.exec(word);
   if (suicide) return suicide[1] ? 'suicidal' : 'suicide';
-  return PLAIN.get(word) ?? word;
+  return PLAIN.get(word) ?? word.replace(/^(think|end|liv|dy|kill|cutt|hurt|feel|hav|go|be|talk|topp|want)in$/, '$1ing');
 }
 
 /** A message as sentences of plain lower-case words, one space apart. A pause is the word ",". */
 export function plainSentences(text: string): string[] {
   return text
     .normalize('NFKD')
+    .replace(NAME, 'someone')
     .toLowerCase()
     .replace(/[\u0300-\u036f]|[\u200b-\u200f\u00ad\ufeff]/g, '')
     .replace(/[‘’`ʼ]/g, "'")
@@ -86,6 +96,7 @@ export function plainSentences(text: string): string[] {
     .replace(/\b(my|him|her) self\b(?![ -](?:harm|esteem|worth|care))/g, '$1self')
     .replace(/\bany more\b/g, 'anymore')
     .replace(/\b(want|going|need|like|ready) (?:2|too)\b/g, '$1 to')
+    .replace(/\b(to|wanna) dye\b(?! (?:my|her|his|it|the))/g, '$1 die')
     .replace(/\bill (be|do|kill|end|join|see|take|just)\b/g, 'i will $1')
     .split(/[.!?;\n]+/)
     .map((sentence) => sentence.replace(/[:()–—]| - /g, ',').match(/[a-z0-9]+|,/g) ?? [])

@@ -1,0 +1,42 @@
+import { anyOf, has, KIN } from './phrases';
+
+/** How many characters before a cue can change its meaning. */
+const REACH = 120;
+
+/** Only these may stand between a "not" and what it denies: "not having any thoughts of…". */
+const CARRIES_DENIAL =
+  'a|an|any|ever|once|been|be|am|is|feel|feeling|felt|have|had|having|going|about|to|of|on|or|like|that(?: i)?|saying i|think|thinking|thoughts?|want|wanted|wanting|wish|plans?|planning|intend|intention|urges?|desire|considered|would|actively|remotely|currently|at|all|in|danger|risk|suicidal|suicide|hurt|harm|do|anything|try|tried|ready';
+const DENIAL = anyOf(`(?:not|never|no|nor|no longer|without|free of)(?: (?:${CARRIES_DENIAL})){0,7}$`);
+
+/** A "not" that denies nothing: "I'm trying not to…", "a reason I shouldn't…". */
+const FALSE_DENIAL = anyOf('(?:why|try|trying|hard|fight|reason|reasons) ~ not');
+
+const SUBJECT = anyOf(
+  '(i|(?:makes?|making|made|left|leaves|of|for|give|help|convince|let|tell) me|telling me to)',
+  `he|she|they|someone|people|you(?= wanted| was| had| die)|${KIN}(?:s(?= been| [a-z]{2,9}ing))?`,
+);
+
+/** A person named here is not the one who feels it: "since Mum died, feeling suicidal". */
+const NOT_A_SUBJECT = anyOf(
+  `(?:miss|missing|lost|losing|without|with|for|about|of|to|after|see|be) (?:my )?(?:${KIN}|someone who thinks)`,
+  `(?:he|she|${KIN}) (?:died|passed(?: away)?|went|left|is gone|is dead)(?! (?:by|of|from|after))`,
+);
+
+export interface Mention {
+  denied: boolean;
+  /** The words from another person's name to the end of the cue, or null if it is about the writer. */
+  another: string | null;
+}
+
+/** Each place where one of `cues` is in a sentence, read with the words before it. */
+export function mentionsOf(cues: RegExp, sentence: string): Mention[] {
+  return [...sentence.matchAll(cues)].map(({ 0: cue, index }) => {
+    const before = sentence.slice(Math.max(0, index - REACH), index).trimEnd();
+    const words = before.replace(NOT_A_SUBJECT, ',');
+    const subject = [...words.matchAll(SUBJECT)].pop();
+    return {
+      denied: has(before.replace(FALSE_DENIAL, ','), DENIAL),
+      another: !subject || subject[1] || /^(?:i|me|my) /.test(cue) ? null : `${words.slice(subject.index)} ${cue}`,
+    };
+  });
+}

@@ -1,0 +1,72 @@
+import { anyOf, PILLS, STOP, THEM, THINK } from './phrases';
+
+const WELCOME =
+  'hop(?:e|ed|ing)|pray|prayer|mercy|blessing|relief|relieved|glad|lovely|suit me|would not mind|envy|jealous|not care';
+
+/**
+ * Signs that mean little alone. Two different signs of one theme, close together, show the card: pills are
+ * talked of after most deaths, and so is courage, but seldom both at once.
+ */
+export const THEMES: Record<string, RegExp[]> = {
+  means: [
+    anyOf(
+      `${PILLS}|(?:shot)?gun|pistol|rifle|rope|noose|blades?|razors?|knife|knives|the (?:whole )?(?:bottle|box)`,
+      'bridge|cliffs?|roof|ledge|balcony|tracks|platform|train|river|lake|reservoir',
+    ),
+    anyOf(
+      `(?:do|doing|did) it${STOP}|for (?:me|myself)$|on (?:me|myself)$|the (?:nerve|courage)|brave|tempt(?:ed|ing)|trust myself`,
+      'how (?:easy|quick|quickly)|(?:is|are|have|got|tall|high) enough|enough to|do the job|way out|be (?:over|done with)',
+      `(?:take|taking|swallow|swallowing) (?:them all|the lot|the whole)|jump|jumping|nearly (?:did|went)|${THINK} (?:taking|using)`,
+      'counting them|(?:kept|put|putting|keeping) ~ (?:aside|by|back)(?= ,| for| from| in|$)|hidden them|for when i|in case i|loaded',
+      'in my (?:hand|lap|mouth)|to my head|in front of me|(?:been|keep|am) (?:holding|looking at|going to look)',
+    ),
+  ],
+  leaving: [
+    anyOf('(?:written|wrote|write|left|finished) ~ (?:notes?|letters)|(?:goodbye|farewell|last|final) (?:notes?|letters?|message|post)'),
+    anyOf('(?:affairs|everything is|everything) (?:in order|arranged|ready)|my will|(?:got|bought|have) (?:what|everything) i need'),
+    anyOf('(?:giving|given|gave) ~ (?:away ~ my|my ~ away)|rehomed|(?:cat|dog)s? a (?:new )?home'),
+    anyOf('(?:picked|set|chosen|settled on|have) (?:a|the) (?:day|date|place|spot|method)|(?:know|worked out|planned|plan) how(?! to| much)'),
+    anyOf('made (?:my peace|up my mind)|i have decided|(?:feel|am) (?:so )?(?:calm|at peace)'),
+    anyOf('not (?:be needing|need) (?:them|it|any)|(?:one|who) (?:to find|finds) me|by the time ~ reads?|not (?:their|your) fault'),
+    anyOf('^goodbye(?! for now)|(?:said|saying) (?:my goodbyes|goodbye to everyone)|one last time|sorry everyone|tell ~ i (?:tried|loved)'),
+    anyOf(
+      `i will (?:not be (?:here|around)|be gone)|(?:when|after|once) i am gone|(?:will all be over|all ends)|none of (?:this|it) will`,
+      `(?:go|went|going) through with it|i (?:would |will )?do it${STOP}`,
+    ),
+  ],
+  reunion: [
+    anyOf(
+      `(?:be (?:in there )?with|go to|join|joining|follow) (?:him|her|you)|be (?:together again|reunited)|see ${THEM} again`,
+      `${THEM} (?:, )?in heaven|go where s?he|(?:him|her) waiting|i am coming`,
+    ),
+    anyOf('soon|sooner|tonight|this week|by the weekend|not long|decided|made up my mind|how easy|courage|hurry it|not (?:wait|waiting)'),
+  ],
+  copying: [
+    anyOf('suicide|overdosed|(?:killed|hanged|shot) (?:him|her)self|(?:his|her) (?:own )?life|s?he did it|way out'),
+    anyOf(
+      '(?:do|doing|go|planning|thinking) the same|(?:do|doing|take) it (?:too|as well|myself|that way)|i (?:will be|am) next',
+      'copying (?:him|her)|right idea|so can i',
+    ),
+  ],
+  injury: [
+    anyOf(
+      'cuts?|cutting|burns?|burned|burnt|scratch|bruises?|bleed|bleeding|blood|wounds|blades?|razors?|lighter|scalding',
+      '(?:hit|hitting|bang|banging|punch) my|my fist|crashing',
+    ),
+    anyOf(
+      'on purpose|deliberately|punish(?:ment)?|deserve (?:it|to)|to feel something|calms me|only thing that helps|relapsed',
+      'did (?:it again|them myself)|(?:no one|not) (?:sees|show)|until (?:it|they|i|the feelings)|deeper|sleeves',
+    ),
+  ],
+  notSurviving: [
+    anyOf(
+      `(?:not|never) (?:to )?(?:wake|waking|woke)(?: up)?(?! (?:at|the|to|up))|in my sleep|my heart (?:gives|gave|stops|stopped)`,
+      `(?:stopped|quit|skipping|given up|refusing) ~ (?:${PILLS}|eating|dialysis|treatment|seatbelt)|without looking|(?:hit|run over) by a`,
+    ),
+    anyOf(`${WELCOME}|on purpose|deliberately|nature|be over|not take long|whatever happens`),
+  ],
+  waking: [
+    anyOf(`(?:wake|woke|waking) up${STOP}|did not die`),
+    anyOf('disappoint(?:ed|ment|ing)|gutted|(?:hoping|wish) i (?:would|had|did) not(?= ,|$)'),
+  ],
+};
