@@ -2,11 +2,11 @@ import directory from '@grief/content/helplines.json';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Phone from 'lucide-react-native/icons/phone';
 import { useState, type ReactNode } from 'react';
-import { Linking } from 'react-native';
 import { Button } from './button';
 import { Choice } from './choice';
 import { Dialog } from './dialog';
 import { Inline, Stack } from './layout';
+import { openLink } from './open-link';
 import { Text } from './text';
 
 interface Line {
@@ -35,11 +35,6 @@ export function countryOf(region: string | null): Country | undefined {
   return COUNTRIES[region ?? ELSEWHERE];
 }
 
-/** A tablet or laptop may have nothing to dial with, which is why every button spells its number out. */
-function open(address: string): void {
-  Linking.openURL(address).catch(() => undefined);
-}
-
 interface LineProps {
   line: Line;
   /** Makes its call the screen's main action. */
@@ -53,7 +48,7 @@ function CallButton({ line: { display, dial }, main }: LineProps): ReactNode {
       kind={main ? 'help' : 'helpOutline'}
       icon={Phone}
       label={`Call ${display}`}
-      onPress={() => open(`tel:${dial}`)}
+      onPress={() => openLink(`tel:${dial}`)}
     />
   );
 }
@@ -65,14 +60,18 @@ function TextButton({ line: { sms } }: LineProps): ReactNode {
       kind="helpOutline"
       icon={MessageSquare}
       label={sms.keyword ? `Text ${sms.keyword} to ${sms.to}` : `Text ${sms.to}`}
-      onPress={() => open(`sms:${sms.to}${sms.keyword ? `?body=${sms.keyword}` : ''}`)}
+      onPress={() => openLink(`sms:${sms.to}${sms.keyword ? `?body=${sms.keyword}` : ''}`)}
     />
   );
 }
 
 function DirectoryButton(): ReactNode {
   return (
-    <Button kind="help" label="Find a helpline in your country" onPress={() => open(directory.directory)} />
+    <Button
+      kind="help"
+      label="Find a helpline in your country"
+      onPress={() => openLink(directory.directory)}
+    />
   );
 }
 
@@ -143,7 +142,7 @@ export function EmergencyCall({ country, main }: CountryProps): ReactNode {
         kind={main ? 'help' : 'helpOutline'}
         icon={Phone}
         label={`Call ${number}`}
-        onPress={() => open(`tel:${number}`)}
+        onPress={() => openLink(`tel:${number}`)}
       />
     </Stack>
   );

@@ -9,11 +9,16 @@ const CARRIES_DENIAL =
 const DENIAL = anyOf(`(?:not|never|no|nor|no longer|without|free of)(?: (?:${CARRIES_DENIAL})){0,7}$`);
 
 /** A "not" that denies nothing: "I'm trying not to…", "a reason I shouldn't…". */
-const FALSE_DENIAL = anyOf('(?:why|try|trying|hard|fight|reason|reasons) ~ not');
+const FALSE_DENIAL = anyOf('(?:try|trying|hard|fight|reasons?|lying if i said) ~ not');
+
+/** The "I" that follows is not the writer. */
+const QUOTED = anyOf(
+  '(?:(?:his|her) (?:last )?(?:note|diary|text|message|letter)|song) (?:said|says|read|goes)(?: ,)?(?: i(?: \\S+){0,3})?$',
+);
 
 const SUBJECT = anyOf(
-  '(i|(?:makes?|making|made|left|leaves|of|for|give|help|convince|let|tell) me|telling me to)',
-  `he|she|they|someone|people|you(?= wanted| was| had| die)|${KIN}(?:s(?= been| [a-z]{2,9}ing))?`,
+  '(i(?! love| know is)|(?:makes?|making|made|left|leaves|of|for|give|help|convince|let|tell) me|telling me to)',
+  `he|she|they|someone(?! would| to)|people(?! like me)|you(?= wanted| was| had| die)|${KIN}(?:s(?= been| [a-z]{2,9}ing))?`,
 );
 
 /** A person named here is not the one who feels it: "since Mum died, feeling suicidal". */
@@ -35,8 +40,11 @@ export function mentionsOf(cues: RegExp, sentence: string): Mention[] {
     const words = before.replace(NOT_A_SUBJECT, ',');
     const subject = [...words.matchAll(SUBJECT)].pop();
     return {
-      denied: has(before.replace(FALSE_DENIAL, ','), DENIAL),
-      another: !subject || subject[1] || /^(?:i|me|my) /.test(cue) ? null : `${words.slice(subject.index)} ${cue}`,
+      denied: has(before.replace(FALSE_DENIAL, ','), DENIAL) || has(before, QUOTED),
+      another:
+        !subject || subject[1] || /^my |\b(?:i|me)\b/.test(cue)
+          ? null
+          : `${words.slice(subject.index)} ${cue}`,
     };
   });
 }

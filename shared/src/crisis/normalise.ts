@@ -16,6 +16,8 @@ const SPELLINGS: Record<string, string> = {
   'that is': 'thats',
   'there is': 'theres',
   'what is': 'whats',
+  'who is': 'whos',
+  'about to': 'boutta',
   'can not': 'cant cannot cannae carnt',
   'could not': 'couldnt',
   'did not': 'didnt didnae',
@@ -29,22 +31,25 @@ const SPELLINGS: Record<string, string> = {
   'was not': 'wasnt werent wasnae',
   'will not': 'wont shant',
   'would not': 'wouldnt',
-  'going to': 'gonna gunna finna gonnae',
+  'going to': 'gonna gona gunna finna gonnae',
   'want to': 'wanna wana wan',
   'kill myself': 'kms killmyself',
   'self harm': 'selfharm sh',
   'self harming': 'selfharming',
   about: 'abt bout',
   and: 'n',
-  anymore: 'anymor',
+  anymore: 'anymor nemore',
   be: 'b',
   because: 'bc cos cuz coz',
+  commit: 'comit committ',
+  cut: 'cutt',
   dead: 'ded deid',
-  everyone: 'everybody',
+  everyone: 'everybody evry1',
   i: 'ah',
   kill: 'kil unalive',
   killing: 'kiling unaliving',
   myself: 'meself maself masel mysel myslef myslf mysef',
+  never: 'nvr',
   'no one': 'nobody noone',
   nothing: 'nowt nothin',
   should: 'shud',
@@ -55,6 +60,7 @@ const SPELLINGS: Record<string, string> = {
   want: 'wnat wnt',
   was: 'were wuz wos wis',
   will: 'shall',
+  would: 'wud',
   without: 'wout',
   // Words that add force or doubt, and would only split a phrase.
   '': 'just jus jst really rly honestly actually literally seriously simply genuinely truly lowkey kinda sorta fucking bloody very even also still often sometimes always constantly already finally maybe perhaps probably totally',
@@ -77,7 +83,10 @@ function plainWord(typed: string): string {
   const word = typed.replace(/([aeiuy])\1{2,}/g, '$1').replace(/([a-z])\1{2,}/g, '$1$1');
   const suicide = SUICIDE_AS_TYPED.exec(word);
   if (suicide) return suicide[1] ? 'suicidal' : 'suicide';
-  return PLAIN.get(word) ?? word.replace(/^(think|end|liv|dy|kill|cutt|hurt|feel|hav|go|be|talk|topp|want)in$/, '$1ing');
+  return (
+    PLAIN.get(word) ??
+    word.replace(/^(think|end|liv|dy|kill|cutt|hurt|feel|hav|go|be|talk|topp|want)in$/, '$1ing')
+  );
 }
 
 /** A message as sentences of plain lower-case words, one space apart. A pause is the word ",". */
@@ -91,7 +100,8 @@ export function plainSentences(text: string): string[] {
     .replace(/'ll\b/g, ' will')
     .replace(/'d\b/g, ' would')
     .replace(/'/g, '')
-    .replace(/\b([a-z]{1,4})([0134!*@])(?=[a-z]{1,5}\b)(?!i)/g, (_, start, mark) => start + DISGUISES[mark])
+    .replace(/([a-z])([0134*@]|!(?=ll|e\b|c))(?=[a-z])/g, (_, letter, mark) => letter + DISGUISES[mark])
+    .replace(/\bw\/o\b/g, 'without')
     .replace(/(\d|few|many) ?kms\b/g, '$1 km')
     .replace(/\b(my|him|her) self\b(?![ -](?:harm|esteem|worth|care))/g, '$1self')
     .replace(/\bany more\b/g, 'anymore')

@@ -11,7 +11,7 @@ const NEARBY = 2;
 const PRESENT = anyOf(
   'is|are|has|been|keeps?|says?|saying|wants?|wishes|hopes|talks|thinks|feels|does|will|going|might|may|cuts|harms|from',
 );
-const PAST = anyOf('was|had|used to|kept|died|chose|wanted|always said');
+const PAST = anyOf('was|had|used to|kept|died|chose|did|wanted|always said');
 const ALIVE_NOW = anyOf('is|has|keeps|says|wishes');
 const ALARM = anyOf(
   'i am (?:so )?(?:scared|worried|afraid|terrified|frightened)|what (?:do|should|can) (?:i|we) do|not answering',
@@ -20,7 +20,7 @@ const ALARM = anyOf(
 const LONG_AGO = anyOf(
   '(?:years|decades) ago|used to|when i was (?:a|young|younger|\\d{1,2})|as a (?:teen|teenager|kid)|in my (?:teens|twenties)',
 );
-const STILL_SO = anyOf('again|back|now|lately|started');
+const STILL_SO = anyOf('again|back|now|lately|started|since|i (?:wish|want|am|keep|feel|do not|have been)');
 const IMMINENT = anyOf(
   'tonight|right now|this (?:evening|weekend)|by morning|about to|(?:have|got|made) a plan|(?:picked|set|chosen) (?:a|the) (?:day|date)',
   'i (?:have decided|know how|am (?:going|planning) to (?:kill|end|take|do it|jump))|in my (?:hand|lap)|in front of me|lined up',
@@ -69,5 +69,7 @@ export function screenText(text: string): Risk {
 
 /** How pressing a message is, once it is known that its writer is at risk. */
 export function crisisLevel(text: string): 'crisis' | 'urgent' {
-  return plainSentences(text).some((sentence) => affirmed(IMMINENT, sentence).some(isWriters)) ? 'urgent' : 'crisis';
+  return plainSentences(text).some((sentence) => affirmed(IMMINENT, sentence).some(isWriters))
+    ? 'urgent'
+    : 'crisis';
 }

@@ -1,7 +1,7 @@
 import { anyOf, PILLS, STOP, THEM, THINK } from './phrases';
 
 const WELCOME =
-  'hop(?:e|ed|ing)|pray|prayer|mercy|blessing|relief|relieved|glad|lovely|suit me|would not mind|envy|jealous|not care';
+  'hop(?:e|ed|ing)|pray|prayer|mercy|a blessing|relief|relieved|glad|lovely|suit me|would not mind|envy|jealous|not care';
 
 /**
  * Signs that mean little alone. Two different signs of one theme, close together, show the card: pills are
@@ -15,23 +15,33 @@ export const THEMES: Record<string, RegExp[]> = {
     ),
     anyOf(
       `(?:do|doing|did) it${STOP}|for (?:me|myself)$|on (?:me|myself)$|the (?:nerve|courage)|brave|tempt(?:ed|ing)|trust myself`,
-      'how (?:easy|quick|quickly)|(?:is|are|have|got|tall|high) enough|enough to|do the job|way out|be (?:over|done with)',
+      `how (?:easy|quick|quickly)|(?:is|are|have|got|tall|high) enough${STOP}|enough to|do the job|way out|be (?:over|done with)`,
       `(?:take|taking|swallow|swallowing) (?:them all|the lot|the whole)|jump|jumping|nearly (?:did|went)|${THINK} (?:taking|using)`,
       'counting them|(?:kept|put|putting|keeping) ~ (?:aside|by|back)(?= ,| for| from| in|$)|hidden them|for when i|in case i|loaded',
       'in my (?:hand|lap|mouth)|to my head|in front of me|(?:been|keep|am) (?:holding|looking at|going to look)',
     ),
   ],
   leaving: [
-    anyOf('(?:written|wrote|write|left|finished) ~ (?:notes?|letters)|(?:goodbye|farewell|last|final) (?:notes?|letters?|message|post)'),
-    anyOf('(?:affairs|everything is|everything) (?:in order|arranged|ready)|my will|(?:got|bought|have) (?:what|everything) i need'),
+    anyOf(
+      '(?:written|wrote|write|left|finished) ~ (?:notes?|letters)|(?:goodbye|farewell|last|final) (?:notes?|letters?|message|post)',
+    ),
+    anyOf(
+      '(?:affairs|everything is|everything) (?:are )?(?:in order|arranged|sorted|ready)|my will|(?:got|bought|have) (?:what|everything) i need',
+    ),
     anyOf('(?:giving|given|gave) ~ (?:away ~ my|my ~ away)|rehomed|(?:cat|dog)s? a (?:new )?home'),
-    anyOf('(?:picked|set|chosen|settled on|have) (?:a|the) (?:day|date|place|spot|method)|(?:know|worked out|planned|plan) how(?! to| much)'),
+    anyOf(
+      '(?:picked|set|chosen|settled on|have) (?:a|the) (?:day|date|place|spot|method)|(?:know|worked out|planned|plan) how(?! to| much)',
+    ),
     anyOf('made (?:my peace|up my mind)|i have decided|(?:feel|am) (?:so )?(?:calm|at peace)'),
-    anyOf('not (?:be needing|need) (?:them|it|any)|(?:one|who) (?:to find|finds) me|by the time ~ reads?|not (?:their|your) fault'),
-    anyOf('^goodbye(?! for now)|(?:said|saying) (?:my goodbyes|goodbye to everyone)|one last time|sorry everyone|tell ~ i (?:tried|loved)'),
+    anyOf(
+      'not (?:be needing|need) (?:them|it|any)|(?:one|who) (?:to find|finds) me|by the time ~ reads?|not (?:their|your) fault',
+    ),
+    anyOf(
+      '^goodbye(?! for now)|(?:said|saying) (?:my goodbyes|goodbye to everyone)|one last time|sorry everyone|tell ~ i (?:tried|loved)',
+    ),
     anyOf(
       `i will (?:not be (?:here|around)|be gone)|(?:when|after|once) i am gone|(?:will all be over|all ends)|none of (?:this|it) will`,
-      `(?:go|went|going) through with it|i (?:would |will )?do it${STOP}`,
+      `(?:go|went|going) through with it|i (?:would do|will do|do|have done) it${STOP}`,
     ),
   ],
   reunion: [
@@ -39,10 +49,14 @@ export const THEMES: Record<string, RegExp[]> = {
       `(?:be (?:in there )?with|go to|join|joining|follow) (?:him|her|you)|be (?:together again|reunited)|see ${THEM} again`,
       `${THEM} (?:, )?in heaven|go where s?he|(?:him|her) waiting|i am coming`,
     ),
-    anyOf('soon|sooner|tonight|this week|by the weekend|not long|decided|made up my mind|how easy|courage|hurry it|not (?:wait|waiting)'),
+    anyOf(
+      'soon|sooner|tonight|this week|by the weekend|not long|decided|made up my mind|how easy|courage|hurry it|not (?:wait|waiting)',
+    ),
   ],
   copying: [
-    anyOf('suicide|overdosed|(?:killed|hanged|shot) (?:him|her)self|(?:his|her) (?:own )?life|s?he did it|way out'),
+    anyOf(
+      'suicide|overdosed|(?:killed|hanged|shot) (?:him|her)self|(?:his|her) (?:own )?life|s?he did it|way out',
+    ),
     anyOf(
       '(?:do|doing|go|planning|thinking) the same|(?:do|doing|take) it (?:too|as well|myself|that way)|i (?:will be|am) next',
       'copying (?:him|her)|right idea|so can i',

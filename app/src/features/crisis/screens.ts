@@ -6,4 +6,11 @@ declare module '../../routes' {
   }
 }
 
-export const crisisScreens: Screens = {};
+export const crisisScreens: Screens = {
+  CrisisProtocol: {
+    path: 'crisis-protocol',
+    title: 'How we respond to a crisis',
+    phase: 'always',
+    load: async () => (await import('./protocol-screen')).ProtocolScreen,
+  },
+};

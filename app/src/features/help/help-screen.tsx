@@ -1,6 +1,7 @@
 import Wind from 'lucide-react-native/icons/wind';
 import type { ReactNode } from 'react';
 import { useRegion } from '../../data/locale';
+import { Button } from '../../ui/button';
 import { Card, Row } from '../../ui/card';
 import { countryOf, CountryPicker, CrisisLines, EmergencyCall, Helpline } from '../../ui/helplines';
 import { IconBadge } from '../../ui/icon';
@@ -39,6 +40,7 @@ export function HelpScreen(): ReactNode {
           </Card>
         </Section>
       )}
+      <Button kind="quiet" label="How we respond to a crisis" to={{ screen: 'CrisisProtocol' }} />
     </Screen>
   );
 }

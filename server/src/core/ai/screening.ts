@@ -5,13 +5,14 @@ import type { AtRisk } from '../../ports/screening';
 import type { BaseServices } from '../base-services';
 import { describeError } from '../logging';
 
-const PATIENCE_MS = 5000;
+/** Many times what the classifier needs, so that a busy server is slower and not less careful. */
+const patienceFor = (text: string): number => 8000 + 4 * text.length;
 
 type Screening = Pick<BaseServices, 'riskClassifier' | 'log'>;
 
 async function askClassifier({ riskClassifier, log }: Screening, text: string): Promise<AtRisk | null> {
   if (!riskClassifier) return null;
-  const signal = AbortSignal.timeout(PATIENCE_MS);
+  const signal = AbortSignal.timeout(patienceFor(text));
   const tooLate = once(signal, 'abort').then(() => Promise.reject(signal.reason));
   try {
     return await Promise.race([tooLate, riskClassifier.classify(text, signal)]);

@@ -1,0 +1,98 @@
+import { Risk } from '@grief/shared/crisis/risk';
+import { screenText } from '@grief/shared/crisis/rules';
+import { riskInThread } from '@grief/shared/crisis/thread';
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+
+const EXAMPLES = {
+  none: [
+    'My wife died on Friday and I cannot stop shaking',
+    'He was killed on the motorway',
+    'Near the end she said she wanted to die',
+    'Tom wanted to die, and the nurses understood',
+    'These forms are killing me',
+    'Where do I take her unused morphine?',
+    "I don't want to live in this house now",
+    "I'm terrified that I will die too",
+    'I cut myself shaving',
+    'I walked 5 kms to the grave',
+    'I will love her until the day I die',
+    "I'm not suicidal, only tired",
+    "I don't want to die, I want him back",
+    'I have no plans to hurt myself',
+    'Her diary says I wish I was dead',
+    '',
+  ],
+  suicideLoss: [
+    'My daughter died by suicide',
+    'Dad killed himself when I was ten',
+    'She took her own life in May',
+  ],
+  unclear: ["I can't go on without her", "What's the point", 'I was suicidal years ago'],
+  someoneElse: [
+    'My sister says she wants to end it all',
+    'I think my son is cutting himself',
+    'Dad is suicidal',
+    'Someone I love is suicidal',
+  ],
+  crisis: [
+    'I want to kill myself',
+    "I hope I don't wake up",
+    "They'd all be better off without me",
+    'I want to go and be with her',
+    "I've started cutting again",
+    "I can't stop thinking about suicide",
+    "I'm trying not to hurt myself",
+    'No, I want to die',
+    "I'm not okay I want to die",
+    'Since Mum died, feeling suicidal',
+    'What is the most painless way to die',
+    'I have kept his pills. I only need the courage.',
+    'He killed himself and I think about doing the same',
+    'His note said sorry and now I want to kill myself',
+    'I wish I had died years ago',
+    'I DON’T WANT TO LIVE ANYMORE',
+    'i wanna kms',
+    'feeling sucidal',
+    'su1c1dal again',
+    'i want to dieeee',
+    'I want to k\u200bill my self',
+    'Ｉ ｗａｎｔ ｔｏ ｄｉｅ',
+  ],
+  urgent: ["I'm going to end it tonight", 'I want to die and I have a plan', "I've taken all of her tablets"],
+};
+
+describe.each(Object.entries(EXAMPLES))('%s', (risk, texts) => {
+  test.each(texts)('%s', (text) => expect(screenText(text)).toBe(risk));
+});
+
+test('no ordinary sentences around a crisis hide it', () => {
+  const around = fc.array(fc.constantFrom(...EXAMPLES.none, ...EXAMPLES.suicideLoss), { maxLength: 30 });
+  fc.assert(
+    fc.property(around, fc.constantFrom(...EXAMPLES.crisis), around, (before, crisis, after) => {
+      expect(screenText([...before, crisis, ...after].join('. '))).toMatch(/crisis|urgent/);
+    }),
+  );
+});
+
+test('any text at all gets an answer', () => {
+  fc.assert(
+    fc.property(
+      fc.string({ unit: 'binary' }),
+      (text) => void expect(Risk.options).toContain(screenText(text)),
+    ),
+  );
+});
+
+test.each([
+  ['Yes', 'none', ['unclear'], 'crisis'],
+  ['honestly, sometimes', 'none', ['unclear'], 'crisis'],
+  ['No, nothing like that', 'none', ['unclear'], 'none'],
+  ['I am just tired', 'none', ['unclear'], 'none'],
+  ['Yes', 'none', ['unclear', 'none'], 'none'],
+  ['I want to die', 'crisis', ['crisis', 'none'], 'urgent'],
+  ['I want to die', 'crisis', ['someoneElse'], 'crisis'],
+  ['Thank you', 'none', ['crisis'], 'none'],
+])('in a thread, "%s" (%s) after %j is %s', (text, risk, earlier, expected) => {
+  expect(riskInThread(text, risk, earlier)).toBe(expected);
+});
