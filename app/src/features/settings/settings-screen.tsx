@@ -1,5 +1,6 @@
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
+import Download from 'lucide-react-native/icons/download';
 import Heart from 'lucide-react-native/icons/heart';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Lamp from 'lucide-react-native/icons/lamp';
@@ -7,6 +8,7 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Sprout from 'lucide-react-native/icons/sprout';
 import UserRound from 'lucide-react-native/icons/user-round';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactNode } from 'react';
 import { useProfile } from '../../data/user-data';
 import { Stack } from '../../ui/layout';
@@ -75,6 +77,8 @@ export function SettingsScreen(): ReactNode {
               hint="Email, passkeys and devices"
               to={{ screen: 'SigningIn' }}
             />
+<LinkLine icon={Download} title="Download your data" hint="Export a copy of everything" to={{ screen: 'Export' }} />
+<LinkLine icon={UserRoundX} tone="danger" title="Delete your account" hint="See first what would be lost" to={{ screen: 'DeleteAccount' }} />
           </Group>
           <Group title="Privacy and safety">
             <LinkLine
@@ -87,7 +91,7 @@ export function SettingsScreen(): ReactNode {
               icon={LifeBuoy}
               tone="help"
               title="If you may be in danger"
-              hint="What the app does, and cannot do"
+              hint="How the app responds"
               to={{ screen: 'CrisisProtocol' }}
             />
           </Group>

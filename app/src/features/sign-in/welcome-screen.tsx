@@ -2,6 +2,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { useSessionState } from '../../data/app-services';
+import { InvitedNotice } from '../../data/invited-notice';
 import { useDevice } from '../../device/context';
 import { Button } from '../../ui/button';
 import { Stack } from '../../ui/layout';
@@ -49,6 +50,7 @@ export function WelcomeScreen(): ReactNode {
                 time.
               </Text>
             </Stack>
+<InvitedNotice />
             <Notice
               text={
                 expired &&

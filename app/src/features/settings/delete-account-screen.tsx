@@ -1,0 +1,105 @@
+import Download from 'lucide-react-native/icons/download';
+import type { ReactNode } from 'react';
+import { Linking } from 'react-native';
+import { useSession } from '../../data/app-services';
+import { STORES, usePremiumStatus } from '../../data/premium';
+import { useSpaces } from '../../data/spaces';
+import { useAction } from '../../data/use-action';
+import { useServerData } from '../../data/use-server-data';
+import { useUserData } from '../../data/user-data';
+import { useVault } from '../../data/vault/hooks';
+import { useDevice } from '../../device/context';
+import type { ScreenProps } from '../../routes';
+import { Button } from '../../ui/button';
+import { Row } from '../../ui/card';
+import { useConfirm } from '../../ui/dialog';
+import { IconBadge } from '../../ui/icon';
+import { Section, Stack } from '../../ui/layout';
+import { Loaded } from '../../ui/loaded';
+import { Notice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+import { SpaceFate } from './space-fate';
+
+function StillPaying(): ReactNode {
+  const subscription = usePremiumStatus().data?.subscription;
+  if (!subscription) return null;
+  const { name, subscriptionsUrl } = STORES[subscription.store];
+  return (
+    <Notice text={`Deleting your account does not cancel Premium. Please cancel it in ${name}, so that you are not charged again.`}>
+      <Button label="Manage subscription" onPress={() => Linking.openURL(subscriptionsUrl)} />
+    </Notice>
+  );
+}
+
+function DeleteButton(): ReactNode {
+  const { toast } = useDevice();
+  const session = useSession();
+  const { database } = useUserData();
+  const { keyring } = useVault();
+  const confirm = useConfirm();
+
+  const remove = useAction(async () => {
+    const question = {
+      title: 'Delete your account for good?',
+      text: 'Nobody can bring it back afterwards, not even us.',
+      action: 'Yes, delete everything',
+      cancel: 'No, keep it',
+      danger: true,
+    };
+    if (!(await confirm(question))) return;
+    await session.api.account.delete();
+    // The account has gone, so nothing that fails here may keep the user signed in to it.
+    await Promise.allSettled([keyring.wipe(), database.destroy()]);
+    session.end();
+    toast('Your account has been deleted.');
+  });
+
+  return (
+    <>
+      <Notice tone="danger" text={remove.error} />
+      <Button kind="danger" label="Delete my account" busy={remove.busy} onPress={remove.run} />
+    </>
+  );
+}
+
+export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): ReactNode {
+  const spaces = useSpaces();
+  const contributions = useServerData('contributions', (api) => api.account.contributions());
+  return (
+    <Screen
+      title="Delete your account"
+      intro="Your journal, check-ins, letters, chats, memories and documents will be erased. This cannot be undone."
+    >
+      <Row
+        title="Download your data first"
+        hint="You may want your words one day"
+        leading={<IconBadge glyph={Download} />}
+        to={{ screen: 'Export' }}
+      />
+      <StillPaying />
+      {/* The button waits until the user can see what their family would lose. */}
+      <Loaded from={spaces}>
+        {(joined) => (
+          <Loaded from={contributions}>
+            {(given) => (
+              <>
+                {joined.length > 0 && (
+                  <Section title="What it means for your family">
+                    {joined.map((space) => (
+                      <SpaceFate key={space.id} space={space} given={given.find(({ spaceId }) => spaceId === space.id)} />
+                    ))}
+                  </Section>
+                )}
+                <Stack>
+                  <Notice text="If you use the app on other devices, sign out on those first, so that their copies are erased too." />
+                  <Button kind="main" label="Keep my account" onPress={navigation.goBack} />
+                  <DeleteButton />
+                </Stack>
+              </>
+            )}
+          </Loaded>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,26 @@
+import { sql } from 'kysely';
+import { leaveAllSpaces } from '../../core/memberships';
+import { beforeConsent, signedIn } from '../../core/procedures';
+
+export const contributions = signedIn.account.contributions.handler(({ context: { db, user } }) =>
+  db
+    .selectFrom('memberships as m')
+    .select([
+      'spaceId',
+      sql<number>`(select count(*) from memories where space_id = m.space_id and author_id = m.user_id)`.as('memories'),
+      sql<number>`(select count(*) from vault_shares where space_id = m.space_id and owner_id = m.user_id)`.as('documents'),
+    ])
+    .where('userId', '=', user.id)
+    .execute(),
+);
+
+/** The rest goes by cascade. Triggers queue the removal of files and Apple's revocation in this transaction. */
+export const deleteAccount = beforeConsent.account.delete.handler(({ context: { db, user } }) =>
+  db.transaction().execute(async (trx) => {
+    // A stronger lock could deadlock with a relative's write that holds a space and refers to this user.
+    await trx.selectFrom('users').select('id').where('id', '=', user.id).forNoKeyUpdate().execute();
+    await leaveAllSpaces(trx, user.id);
+    await trx.deleteFrom('emailChallenges').where('email', '=', user.email).execute();
+    await trx.deleteFrom('users').where('id', '=', user.id).execute();
+  }),
+);
