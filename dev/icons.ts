@@ -1,10 +1,9 @@
-import { mkdir } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { LAMP } from '@grief/app/src/features/sign-in/lamp-paths';
 import { PALETTES, type Palette } from '@grief/app/src/ui/tokens';
 import sharp from 'sharp';
 
-const FOLDER = new URL('../app/assets/', import.meta.url);
+const FOLDER = new URL('../app/', import.meta.url);
 const { light, dark } = PALETTES;
 
 function lamp({ ink, shade, bulb, base }: Record<'ink' | 'shade' | 'bulb' | 'base', string>): string {
@@ -30,16 +29,17 @@ const splash = (colors: Palette): string =>
 
 /** `span` is how much of the drawing's plane the square shows. Android masks all but the middle two thirds. */
 const PICTURES: [name: string, drawing: string, span: number, pixels: number][] = [
-  ['icon', onGreen, 244, 1024],
-  ['adaptive-icon', lit, 350, 1024],
-  ['monochrome-icon', silhouette, 330, 1024],
-  ['notification-icon', silhouette, 168, 96],
-  ['splash-light', splash(light), 220, 1024],
-  ['splash-dark', splash(dark), 220, 1024],
-  ['favicon', onGreen, 180, 48],
+  ['assets/icon', onGreen, 244, 1024],
+  ['assets/adaptive-icon', lit, 350, 1024],
+  ['assets/monochrome-icon', silhouette, 330, 1024],
+  ['assets/notification-icon', silhouette, 168, 96],
+  ['assets/splash-light', splash(light), 220, 1024],
+  ['assets/splash-dark', splash(dark), 220, 1024],
+  ['assets/favicon', onGreen, 180, 48],
+  ['public/icon-192', onGreen, 260, 192],
+  ['public/icon-512', onGreen, 260, 512],
 ];
 
-await mkdir(FOLDER, { recursive: true });
 for (const [name, drawing, span, pixels] of PICTURES) {
   const box = [120 - span / 2, 126 - span / 2, span, span].join(' ');
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${pixels}" height="${pixels}" viewBox="${box}">${drawing}</svg>`;

@@ -7,7 +7,9 @@ import { Conversation } from './chat';
 
 const OwnThings = z.object({
   conversations: z.array(Conversation),
-  memories: z.array(z.object({ id: Id, about: z.string(), text: z.string(), photoId: Id.nullable(), createdAt: Instant })),
+  memories: z.array(
+    z.object({ id: Id, about: z.string(), text: z.string(), photoId: Id.nullable(), createdAt: Instant }),
+  ),
   photoIds: z.array(Id),
 });
 export type OwnThings = z.infer<typeof OwnThings>;
@@ -21,6 +23,8 @@ export const account = {
   /** What an export needs that no other route gives. The device makes the ZIP, since only it can open the vault. */
   ownThings: oc.meta(openapi({ method: 'GET', path: '/account/export' })).output(OwnThings),
   /** What each of the user's spaces would lose with them. */
-  contributions: oc.meta(openapi({ method: 'GET', path: '/account/contributions' })).output(z.array(Contribution)),
+  contributions: oc
+    .meta(openapi({ method: 'GET', path: '/account/contributions' }))
+    .output(z.array(Contribution)),
   delete: oc.meta(openapi({ method: 'DELETE', path: '/account' })).output(z.void()),
 };

@@ -25,7 +25,9 @@ function StillPaying(): ReactNode {
   if (!subscription) return null;
   const { name, subscriptionsUrl } = STORES[subscription.store];
   return (
-    <Notice text={`Deleting your account does not cancel Premium. Please cancel it in ${name}, so that you are not charged again.`}>
+    <Notice
+      text={`Deleting your account does not cancel Premium. Please cancel it in ${name}, so that you are not charged again.`}
+    >
       <Button label="Manage subscription" onPress={() => Linking.openURL(subscriptionsUrl)} />
     </Notice>
   );
@@ -86,7 +88,11 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
                 {joined.length > 0 && (
                   <Section title="What it means for your family">
                     {joined.map((space) => (
-                      <SpaceFate key={space.id} space={space} given={given.find(({ spaceId }) => spaceId === space.id)} />
+                      <SpaceFate
+                        key={space.id}
+                        space={space}
+                        given={given.find(({ spaceId }) => spaceId === space.id)}
+                      />
                     ))}
                   </Section>
                 )}

@@ -39,8 +39,16 @@ export const settingsScreens: Screens = {
     title: 'Your email address',
     load: async () => (await import('./change-email-screen')).ChangeEmailScreen,
   },
-  Export: { path: 'settings/export', title: 'Download your data', load: async () => (await import('./export/export-screen')).ExportScreen },
-  DeleteAccount: { path: 'settings/delete', title: 'Delete your account', load: async () => (await import('./delete-account-screen')).DeleteAccountScreen },
+  Export: {
+    path: 'settings/export',
+    title: 'Download your data',
+    load: async () => (await import('./export/export-screen')).ExportScreen,
+  },
+  DeleteAccount: {
+    path: 'settings/delete',
+    title: 'Delete your account',
+    load: async () => (await import('./delete-account-screen')).DeleteAccountScreen,
+  },
   Privacy: {
     path: 'privacy',
     title: 'Your privacy',

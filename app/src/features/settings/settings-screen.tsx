@@ -77,8 +77,19 @@ export function SettingsScreen(): ReactNode {
               hint="Email, passkeys and devices"
               to={{ screen: 'SigningIn' }}
             />
-<LinkLine icon={Download} title="Download your data" hint="Export a copy of everything" to={{ screen: 'Export' }} />
-<LinkLine icon={UserRoundX} tone="danger" title="Delete your account" hint="See first what would be lost" to={{ screen: 'DeleteAccount' }} />
+            <LinkLine
+              icon={Download}
+              title="Download your data"
+              hint="Export a copy of everything"
+              to={{ screen: 'Export' }}
+            />
+            <LinkLine
+              icon={UserRoundX}
+              tone="danger"
+              title="Delete your account"
+              hint="See first what would be lost"
+              to={{ screen: 'DeleteAccount' }}
+            />
           </Group>
           <Group title="Privacy and safety">
             <LinkLine

@@ -39,8 +39,8 @@ export function SpaceFate({ space, given }: { space: Space; given: Contribution 
       {heir === undefined ? (
         <>
           <Text>
-            This space will be deleted, with everyone's memories, the funeral plan and the memorial page. If it has an
-            editor, it passes to them instead.
+            This space will be deleted, with everyone's memories, the funeral plan and the memorial page. If
+            it has an editor, it passes to them instead.
           </Text>
           {viewers.map(({ userId, name }) => (
             <Button key={userId} label={`Make ${name} an editor`} onPress={() => promote.run(userId)} />
@@ -52,7 +52,8 @@ export function SpaceFate({ space, given }: { space: Space; given: Contribution 
         </>
       ) : (
         <Text>
-          {heir ? `This space will pass to ${heir.name}.` : 'This space will carry on.'} {given && lossOf(given)}
+          {heir ? `This space will pass to ${heir.name}.` : 'This space will carry on.'}{' '}
+          {given && lossOf(given)}
         </Text>
       )}
     </Card>

@@ -50,7 +50,7 @@ export function WelcomeScreen(): ReactNode {
                 time.
               </Text>
             </Stack>
-<InvitedNotice />
+            <InvitedNotice />
             <Notice
               text={
                 expired &&

@@ -7,8 +7,12 @@ export const contributions = signedIn.account.contributions.handler(({ context: 
     .selectFrom('memberships as m')
     .select([
       'spaceId',
-      sql<number>`(select count(*) from memories where space_id = m.space_id and author_id = m.user_id)`.as('memories'),
-      sql<number>`(select count(*) from vault_shares where space_id = m.space_id and owner_id = m.user_id)`.as('documents'),
+      sql<number>`(select count(*) from memories where space_id = m.space_id and author_id = m.user_id)`.as(
+        'memories',
+      ),
+      sql<number>`(select count(*) from vault_shares where space_id = m.space_id and owner_id = m.user_id)`.as(
+        'documents',
+      ),
     ])
     .where('userId', '=', user.id)
     .execute(),

@@ -10,7 +10,10 @@ export const account = {
 
   ownThings: signedIn.account.ownThings.handler(async ({ context: { db, user, clock, limits } }) => {
     await limits.spend(EXPORTS, user.id);
-    return { conversations: await readConversations(db, user.id, clock.now()), ...(await ownMemories(db, user.id)) };
+    return {
+      conversations: await readConversations(db, user.id, clock.now()),
+      ...(await ownMemories(db, user.id)),
+    };
   }),
 
   contributions,

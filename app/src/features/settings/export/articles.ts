@@ -15,8 +15,12 @@ const heading = (text: string): Html => html`<h2>${text}</h2>`;
 const subheading = (text: string): Html => html`<h3>${text}</h3>`;
 const words = (text: Fact): Html => html`${text && html`<p>${text}</p>`}`;
 const aside = (text: Fact): Html => html`${text && html`<p class="soft">${text}</p>`}`;
-const photo = (id: string | null): Html => html`${id && html`<img src="${photoPath(id)}" alt="Photo" loading="lazy" />`}`;
-const list = (lines: string[]): Html => html`<ul>${lines.map((line) => html`<li>${line}</li>`)}</ul>`;
+const photo = (id: string | null): Html =>
+  html`${id && html`<img src="${photoPath(id)}" alt="Photo" loading="lazy" />`}`;
+const list = (lines: string[]): Html =>
+  html`<ul>
+    ${lines.map((line) => html`<li>${line}</li>`)}
+  </ul>`;
 const all = (...parts: Html[]): Html => html`${parts}`;
 
 export function person(data: DataOf<'person'>): Html {
@@ -24,16 +28,30 @@ export function person(data: DataOf<'person'>): Html {
 }
 
 export function checkIn({ date, mood, emotions, note, promptId }: DataOf<'checkIn'>): Html {
-  return all(heading(formatDay(date)), aside(joined(MOODS[mood], ...emotions)), aside(note && promptById(promptId)?.text), words(note));
+  return all(
+    heading(formatDay(date)),
+    aside(joined(MOODS[mood], ...emotions)),
+    aside(note && promptById(promptId)?.text),
+    words(note),
+  );
 }
 
 export function journalEntry({ title, date, mood, tags, promptId, body }: DataOf<'journalEntry'>): Html {
   const day = formatDay(date);
-  return all(heading(title || day), aside(joined(title && day, mood && MOODS[mood], ...tags)), aside(promptById(promptId)?.text), richTextHtml(body));
+  return all(
+    heading(title || day),
+    aside(joined(title && day, mood && MOODS[mood], ...tags)),
+    aside(promptById(promptId)?.text),
+    richTextHtml(body),
+  );
 }
 
 export function letter({ title, createdAt, body }: DataOf<'letter'>, to: string | undefined): Html {
-  return all(heading(title || 'A letter'), aside(joined(to && `To ${to}`, dayOf(createdAt))), richTextHtml(body));
+  return all(
+    heading(title || 'A letter'),
+    aside(joined(to && `To ${to}`, dayOf(createdAt))),
+    richTextHtml(body),
+  );
 }
 
 export function hardDate({ label, date, yearly }: DataOf<'hardDate'>): Html {
@@ -41,7 +59,10 @@ export function hardDate({ label, date, yearly }: DataOf<'hardDate'>): Html {
 }
 
 export function conversation({ thread, messages }: Gathered['conversations'][number]): Html {
-  const turns = messages.map(({ role, text }) => [subheading(role === 'user' ? 'You' : 'The AI'), words(text)]);
+  const turns = messages.map(({ role, text }) => [
+    subheading(role === 'user' ? 'You' : 'The AI'),
+    words(text),
+  ]);
   return all(heading(thread.title), aside(dayOf(thread.createdAt)), words(thread.summary), html`${turns}`);
 }
 
@@ -57,10 +78,26 @@ export function space({ title, members, funeral, memorial }: Gathered['spaces'][
     heading(title),
     aside(joined(...members.map(({ name }) => name))),
     subheading('Funeral plan'),
-    aside(joined(plan.date && formatDay(plan.date), plan.time, plan.venue, plan.officiant, amount('Budget', plan.budget))),
+    aside(
+      joined(
+        plan.date && formatDay(plan.date),
+        plan.time,
+        plan.venue,
+        plan.officiant,
+        amount('Budget', plan.budget),
+      ),
+    ),
     words(plan.notes),
-    list(tasks.map((task) => joined(task.title, task.due && formatDay(task.due), task.status === 'done' && 'Done'))),
-    list(costs.map((cost) => joined(cost.title, amount('Quoted', cost.quote), amount('Cost', cost.actual), cost.paidBy))),
+    list(
+      tasks.map((task) =>
+        joined(task.title, task.due && formatDay(task.due), task.status === 'done' && 'Done'),
+      ),
+    ),
+    list(
+      costs.map((cost) =>
+        joined(cost.title, amount('Quoted', cost.quote), amount('Cost', cost.actual), cost.paidBy),
+      ),
+    ),
     subheading('Memorial page'),
     aside(memorial.headline),
     words(memorial.bio),

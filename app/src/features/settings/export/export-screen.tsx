@@ -22,7 +22,12 @@ type State = 'idle' | 'making' | 'failed' | string[];
 
 /** The export runs for as long as this is on the screen. */
 function Making({ onEnd }: { onEnd: (state: State) => void }): ReactNode {
-  const sources = { ...useUserData(), session: useSession(), vault: useVault(), startFile: useDevice().startFile };
+  const sources = {
+    ...useUserData(),
+    session: useSession(),
+    vault: useVault(),
+    startFile: useDevice().startFile,
+  };
   const [progress, setProgress] = useState<Progress>({ label: 'Gathering everything', done: 0 });
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
@@ -41,7 +46,12 @@ function Making({ onEnd }: { onEnd: (state: State) => void }): ReactNode {
 
 function Ready({ missing }: { missing: string[] }): ReactNode {
   if (missing.length === 0)
-    return <Notice tone="primary" text="Your copy is ready. Open it, and begin with the page called “Start here”." />;
+    return (
+      <Notice
+        tone="primary"
+        text="Your copy is ready. Open it, and begin with the page called “Start here”."
+      />
+    );
   return (
     <Notice tone="memory" text="Your copy is ready, but some things are not in it.">
       {missing.map((gap) => (
@@ -58,14 +68,37 @@ export function ExportScreen(): ReactNode {
   const online = useOnline();
   const [state, setState] = useState<State>('idle');
   return (
-    <Screen title="Download your data" intro="One file with everything of yours, to keep. It opens without this app.">
+    <Screen
+      title="Download your data"
+      intro="One file with everything of yours, to keep. It opens without this app."
+    >
       <Card style={{ gap: 20 }}>
-        <Point icon={NotebookPen} title="Your writing" text="Journal, letters, chats and plans, as pages to read or print" />
+        <Point
+          icon={NotebookPen}
+          title="Your writing"
+          text="Journal, letters, chats and plans, as pages to read or print"
+        />
         <Point icon={Images} tone="memory" title="Your memories and photos" text="All that you have added" />
-        <Point icon={Archive} title="Your documents" text="They are not locked in the copy, so keep it somewhere private" />
+        <Point
+          icon={Archive}
+          title="Your documents"
+          text="They are not locked in the copy, so keep it somewhere private"
+        />
       </Card>
-      <Notice text={!online && state === 'idle' && `You're offline. A copy made now has only the writing on this ${noun}.`} />
-      <Notice tone="danger" text={state === 'failed' && `The copy could not be made. Please check that this ${noun} has room, and try again.`} />
+      <Notice
+        text={
+          !online &&
+          state === 'idle' &&
+          `You're offline. A copy made now has only the writing on this ${noun}.`
+        }
+      />
+      <Notice
+        tone="danger"
+        text={
+          state === 'failed' &&
+          `The copy could not be made. Please check that this ${noun} has room, and try again.`
+        }
+      />
       {Array.isArray(state) && <Ready missing={state} />}
       {state === 'making' && <Making onEnd={setState} />}
       {state === 'making' ? (

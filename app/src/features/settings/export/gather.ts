@@ -81,7 +81,9 @@ export async function gather(sources: Sources): Promise<Gathered> {
   ];
   const missing = unreached.flatMap((what) => (what ? `${what} could not be fetched.` : []));
   if (shelf?.unopened)
-    missing.push(`${counted(shelf.unopened, 'vault document')} could not be opened here. Unlock the vault on this device first.`);
+    missing.push(
+      `${counted(shelf.unopened, 'vault document')} could not be opened here. Unlock the vault on this device first.`,
+    );
   if (waitingFiles) missing.push(`${counted(waitingFiles, 'file')} had not finished uploading.`);
 
   return {
@@ -90,7 +92,10 @@ export async function gather(sources: Sources): Promise<Gathered> {
     spaces: spaces ?? [],
     documents: shelf?.documents ?? [],
     account: { profile: session.get().profile, ...account },
-    unsent: [...forms, ...uploads.filter(({ file }) => file?.purpose !== 'vault').map(({ details }) => details)],
+    unsent: [
+      ...forms,
+      ...uploads.filter(({ file }) => file?.purpose !== 'vault').map(({ details }) => details),
+    ],
     missing,
   };
 }

@@ -29,10 +29,16 @@ export async function makeExport(
   const { photoIds, documents, missing } = gathered;
   const pages = readablePages(gathered);
   const texts = [...pages, ...dataFiles(gathered)].map(([path, text]) => ({ path, read: async () => text }));
-  const photos = photoIds.map((id) => ({ path: photoPath(id), read: () => loadPhoto(session, database, id, 'full') }));
+  const photos = photoIds.map((id) => ({
+    path: photoPath(id),
+    read: () => loadPhoto(session, database, id, 'full'),
+  }));
 
   const archive = createArchive((part) =>
-    startFile(`Grief Support Companion ${localDay()}${part > 1 ? ` part ${part}` : ''}.zip`, 'application/zip'),
+    startFile(
+      `Grief Support Companion ${localDay()}${part > 1 ? ` part ${part}` : ''}.zip`,
+      'application/zip',
+    ),
   );
   const total = texts.length + photos.length + documents.length;
   let added = 0;

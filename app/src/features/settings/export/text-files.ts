@@ -19,12 +19,21 @@ function oldestFirst<Item extends { date?: string; createdAt?: string }>(items: 
 export function readablePages({ records, conversations, memories, spaces }: Gathered): TextFile[] {
   const journal = oldestFirst(records.journalEntry);
   const years = [...new Set(journal.map(({ date }) => date.slice(0, 4)))];
-  const nameOf = (personId: string | null): string | undefined => records.person.find(({ id }) => id === personId)?.name;
+  const nameOf = (personId: string | null): string | undefined =>
+    records.person.find(({ id }) => id === personId)?.name;
   return [
     pageOf('People you remember', oldestFirst(records.person), article.person),
-    ...years.map((year) => pageOf(`Journal ${year}`, journal.filter(({ date }) => date.startsWith(year)), article.journalEntry)),
+    ...years.map((year) =>
+      pageOf(
+        `Journal ${year}`,
+        journal.filter(({ date }) => date.startsWith(year)),
+        article.journalEntry,
+      ),
+    ),
     pageOf('Check-ins', oldestFirst(records.checkIn), article.checkIn),
-    pageOf('Letters', oldestFirst(records.letter), (letter) => article.letter(letter, nameOf(letter.personId))),
+    pageOf('Letters', oldestFirst(records.letter), (letter) =>
+      article.letter(letter, nameOf(letter.personId)),
+    ),
     pageOf('Hard dates', oldestFirst(records.hardDate), article.hardDate),
     pageOf('Conversations', conversations, article.conversation),
     pageOf('Memories', memories, article.memory),
@@ -32,7 +41,14 @@ export function readablePages({ records, conversations, memories, spaces }: Gath
   ].flat();
 }
 
-export function dataFiles({ records, conversations, memories, spaces, unsent, account }: Gathered): TextFile[] {
+export function dataFiles({
+  records,
+  conversations,
+  memories,
+  spaces,
+  unsent,
+  account,
+}: Gathered): TextFile[] {
   const lists = Object.entries({ ...records, conversations, memories, spaces, unsent });
   return [
     ['Data/account.json', [JSON.stringify(account, null, 2)]],
@@ -41,11 +57,20 @@ export function dataFiles({ records, conversations, memories, spaces, unsent, ac
 }
 
 export function startPage(pages: TextFile[], missing: string[]): TextFile {
-  const links = pages.map(([path]) => html`<li><a href="${encodeURIComponent(path)}">${path.replace('.html', '')}</a></li>`);
-  const gaps = html`<h2>Not included</h2><ul>${missing.map((gap) => html`<li>${gap}</li>`)}</ul>`;
+  const links = pages.map(
+    ([path]) => html`<li><a href="${encodeURIComponent(path)}">${path.replace('.html', '')}</a></li>`,
+  );
+  const gaps = html`<h2>Not included</h2>
+    <ul>
+      ${missing.map((gap) => html`<li>${gap}</li>`)}
+    </ul>`;
   const folders =
     'Your pictures are in the Photos folder, and your vault is in Documents. The Data folder has your records in a form that other programs can read.';
-  const contents = html`<h2>To read or print</h2><ul>${links}</ul><p>${folders}</p>`;
+  const contents = html`<h2>To read or print</h2>
+    <ul>
+      ${links}
+    </ul>
+    <p>${folders}</p>`;
   const title = `Your copy, made on ${formatDay(localDay())}`;
   return ['Start here.html', page(title, missing.length > 0 ? [gaps, contents] : [contents], (part) => part)];
 }

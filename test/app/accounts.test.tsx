@@ -1,0 +1,155 @@
+import { randomUUID } from 'node:crypto';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { Button } from '../../app/src/ui/button';
+import { createAuthenticator } from '../support/authenticator';
+import { addPerson } from '../support/clients';
+import { openApp, press, server, type } from './phone';
+
+const see = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
+
+function appleSignIn(subject = randomUUID()) {
+  return {
+    Button: ({ onPress }) => <Button label="Continue with Apple" onPress={onPress} />,
+    prove: async (nonce) => ({
+      identityToken: JSON.stringify({ subject, nonce, email: null, hidden: true }),
+      authorizationCode: subject,
+    }),
+  };
+}
+
+test('premium is bought at the price that the store gives', async () => {
+  const user = await server.signUp();
+  await openApp(user, '/premium');
+  await press('£39.99 every year');
+  await press('Subscribe');
+  await see('Premium is on');
+  expect((await user.api.profile.get()).premium).toBe(true);
+});
+
+test('a purchase that was cut short is delivered at the next start, and only then finished', async () => {
+  const user = await server.signUp();
+  const finish = jest.fn(() => user.api.profile.get());
+  const watch = (hear) => void hear({ token: `stand-in.${user.id}.${Date.now() + 600_000}`, finish });
+  await openApp(user, '/', { store: { name: 'apple', watch } });
+  await waitFor(() => expect(finish).toHaveBeenCalled());
+  expect(await finish.mock.results[0].value).toMatchObject({ premium: true });
+});
+
+test('a device without a store says to buy on the phone, and finds out once that is done', async () => {
+  const user = await server.signUp();
+  await openApp(user, '/premium', { store: null });
+  await see(/Premium is bought in the app on your phone/);
+  await press('Restore purchase');
+  await see(/We found no current subscription/);
+  await user.api.premium.claim({ store: 'apple', token: `stand-in.${user.id}.${Date.now() + 600_000}` });
+  await press('Restore purchase');
+  await see('Premium is on');
+});
+
+test('the profile and the reminder are saved, and signing out ends the reminders', async () => {
+  const user = await server.signUp();
+  const { reminders } = await openApp(user, '/settings');
+  await press(/About you/);
+  await type('Your name', 'Maggie');
+  await press('Save');
+  await press(/Daily reminder/);
+  await type('Reminder time', '20:30');
+  await press('Remind me at this time');
+  await waitFor(() => expect(reminders.allow).toHaveBeenCalled());
+  await waitFor(() =>
+    expect(reminders.schedule).toHaveBeenCalledWith('daily', Array(30).fill({ day: expect.any(String), time: '20:30' })),
+  );
+  expect(await user.api.profile.get()).toMatchObject({ displayName: 'Maggie', reminderTime: '20:30' });
+
+  await press('Back');
+  await press(/Your privacy/);
+  await see('Contact details');
+  await press('Back');
+  expect(reminders.cancelAll).not.toHaveBeenCalled();
+  await press('Sign out');
+  await waitFor(() => expect(reminders.cancelAll).toHaveBeenCalled());
+});
+
+test('a passkey and Apple are added to an account, and each then opens it', async () => {
+  const abilities = { passkeys: createAuthenticator(server.url), appleSignIn: appleSignIn() };
+  await openApp(await server.signUp(), '/settings/signing-in', abilities);
+  await press('Add a passkey');
+  await see(/^Added /);
+  await press('Continue with Apple');
+  await see('Signing in with Apple opens this account.');
+
+  const email = `${randomUUID()}@example.com`;
+  await press(/Change email address/);
+  await type('New email address', email);
+  await press('Send the code');
+  await see('Check your email');
+  await type('Code', server.codeFor(email));
+  await press('Change my address');
+  await see(email);
+
+  for (const way of ['Use my passkey', 'Continue with Apple']) {
+    screen.unmount();
+    await openApp(null, '/', abilities);
+    await press(way);
+    await see('Hello, Margaret');
+  }
+});
+
+test('Apple with a hidden address asks before it makes an account', async () => {
+  await openApp(null, '/', { appleSignIn: appleSignIn() });
+  await press('Continue with Apple');
+  await press('No, I am new here');
+  await see('May we keep what you write here?');
+});
+
+test('the app locks mid-sentence, keeps help in reach, and has the words after unlocking', async () => {
+  const listeners = new Set();
+  jest.mocked(AppState.addEventListener).mockImplementation((_event, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  });
+  const become = (state) => act(() => listeners.forEach((listener) => listener(state)));
+
+  const { lock } = await openApp(await server.signUp(), '/settings');
+  await press(/Lock the app/, 'switch');
+  await screen.findByRole('switch', { name: /Lock the app/, checked: true });
+  await press(/About you/);
+  await type('Your name', 'Half a na');
+
+  become('background');
+  expect(screen.queryByLabelText('Your name')).toBeNull();
+  become('active');
+  expect(screen.getByLabelText('Your name')).toBeVisible();
+
+  lock.unlock.mockResolvedValueOnce(false);
+  become('background');
+  const later = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 120_000);
+  become('active');
+  later.mockRestore();
+  await screen.findByRole('button', { name: 'Unlock', busy: false });
+  await press('Get help now');
+  await see('Call 116 123');
+  expect(screen.queryByLabelText('Your name')).toBeNull();
+
+  await press('Unlock');
+  expect(await screen.findByDisplayValue('Half a na')).toBeVisible();
+});
+
+test('a copy is saved, and then the account is deleted', async () => {
+  const user = await server.signUp();
+  await addPerson(user);
+  const { startFile } = await openApp(user, '/settings/delete');
+  await press(/Download your data first/);
+  await press('Make my copy');
+  await see(/^Your copy is ready\./);
+  const file = startFile.mock.results[0].value;
+  expect(String(Buffer.concat(file.write.mock.calls.flat()))).toContain('People you remember.html');
+  expect(file.save).toHaveBeenCalledTimes(1);
+
+  await press('Back');
+  await press('Delete my account');
+  await press('Yes, delete everything');
+  await see('Email me a code');
+  await expect(user.api.profile.get()).rejects.toMatchObject({ code: 'UNAUTHORIZED' });
+});
