@@ -58,7 +58,10 @@ test('the profile and the reminder are saved, and signing out ends the reminders
   await press('Remind me at this time');
   await waitFor(() => expect(reminders.allow).toHaveBeenCalled());
   await waitFor(() =>
-    expect(reminders.schedule).toHaveBeenCalledWith('daily', Array(30).fill({ day: expect.any(String), time: '20:30' })),
+    expect(reminders.schedule).toHaveBeenCalledWith(
+      'daily',
+      Array(30).fill({ day: expect.any(String), time: '20:30' }),
+    ),
   );
   expect(await user.api.profile.get()).toMatchObject({ displayName: 'Maggie', reminderTime: '20:30' });
 

@@ -17,7 +17,10 @@ async function exported(page) {
   return Object.fromEntries(files.map(([path, bytes]) => [path, Buffer.from(bytes)]));
 }
 
-test('the export holds everything of the user, and says what it had to leave out', async ({ server, open }) => {
+test('the export holds everything of the user, and says what it had to leave out', async ({
+  server,
+  open,
+}) => {
   const user = await server.signUp();
   const { id: spaceId } = await createSpace(user);
   const anna = await addMember(user, spaceId, await server.signUp({ displayName: 'Anna' }), 'editor');
@@ -26,12 +29,25 @@ test('the export holds everything of the user, and says what it had to leave out
   await addPerson(anna, { name: 'Only hers' });
   await user.api.memories.add({ spaceId, id: randomUUID(), text: 'His roses', photoId });
   await user.api.funeral.createTask({ spaceId, id: randomUUID(), title: 'Order flowers' });
-  const reply = await user.api.chat.send({ threadId: randomUUID(), messageId: randomUUID(), text: 'A quiet house' });
+  const reply = await user.api.chat.send({
+    threadId: randomUUID(),
+    messageId: randomUUID(),
+    text: 'A quiet house',
+  });
   while (!(await reply.next()).done);
   const now = new Date().toISOString();
   const body = { type: 'doc', content: [{ type: 'paragraph', content: [{ type: 'text', text: WORDS }] }] };
   await saveRecords(user, 'journalEntry', [
-    { title: '<script>Sunday', body, mood: 2, tags: [], promptId: null, date: '2026-03-01', createdAt: now, updatedAt: now },
+    {
+      title: '<script>Sunday',
+      body,
+      mood: 2,
+      tags: [],
+      promptId: null,
+      date: '2026-03-01',
+      createdAt: now,
+      updatedAt: now,
+    },
   ]);
   const phone = vaultDevice(user);
   await phone.tend();
@@ -52,7 +68,9 @@ test('the export holds everything of the user, and says what it had to leave out
   await button(page, 'Unlock').click();
   await expect(page.getByRole('textbox', { name: 'Recovery code' })).toBeHidden();
 
-  await page.route('**/api/sync', (route) => (route.request().postData().includes('Unsynced') ? route.abort() : route.continue()));
+  await page.route('**/api/sync', (route) =>
+    route.request().postData().includes('Unsynced') ? route.abort() : route.continue(),
+  );
   await page.goto('/person');
   await page.getByRole('textbox', { name: 'Their name' }).fill('Unsynced Ada');
   await button(page, 'Save').click();
@@ -61,7 +79,8 @@ test('the export holds everything of the user, and says what it had to leave out
   const files = await exported(page);
 
   expect(files['Documents/Papers/The will.pdf'].equals(pdfOf(['The will']))).toBe(true);
-  for (const id of [portraitId, photoId]) expect(files[`Photos/${id}.jpg`].toString('hex', 0, 3)).toBe('ffd8ff');
+  for (const id of [portraitId, photoId])
+    expect(files[`Photos/${id}.jpg`].toString('hex', 0, 3)).toBe('ffd8ff');
   expect(JSON.parse(files['Data/journalEntry.json'])).toMatchObject([{ title: '<script>Sunday', body }]);
   expect(JSON.parse(files['Data/account.json']).profile.email).toBe(user.email);
   const pages = {
@@ -83,7 +102,10 @@ test('the export holds everything of the user, and says what it had to leave out
   expect(String(offline['Start here.html'])).toContain('Your vault documents could not be fetched');
 });
 
-test('deleting an account shows what the family would lose, and can save the space first', async ({ server, open }) => {
+test('deleting an account shows what the family would lose, and can save the space first', async ({
+  server,
+  open,
+}) => {
   const user = await server.signUp();
   const { id: spaceId } = await createSpace(user);
   const david = await addMember(user, spaceId, await server.signUp({ displayName: 'David' }), 'viewer');
@@ -95,12 +117,16 @@ test('deleting an account shows what the family would lose, and can save the spa
   await expect(page.getByText('Please cancel it in Google Play')).toBeVisible();
   await checkScreen(page, 'delete-account');
   await button(page, 'Make David an editor').click();
-  await expect(page.getByText('will pass to David. Your family will lose 1 memory that you added.')).toBeVisible();
+  await expect(
+    page.getByText('will pass to David. Your family will lose 1 memory that you added.'),
+  ).toBeVisible();
 
   await button(page, 'Delete my account').click();
   await button(page, 'Yes, delete everything').click();
   await expect(page.getByRole('link', { name: 'Email me a code' })).toBeVisible();
   await expect(page.getByText('You were signed out')).toBeHidden();
-  await expect.poll(() => page.evaluate(async () => JSON.stringify(await indexedDB.databases()))).not.toContain(`user-${user.id}`);
+  await expect
+    .poll(() => page.evaluate(async () => JSON.stringify(await indexedDB.databases())))
+    .not.toContain(`user-${user.id}`);
   expect(await david.api.spaces.get({ spaceId })).toMatchObject({ role: 'owner', members: { length: 1 } });
 });

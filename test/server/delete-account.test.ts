@@ -24,7 +24,9 @@ async function tablesHolding(...traces) {
   );
   const holding = [];
   for (const { path, tablename } of rows) {
-    const found = await server.pool.query(`select from ${path} as whole where whole::text ~* any($1)`, [traces]);
+    const found = await server.pool.query(`select from ${path} as whole where whole::text ~* any($1)`, [
+      traces,
+    ]);
     if (found.rowCount) holding.push(tablename);
   }
   return holding;
@@ -66,8 +68,17 @@ test('deleting an account leaves nothing of the user in any table or file, and t
   const { spaceId, margaret, anna, david } = await familyWithVault(server);
   const { user } = margaret;
   await anna.share(await anna.add('Her own deed'), spaceId);
-  await anna.user.api.memories.add({ spaceId, id: randomUUID(), text: 'Hers', photoId: await uploadPhoto(anna.user, spaceId) });
-  const othersFiles = filesOnDisk();
+  await anna.user.api.memories.add({
+    spaceId,
+    id: randomUUID(),
+    text: 'Hers',
+    photoId: await uploadPhoto(anna.user, spaceId),
+  });
+  const annas = await server.db
+    .selectFrom('files')
+    .select('storedAs')
+    .where('uploadedBy', '=', anna.user.id)
+    .execute();
 
   const memorialUrl = await useEverything(user, spaceId);
   const token = await appStore.receipt(appStore.sell(user));
@@ -77,15 +88,16 @@ test('deleting an account leaves nothing of the user in any table or file, and t
   await uploadPhoto(user, heirless.id);
 
   const traces = [user.id, user.email, MARKER];
-  const used = 'users sign_ins email_challenges challenges passkeys apple_identities purchases records files chat_messages ai_usage spaces memberships invites funeral_tasks memories memorial_stories vault_keys vault_documents vault_shares';
+  const used =
+    'users sign_ins email_challenges challenges passkeys apple_identities purchases records files chat_messages ai_usage spaces memberships invites funeral_tasks memories memorial_stories vault_keys vault_documents vault_shares';
   expect(await tablesHolding(...traces)).toEqual(expect.arrayContaining(used.split(' ')));
-  expect(filesOnDisk().size).toBe(othersFiles.size + 4);
+  expect(filesOnDisk().size).toBe(annas.length + 4);
   expect(await user.api.account.contributions()).toContainEqual({ spaceId, memories: 1, documents: 1 });
 
   await user.api.account.delete();
 
   await expect.poll(() => tablesHolding(...traces)).toEqual([]);
-  await expect.poll(filesOnDisk).toEqual(othersFiles);
+  await expect.poll(filesOnDisk).toEqual(new Set(annas.map(({ storedAs }) => storedAs)));
   expect(appleId.revoked).toEqual([`refresh-${MARKER}`]);
   expect(server.logs()).not.toMatch(new RegExp(traces.join('|')));
   await expect(user.api.profile.get()).rejects.toMatchObject({ code: 'UNAUTHORIZED' });
@@ -109,8 +121,13 @@ test('when the owner and the senior editor delete their accounts together, the n
 
     await Promise.all([owner.api.account.delete(), second.as(editor).api.account.delete()]);
 
-    expect(await next.api.spaces.get({ spaceId })).toMatchObject({ role: 'owner', title: 'Remembering Tom', members: { length: 2 } });
+    expect(await next.api.spaces.get({ spaceId })).toMatchObject({
+      role: 'owner',
+      title: 'Remembering Tom',
+      members: { length: 2 },
+    });
   }
-  const ownerless = "select from spaces where id not in (select space_id from memberships where role = 'owner')";
+  const ownerless =
+    "select from spaces where id not in (select space_id from memberships where role = 'owner')";
   expect((await server.pool.query(ownerless)).rowCount).toBe(0);
 });

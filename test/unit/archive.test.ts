@@ -28,7 +28,8 @@ test('a document is written out as it is added, and long text arrives whole', as
 
 test('what one ZIP cannot hold goes on in another', async () => {
   const { archive, unzipped } = inMemory({ bytes: 1000, files: 2 });
-  for (const [name, size] of Object.entries({ a: 1000, b: 1, c: 1, d: 1 })) await archive.add(name, randomBytes(size));
+  for (const [name, size] of Object.entries({ a: 1000, b: 1, c: 1, d: 1 }))
+    await archive.add(name, randomBytes(size));
   await archive.save();
   expect(unzipped().map(Object.keys)).toEqual([['a'], ['b', 'c'], ['d']]);
 });

@@ -8,7 +8,12 @@ vi.mock('react-native', () => ({ Platform: { OS: 'android' } }));
 vi.mock('expo-iap', () => {
   const listen = (name) => (hear) => (events.on(name, hear), { remove: () => events.off(name, hear) });
   return {
-    ErrorCode: { UserCancelled: 'user-cancelled', DeferredPayment: 'deferred-payment', Pending: 'pending', AlreadyOwned: 'already-owned' },
+    ErrorCode: {
+      UserCancelled: 'user-cancelled',
+      DeferredPayment: 'deferred-payment',
+      Pending: 'pending',
+      AlreadyOwned: 'already-owned',
+    },
     purchaseUpdatedListener: listen('bought'),
     purchaseErrorListener: listen('failed'),
     initConnection: async () => true,
@@ -29,12 +34,24 @@ function buyWith(event, payload) {
 }
 
 test("plans carry each store's standing price, not a trial's", async () => {
-  const offer = (offerTokenAndroid, ...pricingPhaseList) => ({ offerTokenAndroid, pricingPhasesAndroid: { pricingPhaseList } });
+  const offer = (offerTokenAndroid, ...pricingPhaseList) => ({
+    offerTokenAndroid,
+    pricingPhasesAndroid: { pricingPhaseList },
+  });
   const quarterly = { formattedPrice: '12,99 €', billingPeriod: 'P3M' };
-  const subscriptionOffers = [offer('trial', { formattedPrice: 'Free', billingPeriod: 'P1W' }, quarterly), offer('base', quarterly)];
+  const subscriptionOffers = [
+    offer('trial', { formattedPrice: 'Free', billingPeriod: 'P1W' }, quarterly),
+    offer('base', quarterly),
+  ];
   iap.fetchProducts.mockResolvedValue([
     { id: 'a', platform: 'android', subscriptionOffers },
-    { id: 'b', platform: 'ios', displayPrice: '£39.99', subscriptionPeriodNumberIOS: '1', subscriptionPeriodUnitIOS: 'year' },
+    {
+      id: 'b',
+      platform: 'ios',
+      displayPrice: '£39.99',
+      subscriptionPeriodNumberIOS: '1',
+      subscriptionPeriodUnitIOS: 'year',
+    },
   ]);
   expect(await store.plans(['a', 'b'])).toEqual([
     { productId: 'a', price: '12,99 €', period: '3 months', offerToken: 'base' },
