@@ -28,7 +28,10 @@ export function AppLock({ children }: { children: ReactNode }): ReactNode {
       Keyboard.dismiss();
       setLocked(true);
     });
-    return () => subscription.remove();
+    return () => {
+      subscription.remove();
+      setAway(false);
+    };
   }, [wanted]);
 
   if (!lock) return children;
