@@ -1,0 +1,20 @@
+/** Presses a button or follows a link. */
+export function press(page, name) {
+  const named = { name, exact: true };
+  return page.getByRole('button', named).or(page.getByRole('link', named)).click();
+}
+
+/** On "Add a document", chooses files given as `{ name: bytes }`. */
+export async function chooseFiles(page, files) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, 'Choose files')]);
+  await chooser.setFiles(Object.entries(files).map(([name, buffer]) => ({ name, buffer, mimeType: '' })));
+}
+
+/** From a locked vault to an open one. */
+export async function unlockWithSheet(page, code) {
+  await press(page, 'Unlock my vault');
+  await press(page, /^Use my recovery sheet/);
+  await page.getByRole('textbox', { name: 'Recovery code' }).fill(code);
+  await press(page, 'Unlock');
+  await page.getByRole('link', { name: 'Add a document' }).waitFor();
+}
