@@ -8,10 +8,12 @@ test('a sheet is printed, then a file and a photo are added, opened, shared, ren
   const user = await server.signUp();
   await createSpace(user);
   const will = pdfOf(['Last will']);
-  const device = await openApp(user, '/vault', { chooseFiles: (take) => take([chosenFile('scan_001.pdf', will)]) });
+  const device = await openApp(user, '/vault', {
+    chooseFiles: (take) => take([chosenFile('scan_001.pdf', will)]),
+  });
   await press('Add a document');
   await press('Print or save the sheet');
-  await press('I have put it somewhere safe');
+  await press('I have put the sheet somewhere safe');
   expect(device.print).toHaveBeenCalledWith(expect.stringContaining('Group 7'));
   await press('Choose files');
 
@@ -25,7 +27,7 @@ test('a sheet is printed, then a file and a photo are added, opened, shared, ren
   expect(device.saveFile).toHaveBeenCalledWith('The will.pdf', 'application/pdf', new Uint8Array(will));
   await press('Share');
   await press(/^Share with them/);
-  await screen.findByText('They can see it');
+  await screen.findByText('Shared here');
   await press('Back');
   await press('Delete');
   await press('Delete it');

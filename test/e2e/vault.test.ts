@@ -35,20 +35,31 @@ function darkPixels(canvas) {
   return data.filter((value, index) => index % 4 === 0 && value < 100 && data[index + 3] > 0).length;
 }
 
-test('acceptance 9: a 30 MB PDF is refused for its size, and a 2 MB one uploads and opens', async ({ server, open }) => {
+test('acceptance 9: a 30 MB PDF is refused for its size, and a 2 MB one uploads and opens', async ({
+  server,
+  open,
+}) => {
   const page = await open(await server.signUp(), '/vault');
   await expect(heading(page, 'Keep the papers in one place')).toBeVisible();
   await checkScreen(page, 'vault-empty');
   await press(page, 'Add a document');
-  await press(page, 'I have written it down');
+  await press(page, 'I have written the code down');
 
   await page.getByRole('radio', { name: 'Certificates' }).click();
-  await chooseFiles(page, { 'Deeds.pdf': pdfOf(['Deeds'], 30 * MB), 'page.pdf': Buffer.from('<html><script>alert(1)</script>') });
-  await expect(page.getByRole('alert')).toContainText('Deeds.pdf is 30 MB, and the vault takes files of up to 25 MB');
+  await chooseFiles(page, {
+    'Deeds.pdf': pdfOf(['Deeds'], 30 * MB),
+    'page.pdf': Buffer.from('<html><script>alert(1)</script>'),
+  });
+  await expect(page.getByRole('alert')).toContainText(
+    'Deeds.pdf is 30 MB, and the vault takes files of up to 25 MB',
+  );
   await expect(page.getByRole('alert')).toContainText('Cannot open page.pdf: it is a web page');
   await checkScreen(page, 'vault-add');
 
-  const certificate = pdfOf(['Certified copy of an entry', ...Array(7).fill('Notes'), 'The last page'], 2 * MB);
+  const certificate = pdfOf(
+    ['Certified copy of an entry', ...Array(7).fill('Notes'), 'The last page'],
+    2 * MB,
+  );
   await chooseFiles(page, { 'Death certificate.pdf': certificate });
   await row(page, 'Death certificate').click();
   await expect(pageOfPdf(page, 'Page 1 of 9')).toHaveText('Certified copy of an entry');
@@ -62,18 +73,24 @@ test('acceptance 9: a 30 MB PDF is refused for its size, and a 2 MB one uploads 
   expect(readFileSync(await download.path()).equals(certificate)).toBe(true);
 });
 
-test('documents added offline wait as ciphertext, then open, move and are deleted', async ({ server, open }) => {
+test('documents added offline wait as ciphertext, then open, move and are deleted', async ({
+  server,
+  open,
+}) => {
   const user = await server.signUp();
   // Another device has set the vault up, but nothing has been uploaded.
   await vaultDevice(user).makeSheet();
   const page = await open(user, '/vault');
   await press(page, 'Add a document');
-  await press(page, 'I have written it down');
+  await press(page, 'I have written the code down');
   await page.getByRole('radio', { name: 'A new folder' }).click();
   await page.getByRole('textbox', { name: 'Name of the new folder' }).fill('Zebrafinch Cottage');
 
   await page.context().setOffline(true);
-  await chooseFiles(page, { 'Zebrafinch garden.jpg': readFileSync(GARDEN_HEIC), 'Broken.pdf': Buffer.from('%PDF-1.4 Zebrafinch') });
+  await chooseFiles(page, {
+    'Zebrafinch garden.jpg': readFileSync(GARDEN_HEIC),
+    'Broken.pdf': Buffer.from('%PDF-1.4 Zebrafinch'),
+  });
   await expect(words(page, "You're offline. This is saved")).toHaveCount(2);
   await expect(words(page, 'Zebrafinch garden')).toBeVisible();
   expect(await page.evaluate(storedInBrowser)).toContain('sealedKey');
@@ -98,7 +115,9 @@ test('documents added offline wait as ciphertext, then open, move and are delete
   await press(page, 'Delete it');
 
   await row(page, 'Zebrafinch garden').click();
-  await expect.poll(() => page.getByAltText('Zebrafinch garden').evaluate((image) => image.naturalWidth)).toBeGreaterThan(0);
+  await expect
+    .poll(() => page.getByAltText('Zebrafinch garden').evaluate((image) => image.naturalWidth))
+    .toBeGreaterThan(0);
   expect(await page.evaluate(storedInBrowser)).not.toContain('Zebrafinch');
   await press(page, 'Rename or move');
   await page.getByRole('textbox', { name: 'Name' }).fill('The garden');
@@ -110,16 +129,22 @@ test('documents added offline wait as ciphertext, then open, move and are delete
   await expect(page.getByRole('heading', { level: 2 })).toHaveText(['Funeral']);
 });
 
-test('one account shares a PDF, a second joins later and reads it, and loses it on removal', async ({ server, open }) => {
+test('one account shares a PDF, a second joins later and reads it, and loses it on removal', async ({
+  server,
+  open,
+}) => {
   const [margaret, anna] = [await server.signUp(), await server.signUp({ displayName: 'Anna' })];
   const { id: spaceId } = await createSpace(margaret);
   const owner = await open(margaret, '/vault/add');
-  await press(owner, 'I have written it down');
-  await chooseFiles(owner, { 'The will.pdf': pdfOf(['Last will and testament']), 'Diary.pdf': pdfOf(['Private']) });
+  await press(owner, 'I have written the code down');
+  await chooseFiles(owner, {
+    'The will.pdf': pdfOf(['Last will and testament']),
+    'Diary.pdf': pdfOf(['Private']),
+  });
   await row(owner, 'The will').click();
   await press(owner, 'Share');
   await press(owner, 'Share with them: Remembering Tom');
-  await expect(words(owner, 'They can see it')).toBeVisible();
+  await expect(words(owner, 'Shared here')).toBeVisible();
   await checkScreen(owner, 'vault-share');
   await owner.goto('about:blank');
 
@@ -128,7 +153,7 @@ test('one account shares a PDF, a second joins later and reads it, and loses it 
   await expect(words(relative, 'Waiting for Margaret')).toBeVisible();
   await expect.poll(() => server.mailTo(margaret.email).at(-1).subject).toContain('Anna is waiting');
   await press(relative, 'Add a document');
-  await press(relative, 'I have written it down');
+  await press(relative, 'I have written the code down');
   await chooseFiles(relative, { 'Florist.pdf': pdfOf(['Lilies']) });
   await expect(row(relative, 'Florist')).toBeVisible();
 
@@ -138,7 +163,7 @@ test('one account shares a PDF, a second joins later and reads it, and loses it 
   await row(relative, 'Florist').click();
   await press(relative, 'Share');
   await press(relative, 'Share with them: Remembering Tom');
-  await expect(words(relative, 'They can see it')).toBeVisible();
+  await expect(words(relative, 'Shared here')).toBeVisible();
   await relative.goto('/vault');
   await row(relative, 'The will').click();
   await expect(pageOfPdf(relative, 'Page 1 of 1')).toHaveText('Last will and testament');
@@ -150,19 +175,33 @@ test('one account shares a PDF, a second joins later and reads it, and loses it 
   await press(owner, 'Remove');
   await expect(heading(relative, 'This document is not available')).toBeVisible();
   await expect(relative.locator('canvas')).toHaveCount(0);
-  await expect.poll(async () => (await margaret.api.vault.state()).spaces[0].epochs[0]).toMatchObject({ epoch: 2, closed: false });
+  await expect
+    .poll(async () => (await margaret.api.vault.state()).spaces[0].epochs[0])
+    .toMatchObject({ epoch: 2, closed: false });
 });
 
-test('signing out keeps the vault on your own device, and the printed sheet unlocks a wiped one', async ({ server, open }) => {
+test('signing out keeps the vault on your own device, and the printed sheet unlocks a wiped one', async ({
+  server,
+  open,
+}) => {
   const user = await server.signUp({ email: `margaret.${Date.now()}@example.com` });
-  const anna = await addMember(user, (await createSpace(user)).id, await server.signUp({ displayName: 'Anna' }));
+  const anna = await addMember(
+    user,
+    (await createSpace(user)).id,
+    await server.signUp({ displayName: 'Anna' }),
+  );
   await vaultDevice(anna).tend();
   const page = await open(user, '/vault/add');
-  await page.evaluate(() => new MutationObserver(() => (window.printed ??= document.querySelector('iframe')?.srcdoc)).observe(document.body, { childList: true }));
+  await page.evaluate(() =>
+    new MutationObserver(() => (window.printed ??= document.querySelector('iframe')?.srcdoc)).observe(
+      document.body,
+      { childList: true },
+    ),
+  );
   await expect(heading(page, 'Your recovery code')).toBeVisible();
   await checkScreen(page, 'vault-first-time');
   await press(page, 'Print or save the sheet');
-  await press(page, 'I have put it somewhere safe');
+  await press(page, 'I have put the sheet somewhere safe');
   await chooseFiles(page, { 'The will.pdf': pdfOf(['Will']) });
   await expect(row(page, 'The will')).toBeVisible();
 
@@ -170,7 +209,9 @@ test('signing out keeps the vault on your own device, and the printed sheet unlo
   await sheet.setContent(await page.evaluate(() => window.printed));
   const groups = await sheet.locator('.code b').allTextContents();
   const path = process.env.SCREENSHOTS && join(process.env.SCREENSHOTS, 'recovery-sheet.pdf');
-  expect((await sheet.pdf({ format: 'Letter', path })).toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(1);
+  expect(
+    (await sheet.pdf({ format: 'Letter', path })).toString('latin1').match(/\/Type \/Page\b/g),
+  ).toHaveLength(1);
   await sheet.close();
 
   async function signOutAndIn(answer) {
@@ -186,7 +227,14 @@ test('signing out keeps the vault on your own device, and the printed sheet unlo
   await press(page, 'Unlock my vault');
   await press(page, /^Use my recovery sheet/);
   const field = page.getByRole('textbox', { name: 'Recovery code' });
-  await field.fill(groups.with(4, groups[4].replace(/.$/, (last) => (last === 'S' ? '5' : 'S'))).join(' '));
+  await field.fill(
+    groups
+      .with(
+        4,
+        groups[4].replace(/.$/, (last) => (last === 'S' ? '5' : 'S')),
+      )
+      .join(' '),
+  );
   await press(page, 'Unlock');
   await expect(page.getByRole('alert')).toContainText('group 5');
   await checkScreen(page, 'vault-sheet');
@@ -195,7 +243,10 @@ test('signing out keeps the vault on your own device, and the printed sheet unlo
   await expect(row(page, 'The will')).toBeVisible();
 });
 
-test('a new device is unlocked by another device, by a relative, or after starting again', async ({ server, open }) => {
+test('a new device is unlocked by another device, by a relative, or after starting again', async ({
+  server,
+  open,
+}) => {
   const { margaret, anna } = await familyWithVault(server);
   await margaret.add('Pension letter', undefined, 'Money and insurance');
   const oldSheet = await margaret.makeSheet();

@@ -29,7 +29,7 @@ export function Zoomable({ heading, children }: { heading: ReactNode; children: 
         tabIndex={0}
         contentContainerStyle={[pageMargins, { width: enlarged && width < ENLARGED ? ENLARGED : '100%' }]}
       >
-        <View style={{ flex: 1, gap: 16 }}>{children}</View>
+        <View style={{ flex: 1, gap: 16, paddingTop: 4 }}>{children}</View>
       </ScrollView>
     </ScrollView>
   );

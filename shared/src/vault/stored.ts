@@ -93,6 +93,10 @@ export function currentKeyOf({ keys }: VaultState): UserKey | undefined {
   return keys.find(({ retired }) => !retired);
 }
 
+export function isPrivate({ shares }: StoredDocument): boolean {
+  return shares.every(({ lapsed }) => lapsed);
+}
+
 export function isSharedWith({ shares }: StoredDocument, spaceId: string): boolean {
   return shares.some((share) => share.spaceId === spaceId && !share.lapsed);
 }

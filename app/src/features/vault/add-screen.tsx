@@ -112,7 +112,7 @@ function Chooser({ view: { state, documents }, onDone }: Props): ReactNode {
     >
       <FolderField documents={documents} value={choice} onChange={setChoice} />
       <Notice tone="danger" text={add.error ?? refused.join('\n\n')} />
-      <Notice tone="primary" text={added.length > 0 && `We have added the other ${countOf(added)}.`} />
+      <Notice tone="primary" text={added.length > 0 && `The rest went in: ${countOf(added)}.`} />
       <Stack>
         <Button
           kind="main"

@@ -2,7 +2,7 @@ import { formatDay, localDay } from '@grief/shared/dates';
 import type { Bytes } from '@grief/shared/vault/crypto';
 import { fileNameOf, MIME_TYPES } from '@grief/shared/vault/details';
 import { formatSize } from '@grief/shared/vault/limits';
-import type { VaultState } from '@grief/shared/vault/stored';
+import { isPrivate, type VaultState } from '@grief/shared/vault/stored';
 import Download from 'lucide-react-native/icons/download';
 import Users from 'lucide-react-native/icons/users';
 import { useEffect, useEffectEvent, useState, type ComponentType, type ReactNode } from 'react';
@@ -93,7 +93,7 @@ function Preview(props: Props): ReactNode {
 }
 
 function Heading({ document, state, bytes, onDeleted }: Props & { bytes: Bytes | undefined }): ReactNode {
-  const { id, name, folder, type, own, shares, sizeBytes, uploadedAt } = document;
+  const { id, name, folder, type, own, sizeBytes, uploadedAt } = document;
   const { saveFile } = useDevice();
   const api = useApi();
   const confirm = useConfirm();
@@ -101,7 +101,7 @@ function Heading({ document, state, bytes, onDeleted }: Props & { bytes: Bytes |
   const remove = useVaultAction(() => api.vault.documents.remove({ id }).then(onDeleted));
 
   async function askToDelete(): Promise<void> {
-    const text = `${shares.length > 0 ? 'Your family will lose it too. ' : ''}This cannot be undone.`;
+    const text = `${isPrivate(document) ? '' : 'Your family will lose it too. '}This cannot be undone.`;
     if (
       await confirm({
         title: `Delete "${name}"?`,

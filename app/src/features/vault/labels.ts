@@ -19,6 +19,7 @@ export function readersOf(document: StoredDocument, { spaces }: VaultState): str
   const { own, ownerName, shares } = document;
   if (!own) return `Shared by ${ownerName}`;
   const titles = spaces.filter(({ id }) => isSharedWith(document, id)).map(({ title }) => title);
-  const readers = titles.length > 0 ? `Shared with ${titles.join(' and ')}` : 'Only you can see it';
+  const where = spaces.length === 1 ? 'with your family' : `in ${titles.join(' and ')}`;
+  const readers = titles.length > 0 ? `Shared ${where}` : 'Only you can see it';
   return shares.some(({ lapsed }) => lapsed) ? `${readers}. It needs sharing again` : readers;
 }

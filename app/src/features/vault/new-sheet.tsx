@@ -84,7 +84,7 @@ export function NewSheet({ replaces, onPrint, onDone, children }: Props): ReactN
       <Notice tone="danger" text={finish.error} />
       <Button
         kind={printed ? 'main' : 'outline'}
-        label={printed ? 'I have put it somewhere safe' : 'I have written it down'}
+        label={printed ? 'I have put the sheet somewhere safe' : 'I have written the code down'}
         busy={finish.busy}
         onPress={() => finish.run(groups)}
       />

@@ -1,5 +1,6 @@
 import { can } from '@grief/shared/roles';
 import { isSharedWith, type VaultSpace } from '@grief/shared/vault/stored';
+import Check from 'lucide-react-native/icons/check';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useApi } from '../../data/app-services';
@@ -74,7 +75,11 @@ function SpaceSharing({
             {others.join(', ') || 'Nobody else has joined yet.'}
           </Text>
         )}
-        <Tag tone={shared ? 'primary' : undefined} text={shared ? 'They can see it' : 'Not shared'} />
+        <Tag
+          icon={shared ? Check : undefined}
+          tone={shared ? 'primary' : undefined}
+          text={shared ? 'Shared here' : 'Not shared'}
+        />
         <Notice tone="danger" text={change.error} />
         {mayChange ? (
           <Button

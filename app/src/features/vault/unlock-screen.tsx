@@ -1,4 +1,4 @@
-import { currentKeyOf } from '@grief/shared/vault/stored';
+import { currentKeyOf, isPrivate } from '@grief/shared/vault/stored';
 import { useIsFocused } from '@react-navigation/native';
 import FileKey from 'lucide-react-native/icons/file-key';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
@@ -50,7 +50,7 @@ function Ways({ view: { state, kept, locked } }: { view: VaultView }): ReactNode
   const startAgain = useVaultAction((vault) => vault.startAgain(state));
 
   async function askToStartAgain(): Promise<void> {
-    const own = locked.filter((document) => document.own && document.shares.length === 0);
+    const own = locked.filter(isPrivate);
     const text = [
       'Nothing is deleted.',
       own.length > 0 &&

@@ -1,4 +1,4 @@
-import { currentKeyOf, type StoredDocument } from '@grief/shared/vault/stored';
+import { currentKeyOf, isPrivate, type StoredDocument } from '@grief/shared/vault/stored';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import type { ReactNode } from 'react';
 import { useApi } from '../../data/app-services';
@@ -39,7 +39,7 @@ export function OlderDocuments({ view: { state, kept, documents, locked } }: { v
   const bringBack = useVaultAction((vault) => vault.bringBack());
   const retired = kept.keys.filter(({ id }) => id !== currentKeyOf(state)?.id);
   const found = documents.filter(({ own }) => retired.some(({ id }) => id === own?.keyId));
-  const lost = locked.filter(({ own }) => own);
+  const lost = locked.filter(isPrivate);
   const onlyHere =
     found.length > 0 &&
     `Your vault was started again, so ${countOf(found)} from before can be opened only on this ${noun}.`;

@@ -18,12 +18,13 @@ import { Stack } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
 import { DocumentList } from './document-list';
 import { FamilyNotices } from './family-notices';
 import { LockedCard } from './locked-card';
-import { OlderDocuments, DamagedDocuments } from './unopened-documents';
 import { QueuedCard } from './queued-card';
 import { RequestCard } from './request-card';
+import { DamagedDocuments, OlderDocuments } from './unopened-documents';
 import { WithVault } from './with-vault';
 
 const TITLE = 'Document vault';
@@ -103,14 +104,15 @@ function RecoveryNotice({ view: { state, stored } }: { view: VaultView }): React
 
 function Foot({ view: { state, kept, stored } }: { view: VaultView }): ReactNode {
   const { noun } = useDevice();
+  const { colors } = useTheme();
   const used = stored.reduce((total, { own, sizeBytes }) => total + (own ? sizeBytes : 0), 0);
   return (
-    <Stack style={{ marginTop: 8 }}>
+    <Stack style={{ marginTop: 8, paddingTop: 24, borderTopWidth: 1, borderColor: colors.line }}>
       {heldCurrentKey(state, kept.keys) && (
         <Row
           title={`If you lose this ${noun}`}
           hint="Your recovery sheet and contact"
-          leading={<IconBadge glyph={KeyRound} tone="memory" />}
+          leading={<IconBadge glyph={KeyRound} />}
           to={{ screen: 'VaultRecovery' }}
         />
       )}

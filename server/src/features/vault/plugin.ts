@@ -1,6 +1,6 @@
 import { Id } from '@grief/shared/text';
 import type { FastifyInstance } from 'fastify';
-import { refuseAsApi, sendFile } from '../../core/files';
+import { sendFile } from '../../core/files';
 import { identify } from '../../core/procedures';
 import type { Services } from '../../core/services';
 import { noSuchDocument } from './documents';
@@ -8,13 +8,12 @@ import { MAIL_JOB, sendMail, type VaultMail } from './mail';
 import { readableDocuments } from './readable';
 
 export function vaultPlugin(http: FastifyInstance, services: Services): void {
-  const { jobs, db, clock, log } = services;
+  const { jobs, db, clock } = services;
   jobs.handle(MAIL_JOB, (mail: VaultMail) => sendMail(services, mail));
   jobs.hourly('forget-vault-requests', () =>
     db.deleteFrom('vaultRequests').where('expiresAt', '<', clock.now().toISOString()).execute(),
   );
 
-  refuseAsApi(http, log);
   http.get<{ Params: { id: string } }>('/api/vault/documents/:id/contents', async (request, reply) => {
     const { user } = await identify(services, request);
     const { data: id } = Id.safeParse(request.params.id);
