@@ -1,23 +1,19 @@
-import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test } from 'vitest';
 import { addMember, createFamily, createSpace } from '../support/family';
 import { startServer } from '../support/server';
 
 const PATIENT = { timeout: 15_000 };
 let server, other;
-const hangUps = [];
 
 beforeAll(async () => {
   server = await startServer();
   other = await server.spawn();
 });
-afterEach(() => hangUps.splice(0).forEach((hangUp) => hangUp()));
 afterAll(() => server.close());
 
 /** Opens a user's stream and gathers what it says. */
 async function listen(user) {
-  const request = new AbortController();
-  hangUps.push(() => request.abort());
-  const batches = await user.api.spaces.events(undefined, { signal: request.signal });
+  const batches = await user.api.spaces.events();
   const stream = { hints: [], ended: (await batches.next()).done };
   (async () => {
     for await (const batch of batches) stream.hints.push(...batch);

@@ -9,7 +9,7 @@ import { InSpace } from './spaces';
 export const MAX_LINES = 200;
 
 /** Whole hundredths of the plan's currency, so that sums are exact. */
-export const Amount = z.int().min(0).max(1e12, 'That amount is too large. Please check it.');
+export const Amount = z.number().max(1e12, 'That amount is too large. Please check it.').int().min(0);
 
 export const PlanDetails = z.object({
   date: Day.nullable(),

@@ -3,10 +3,11 @@ import * as z from 'zod';
 
 const UNREADABLE = 'Please give the amount in figures, such as 1250 or 1250.50.';
 const SIGN = /[$£¥\u20A0-\u20C0]/;
+const CODE = /^[a-z]{3}$/;
 const SIGN_WORDS = { '£': /pounds?|quid/, '€': /euros?/, $: /dollars?/ };
-/** Up to three letters and a sign: "CA$", "GBP", "kr", "zł". */
-const UNIT = `(?:[a-zčł]{0,3}${SIGN.source}?)`;
-const TYPED = new RegExp(`^(${UNIT})([\\d.,]*\\d)(k(?![a-zč]))?(?:[.,]-?)?(${UNIT})\\.?$`);
+/** A sign, a code or a common abbreviation: "CA$", "GBP", "kr". The full stop in "Rs.50" is not a decimal mark. */
+const UNIT = `(?:[a-z]{0,3}${SIGN.source}|[a-z]{3}|(?:kr|fr|rs|r|zł)\\.?)?`;
+const TYPED = new RegExp(`^(${UNIT})([\\d.,]*\\d)(k(?![a-z]))?(?:[.,]-?)?(${UNIT})\\.?$`);
 /** Whole units, ungrouped or in Western or Indian groups, and then any hundredths after the other mark. */
 const FIGURE = /^(\d*|[1-9]\d{0,2}(?:([.,])\d{2,3}(?=\2))*([.,])\d{3})(?:([.,])(\d{1,2}))?$/;
 
@@ -36,7 +37,7 @@ function tidy(typed: string): string {
 }
 
 function isOtherCurrency(unit: string, currency: string): boolean {
-  if (/^[a-z]{3}$/.test(unit)) return unit !== currency.toLowerCase();
+  if (CODE.test(unit)) return unit !== currency.toLowerCase();
   const [typedSign, ownSign] = [unit, formatMoney(0, currency, 'en')].map((text) => SIGN.exec(text)?.[0]);
   return Boolean(typedSign && ownSign && typedSign !== ownSign);
 }
@@ -45,8 +46,8 @@ function isOtherCurrency(unit: string, currency: string): boolean {
 function readAmount(text: string, currency: string | null, locale: string | undefined): number | string {
   if (/^\D*[-−(]/.test(text)) return 'An amount cannot be less than nothing. Please check it.';
   const [, before = '', figure, thousands, after = ''] = TYPED.exec(text) ?? [];
-  // A lone letter, as in "50p" or "2m", changes the size of the amount, and an "o" is a slip for a nought.
-  if (!figure || /^([a-z]|o+)$/.test(after)) return UNREADABLE;
+  // Without a currency to check them against, three letters might be "mil" or "OOO".
+  if (!figure || (!currency && CODE.test(after))) return UNREADABLE;
   if (currency && [before, after].some((unit) => isOtherCurrency(unit, currency)))
     return `This plan is in ${currency}. Please give the amount in ${currency}, or change the plan's currency.`;
 

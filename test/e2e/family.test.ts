@@ -1,0 +1,152 @@
+import { signInThroughScreens } from '../support/browser';
+import { addPerson } from '../support/clients';
+import { createFamily, createSpace, invite } from '../support/family';
+import { checkScreen, expect, test } from './fixtures';
+
+const heading = (page, name) => page.getByRole('heading', { name, exact: true });
+const members = (page) => page.getByRole('list', { name: 'Members' }).getByRole('listitem');
+
+async function joinWithCode(page, code) {
+  await page.getByRole('link', { name: 'Join with a code' }).click();
+  await page.getByRole('textbox', { name: 'Invitation code' }).fill(code);
+  await page.getByRole('button', { name: 'Join' }).click();
+}
+
+test('acceptance 7: an editor and a viewer join by code, and a code works once', async ({ server, open }) => {
+  const [margaret, anna, david] = await Promise.all(
+    ['Margaret', 'Anna', 'David'].map((displayName) => server.signUp({ displayName })),
+  );
+  await addPerson(margaret);
+  const owner = await open(margaret);
+  await owner.getByRole('link', { name: 'Tom Make a space' }).click();
+  await expect(owner.getByLabel('The day they died')).toHaveValue('2025-11-08');
+  await checkScreen(owner, 'space-new');
+  await owner.getByRole('button', { name: 'Create the space' }).click();
+  await owner.getByRole('link', { name: 'Invite someone' }).click();
+
+  const codes = {};
+  for (const role of ['Editor', 'Viewer']) {
+    await owner.getByRole('radio', { name: role }).click();
+    await owner.getByRole('button', { name: 'Create invitation' }).click();
+    codes[role] = await owner
+      .getByRole('dialog')
+      .getByText(/^\w{4}-\w{4}$/)
+      .textContent();
+    await expect(owner.getByRole('img', { name: 'QR code' }).locator('path')).toBeVisible();
+    if (role === 'Viewer') await checkScreen(owner, 'invite-ready');
+    await owner.getByRole('button', { name: 'Done' }).click();
+  }
+
+  const editor = await open(anna, '/family');
+  await joinWithCode(editor, ` ${codes.Editor.toLowerCase()} `);
+  await expect(members(editor)).toHaveText([/Margaret.*Owner/, /Anna.*Editor/]);
+  await expect(editor.getByRole('link', { name: /Invite someone|Manage|Edit name/ })).toHaveCount(0);
+  await expect(owner.getByText('Used by Anna')).toBeVisible();
+  await checkScreen(owner, 'invite');
+  await owner.getByRole('button', { name: 'Back' }).click();
+
+  // David starts from a family tool, and is brought back to it.
+  const viewer = await open(david, '/funeral');
+  await expect(heading(viewer, 'Start with a family space')).toBeVisible();
+  await checkScreen(viewer, 'space-gate');
+  await joinWithCode(viewer, codes.Editor);
+  await expect(viewer.getByRole('alert')).toContainText('already used');
+  await checkScreen(viewer, 'join');
+  await viewer.getByRole('textbox', { name: 'Invitation code' }).fill(codes.Viewer);
+  await viewer.keyboard.press('Enter');
+  await expect(viewer.getByText('You can read the plan.')).toBeVisible();
+
+  await expect(members(owner)).toHaveText([/Margaret.*Owner/, /Anna.*Editor/, /David.*Viewer/]);
+  await checkScreen(owner, 'space');
+});
+
+test('an invitation link survives signing up, and opening it spends nothing', async ({ server, open }) => {
+  const owner = await server.signUp();
+  const { id: spaceId } = await createSpace(owner);
+  const page = await open(null, (await invite(owner, spaceId, 'viewer')).link);
+  await expect(page.getByText('You have been invited to a family space')).toBeVisible();
+  await signInThroughScreens(page, server, `jean-${spaceId}@example.com`);
+  await page.getByRole('button', { name: 'Yes, I agree' }).click();
+  await page.getByRole('textbox', { name: 'Your name' }).fill('Jean');
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByRole('radio', { name: 'Yes, I am 18 or over' }).click();
+  await page.getByRole('button', { name: 'Continue' }).click();
+  for (const step of [3, 4, 5, 6]) {
+    await expect(page.getByText(`Question ${step} of 6`)).toBeVisible();
+    await page.getByRole('button', { name: 'Skip this question' }).click();
+  }
+
+  await expect(heading(page, 'Margaret has invited you')).toBeVisible();
+  await checkScreen(page, 'invitation');
+  expect(await owner.api.spaces.listInvites({ spaceId })).toMatchObject([{ status: 'open' }]);
+  await page.getByRole('button', { name: 'Join this space' }).click();
+  await expect(members(page)).toHaveText([/Margaret.*Owner/, /Jean.*Viewer/]);
+});
+
+/** The keys of what a browser keeps for reading offline. */
+function keptOffline(page, { id }) {
+  return page.evaluate(async (name) => {
+    const result = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await result(indexedDB.open(name));
+    return (await result(database.transaction('cache').objectStore('cache').getAllKeys())).join();
+  }, `user-${id}`);
+}
+
+test('the owner edits, changes a role, removes, hands over and leaves, and a member sees it happen', async ({
+  server,
+  open,
+}) => {
+  const { spaceId, ...family } = await createFamily(server);
+  const [owner, david] = await Promise.all(
+    [family.owner, family.viewer].map((user) => open(user, `/spaces/${spaceId}`)),
+  );
+  await david.getByRole('link', { name: 'Funeral plan' }).click();
+  await expect.poll(() => keptOffline(david, family.viewer)).toContain(`${spaceId}/funeral`);
+  await david.getByRole('button', { name: 'Back' }).click();
+
+  await owner.getByRole('link', { name: 'Edit name, dates or photo' }).click();
+  await owner.getByRole('textbox', { name: 'Their name' }).fill('Thomas');
+  await owner.getByRole('button', { name: 'Save' }).click();
+  await expect(heading(david, 'Remembering Thomas')).toBeVisible();
+
+  await owner.getByRole('link', { name: 'Manage David' }).click();
+  await owner.getByRole('radio', { name: 'Editor' }).click();
+  await expect(members(david).last()).toContainText('Editor (you)');
+  await checkScreen(owner, 'member');
+  await owner.getByRole('button', { name: 'Remove from this space' }).click();
+  await owner.getByRole('button', { name: 'Remove', exact: true }).click();
+  await expect(david.getByText('This family space is not available')).toBeVisible();
+  await expect.poll(() => keptOffline(david, family.viewer)).not.toContain(spaceId);
+
+  await owner.getByRole('link', { name: 'Manage Anna' }).click();
+  await owner.getByRole('button', { name: 'Hand the space over' }).click();
+  await owner.getByRole('button', { name: 'Hand it over' }).click();
+  await expect(members(owner)).toHaveText([/Margaret.*Editor/, /Anna.*Owner/]);
+  await owner.getByRole('button', { name: 'Leave this space' }).click();
+  await owner.getByRole('button', { name: 'Leave', exact: true }).click();
+  await expect(owner.getByRole('link', { name: 'Remember together' })).toBeVisible();
+});
+
+test('Home shows two spaces and then "See all"; a tool asks which; one can be deleted', async ({
+  server,
+  open,
+}) => {
+  const user = await server.signUp();
+  for (const name of ['Tom', 'Joan', 'Nguyễn Thị Minh']) await createSpace(user, { name });
+  const page = await open(user);
+  const rows = page.getByRole('link', { name: 'Remembering' });
+  await expect(rows).toHaveCount(2);
+  await page.getByRole('link', { name: 'Funeral plan' }).click();
+  await page.getByRole('button', { name: 'Remembering Joan' }).click();
+  await expect(heading(page, 'No date yet')).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await page.getByRole('link', { name: 'See all family spaces' }).click();
+  await expect(rows).toHaveCount(3);
+  await checkScreen(page, 'family');
+  await rows.last().click();
+  await page.getByRole('button', { name: 'Delete this space' }).click();
+  await page.getByRole('button', { name: 'Delete for everyone' }).click();
+  await expect(rows).toHaveText([/Minh/, /Joan/]);
+  await expect(page.getByRole('link', { name: 'See all family spaces' })).toHaveCount(0);
+});

@@ -1,0 +1,149 @@
+import { randomUUID } from 'node:crypto';
+import { leaveAllSpaces } from '@grief/server/core/memberships';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { ownAddress } from '../support/clients';
+import { addMember, createFamily, createSpace, invite } from '../support/family';
+import { startServer } from '../support/server';
+
+let server, other;
+
+beforeAll(async () => {
+  server = await startServer();
+  other = await server.spawn();
+});
+afterAll(() => server.close());
+
+const times = (count, make) => Promise.all(Array.from({ length: count }, (_, index) => make(index)));
+const outcome = (call) =>
+  call.then(
+    () => 'done',
+    ({ code }) => code,
+  );
+const rolesIn = async (user, spaceId) =>
+  (await user.api.spaces.get({ spaceId })).members.map(({ name, role }) => `${name} ${role}`);
+
+test("creating a space again changes nothing, and its id opens nobody else's", async () => {
+  const [owner, stranger] = await times(2, () => server.signUp());
+  const space = await createSpace(owner);
+  expect(space).toMatchObject({ title: 'Remembering Tom', role: 'owner', deathDate: '2025-11-08' });
+  expect(await createSpace(owner, { id: space.id, name: 'Joan' })).toEqual(space);
+  expect(await outcome(createSpace(stranger, { id: space.id }))).toBe('NOT_FOUND');
+  expect(await owner.api.spaces.update({ spaceId: space.id })).toEqual(space);
+  expect(await owner.api.spaces.update({ spaceId: space.id, name: '' })).toMatchObject({
+    title: 'Our family space',
+  });
+});
+
+test('of 40 people who redeem one invitation on two processes, one joins; previews spend nothing', async () => {
+  const owner = await server.signUp();
+  const { id: spaceId } = await createSpace(owner);
+  const { code, link } = await invite(owner, spaceId);
+  const racers = await times(40, (index) => (index % 2 ? server : other).signUp());
+  await times(2, () => fetch(link).then((page) => page.text()));
+  expect(await racers[0].api.spaces.previewInvite({ code })).toMatchObject({
+    invitedBy: 'Margaret',
+    status: 'open',
+  });
+
+  const answers = await Promise.all(
+    racers.map(({ api }) => api.spaces.join({ code }).catch(({ message }) => message)),
+  );
+  expect(answers.filter((answer) => /already used/.test(answer))).toHaveLength(39);
+  expect(await rolesIn(owner, spaceId)).toHaveLength(2);
+});
+
+test('expired, used and revoked codes each say so, and a member spends none', async () => {
+  const { spaceId, owner, viewer } = await createFamily(server);
+  const [guest, latecomer] = await times(2, () => server.signUp({ displayName: 'Jean' }));
+  const [expired, used, revoked] = await times(3, () => invite(owner, spaceId));
+  expect(Date.parse(used.expiresAt) - Date.now()).toBeCloseTo(7 * 86_400_000, -6);
+  await server.db
+    .updateTable('invites')
+    .set({ expiresAt: new Date() })
+    .where('id', '=', expired.id)
+    .execute();
+  await owner.api.spaces.revokeInvite({ spaceId, id: revoked.id });
+  expect(await viewer.api.spaces.join(used)).toMatchObject({ role: 'viewer' });
+  expect(await guest.api.spaces.join(used)).toMatchObject({ role: 'editor' });
+
+  for (const [{ code }, reason] of [
+    [expired, 'expired'],
+    [used, 'already used'],
+    [revoked, 'revoked'],
+  ]) {
+    await expect(latecomer.api.spaces.previewInvite({ code })).rejects.toThrow(reason);
+    await expect(latecomer.api.spaces.join({ code })).rejects.toThrow(reason);
+  }
+  expect(await owner.api.spaces.listInvites({ spaceId })).toEqual(
+    expect.arrayContaining([
+      expect.objectContaining({ id: expired.id, status: 'expired' }),
+      { ...used, status: 'used', usedByName: 'Jean' },
+      { ...revoked, status: 'revoked' },
+    ]),
+  );
+});
+
+test('a code is read as people type and paste it', async () => {
+  const [owner, guest] = await times(2, () => server.signUp());
+  const { id } = await invite(owner, (await createSpace(owner)).id);
+  await server.db.updateTable('invites').set({ code: 'K01M1PQ7' }).where('id', '=', id).execute();
+  for (const code of [
+    ' k01m-1pq7 ',
+    'KOIM lPQ7',
+    'K01M–1PQ7.',
+    'Ｋ０１Ｍ１ＰＱ７',
+    `Join me: ${server.url}/join/K01M1PQ7?from=mail`,
+  ])
+    expect(await guest.api.spaces.previewInvite({ code }), code).toMatchObject({ status: 'open' });
+  await expect(guest.api.spaces.join({ code: 'K01M1PQ' })).rejects.toThrow('8 letters and numbers');
+});
+
+test('wrong codes are limited for an account and for an address, and right ones are not counted', async () => {
+  const [owner, guesser, ...household] = await times(7, () => server.signUp());
+  const { code } = await invite(owner, (await createSpace(owner)).id);
+  for (let count = 0; count < 11; count++) await guesser.api.spaces.previewInvite({ code });
+  const guesses = await times(14, () => outcome(guesser.api.spaces.join({ code: 'UUUUUUUU' })));
+  expect(guesses.filter((answer) => answer === 'NOT_FOUND')).toHaveLength(10);
+  expect(await outcome(other.as(guesser).api.spaces.join({ code }))).toBe('TOO_MANY_REQUESTS');
+
+  const address = ownAddress();
+  const apis = household.map(({ accessToken }) =>
+    server.client({ ...address, authorization: `Bearer ${accessToken}` }),
+  );
+  const shared = await times(45, (index) =>
+    outcome(apis[index % 5].spaces.previewInvite({ code: 'UUUUUUUU' })),
+  );
+  expect(shared.filter((answer) => answer === 'TOO_MANY_REQUESTS')).toHaveLength(5);
+});
+
+test('a former owner who is removed loses their tasks, and cannot return with a code that they kept', async () => {
+  const { spaceId, owner, viewer } = await createFamily(server);
+  const kept = await invite(owner, spaceId);
+  await owner.api.funeral.createTask({ spaceId, id: randomUUID(), title: 'Flowers', assigneeId: owner.id });
+  await owner.api.spaces.handOver({ spaceId, userId: viewer.id });
+  expect(await rolesIn(owner, spaceId)).toEqual(['Margaret editor', 'Anna editor', 'David owner']);
+
+  await viewer.api.spaces.removeMember({ spaceId, userId: owner.id });
+  expect((await viewer.api.funeral.get({ spaceId })).tasks).toMatchObject([{ assigneeId: null }]);
+  await expect(owner.api.spaces.join(kept)).rejects.toThrow('revoked');
+});
+
+test('a space always has an owner', async () => {
+  const { spaceId, owner, editor } = await createFamily(server);
+  const herself = { spaceId, userId: owner.id };
+  await expect(owner.api.spaces.changeRole({ ...herself, role: 'viewer' })).rejects.toThrow('needs an owner');
+  await expect(owner.api.spaces.removeMember(herself)).rejects.toThrow('needs an owner');
+  await owner.api.spaces.leave({ spaceId });
+  await expect(editor.api.spaces.leave({ spaceId })).rejects.toThrow('needs an owner');
+  expect(await rolesIn(editor, spaceId)).toEqual(['Anna owner', 'David viewer']);
+});
+
+test('when an owner and the senior editor go together, the next editor inherits; with none, the space goes', async () => {
+  const { spaceId, owner, editor, viewer } = await createFamily(server);
+  const junior = await addMember(owner, spaceId, await server.signUp({ displayName: 'Jean' }), 'editor');
+  const go = ({ id }) => server.db.transaction().execute((trx) => leaveAllSpaces(trx, id));
+  await Promise.all([go(owner), go(editor)]);
+  expect(await rolesIn(viewer, spaceId)).toEqual(['David viewer', 'Jean owner']);
+  await go(junior);
+  expect(await viewer.api.spaces.list()).toEqual([]);
+});
