@@ -6,13 +6,15 @@ import { addMember, createSpace, invite } from '../support/family';
 import { startServer } from '../support/server';
 
 /** The parts of the contract in which every route must be in one of the two lists below. */
-const PARTS = ['spaces', 'funeral'];
+const PARTS = ['spaces', 'funeral', 'files', 'memories', 'memorial'];
 
 const MEMBERS = ['owner', 'editor', 'viewer'];
 const EDITORS = ['owner', 'editor'];
 const OWNER = ['owner'];
 
 const newLine = () => ({ id: randomUUID(), title: 'Flowers' });
+const newMemory = () => ({ id: randomUUID(), text: 'His laugh' });
+const aMemory = ({ relative, spaceId }) => relative.api.memories.add({ spaceId, ...newMemory() });
 const aMember = ({ relative }) => ({ userId: relative.id, role: 'viewer' });
 
 const existing = (create) =>
@@ -49,6 +51,12 @@ const IN_A_SPACE = {
   'funeral.createCost': [EDITORS, newLine],
   'funeral.updateCost': [EDITORS, aCost],
   'funeral.deleteCost': [EDITORS, aCost],
+
+'files.offer': [MEMBERS, () => ({ id: randomUUID(), purpose: 'photo', mime: 'image/jpeg', size: 9 })],
+
+'memories.list': [MEMBERS], 'memories.get': [MEMBERS, aMemory], 'memories.add': [MEMBERS, newMemory], 'memories.update': [EDITORS, aMemory], 'memories.delete': [OWNER, aMemory],
+
+'memorial.get': [MEMBERS], 'memorial.update': [EDITORS, () => ({ version: 0, headline: 'Dad' })], 'memorial.publish': [OWNER, () => ({ version: 0 })], 'memorial.unpublish': [OWNER], 'memorial.acceptMemories': [OWNER, () => ({ acceptsMemories: true })], 'memorial.visitorMemories': [OWNER], 'memorial.approveMemory': [OWNER, () => ({ id: randomUUID(), approved: true })], 'memorial.deleteMemory': [OWNER, () => ({ id: randomUUID() })],
 };
 
 /** Routes that name no space, so no role bears on them. */
