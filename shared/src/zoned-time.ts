@@ -3,7 +3,7 @@ const DAY_MS = 86_400_000;
 /** What the calendar and the clock say in a time zone at an instant. */
 export function wallClock(at: Date, timeZone: string): { day: string; time: string } {
   const digits = '2-digit';
-  const parts = new Intl.DateTimeFormat('en-US', {
+  const written = new Intl.DateTimeFormat('en-US', {
     timeZone,
     hourCycle: 'h23',
     year: 'numeric',
@@ -11,10 +11,8 @@ export function wallClock(at: Date, timeZone: string): { day: string; time: stri
     day: digits,
     hour: digits,
     minute: digits,
-  }).formatToParts(at);
-  const { year, month, day, hour, minute } = Object.fromEntries(
-    parts.map(({ type, value }) => [type, value]),
-  );
+  }).format(at);
+  const [month, day, year, hour, minute] = written.split(/\D+/);
   return { day: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
 }
 

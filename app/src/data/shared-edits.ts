@@ -1,17 +1,19 @@
 import { oneAtATime } from '@grief/shared/in-turn';
 import { useState } from 'react';
 import { useDevice } from '../device/context';
-import { messageOf, type Api } from './api';
-import { useApi } from './app-services';
+import { messageOf } from './api';
 import type { ServerData } from './use-server-data';
 
-export interface Edit<T> {
+/** With a weak signal a request can hang for minutes, and all that time the edit would look saved. */
+const PATIENCE_MS = 20_000;
+
+interface Edit<T> {
   /** The data as it will be. It may be given data that has the change already. */
   show(data: T): T;
-  send(api: Api): Promise<unknown>;
+  send(options: { signal: AbortSignal }): Promise<unknown>;
 }
 
-export interface Editable<T> extends ServerData<T> {
+interface Editable<T> extends ServerData<T> {
   /** Never throws. Gives whether the server took it. */
   edit(edit: Edit<T>): Promise<boolean>;
   /** Why the last edit was taken back. Show it in a `Notice`, since the toast goes. */
@@ -23,7 +25,6 @@ export interface Editable<T> extends ServerData<T> {
  * it answers, so a relative's change arriving meanwhile hides none, and none reaches the offline copy unsaved.
  */
 export function useEdits<T>(source: ServerData<T>): Editable<T> {
-  const api = useApi();
   const { toast, network } = useDevice();
   const [inTurn] = useState(oneAtATime);
   const [waiting, setWaiting] = useState<Edit<T>[]>([]);
@@ -33,7 +34,7 @@ export function useEdits<T>(source: ServerData<T>): Editable<T> {
     setRefusal(undefined);
     setWaiting((all) => [...all, change]);
     try {
-      await inTurn(() => change.send(api));
+      await inTurn(() => change.send({ signal: AbortSignal.timeout(PATIENCE_MS) }));
       await source.mutate((data = source.data) => data && change.show(data));
       return true;
     } catch (error) {

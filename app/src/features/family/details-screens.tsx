@@ -1,6 +1,6 @@
 import { SpaceFields, usualTitle, type Space } from '@grief/shared/contract/spaces';
 import { newId } from '@grief/shared/ids';
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useApi } from '../../data/app-services';
 import { blankPerson, nameOf, usePeople } from '../../data/people';
@@ -74,7 +74,7 @@ export function SpaceDetailsScreen({ route }: ScreenProps<'SpaceDetails'>): Reac
 
 function Details({ space }: { space: Space }): ReactNode {
   const api = useApi();
-  const { goBack } = useNavigation();
+  const { dispatch } = useNavigation();
   const spaces = useSpaces();
   const { mutate } = useSpace(space.id);
   const [from] = useState(() =>
@@ -84,7 +84,7 @@ function Details({ space }: { space: Space }): ReactNode {
   async function save(fields: SpaceFields): Promise<() => void> {
     await mutate(await api.spaces.update({ spaceId: space.id, ...changedFields(from, fields) }));
     void spaces.mutate();
-    return goBack;
+    return () => dispatch(StackActions.popTo('Space', { spaceId: space.id }));
   }
 
   return (

@@ -1,3 +1,5 @@
+import { can } from '@grief/shared/roles';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { NoSpaceYet } from '../../data/space-gate';
@@ -10,6 +12,7 @@ import { Screen } from '../../ui/screen';
 
 export function FamilyScreen(): ReactNode {
   const spaces = useSpaces();
+  const [owned, ...alsoOwned] = spaces.data?.filter(({ role }) => can(role, 'manageMembers')) ?? [];
   return (
     <Screen title="Family" intro="Your journal, letters and conversations are never shared here.">
       <Loaded from={spaces}>
@@ -29,6 +32,8 @@ export function FamilyScreen(): ReactNode {
                     to={{ screen: 'Space', params: { spaceId: space.id } }}
                   />
                 ))}
+              {owned && alsoOwned.length === 0 && (
+<Button kind="main" icon={UserPlus} label="Invite someone" to={{ screen: 'Invite', params: { spaceId: owned.id } }} />)}
               </Stack>
               <Section title="Another space" hint="Each person you remember can have their own.">
                 <Button label="Start a family space" to={{ screen: 'NewSpace' }} />

@@ -53,12 +53,12 @@ function Invitations({ space: { id: spaceId, title } }: { space: Space }): React
       return;
     await invites.edit({
       show: (all) => all.map((each) => (each.id === id ? { ...each, status: 'revoked' } : each)),
-      send: () => api.spaces.revokeInvite({ spaceId, id }),
+      send: (options) => api.spaces.revokeInvite({ spaceId, id }, options),
     });
   }
 
   return (
-    <Screen title={TITLE} intro={`Each invitation lets in one person, and lasts ${INVITE_DAYS} days.`}>
+    <Screen eyebrow={title} title={TITLE} intro={`Each invitation lets in one person, and lasts ${INVITE_DAYS} days.`}>
       <Field
         serif
         label="Who is it for?"

@@ -6,6 +6,7 @@ import { isStale, spreadNews, useHints, type News } from '../../data/live';
 import { useProfile } from '../../data/user-data';
 import { useDevice } from '../../device/context';
 import { followEvents } from './follow-events';
+import { useForgetDeparted } from './forget-departed';
 
 function watchAppState(onChange: () => void): () => void {
   const subscription = AppState.addEventListener('change', onChange);
@@ -24,6 +25,7 @@ export function LiveUpdates(): ReactNode {
   const online = useOnline();
   const showing = useSyncExternalStore(watchAppState, () => AppState.currentState !== 'background');
 
+  useForgetDeparted();
   useHints((news) => void mutate((key) => typeof key === 'string' && isStale(key, news)));
 
   useEffect(() => tabs?.listen(channel, spreadNews), [tabs, channel]);

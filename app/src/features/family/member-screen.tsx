@@ -1,6 +1,6 @@
 import type { GuestRole } from '@grief/shared/contract/spaces';
 import { formatDay, localDay } from '@grief/shared/dates';
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useApi } from '../../data/app-services';
 import { useEdits } from '../../data/shared-edits';
@@ -25,7 +25,7 @@ export function MemberScreen({ route: { params } }: ScreenProps<'Member'>): Reac
 
 function Manage(who: { spaceId: string; userId: string }): ReactNode {
   const api = useApi();
-  const { goBack } = useNavigation();
+  const { dispatch } = useNavigation();
   const { data: space, edit, refusal, mutate } = useEdits(useSpace(who.spaceId));
   const member = space?.members.find(({ userId }) => userId === who.userId);
   if (!member)
@@ -41,13 +41,13 @@ function Manage(who: { spaceId: string; userId: string }): ReactNode {
         ...shown,
         members: shown.members.map((each) => (each.userId === who.userId ? { ...each, role } : each)),
       }),
-      send: () => api.spaces.changeRole({ ...who, role }),
+      send: (options) => api.spaces.changeRole({ ...who, role }, options),
     });
   }
 
   function finish(): void {
     void mutate();
-    goBack();
+    dispatch(StackActions.popTo('Space', { spaceId: who.spaceId }));
   }
 
   return (

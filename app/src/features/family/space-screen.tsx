@@ -1,14 +1,14 @@
 import type { Space } from '@grief/shared/contract/spaces';
+import { datesOf } from '@grief/shared/life-dates';
 import { can } from '@grief/shared/roles';
+import BookHeart from 'lucide-react-native/icons/book-heart';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Flower2 from 'lucide-react-native/icons/flower-2';
 import FolderLock from 'lucide-react-native/icons/folder-lock';
 import Images from 'lucide-react-native/icons/images';
 import Pencil from 'lucide-react-native/icons/pencil';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { datesOf } from '../../data/people';
 import { Portrait } from '../../data/portrait';
 import { WithSpace } from '../../data/space-gate';
 import type { ScreenProps } from '../../routes';
@@ -16,8 +16,9 @@ import { Button } from '../../ui/button';
 import { Card, Row } from '../../ui/card';
 import { IconBadge } from '../../ui/icon';
 import { Section, Stack } from '../../ui/layout';
-import { Frame, Title, usePageMargins } from '../../ui/screen';
-import { useIsWide } from '../../ui/theme';
+import { Frame, usePageMargins } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { useIsWide, useTheme } from '../../ui/theme';
 import { MemberList } from './member-list';
 import { WaysOut } from './ways-out';
 
@@ -26,6 +27,25 @@ export function SpaceScreen({ route }: ScreenProps<'Space'>): ReactNode {
     <WithSpace spaceId={route.params.spaceId} title="Family space">
       {(space) => <Hub space={space} />}
     </WithSpace>
+  );
+}
+
+function Heading({ space }: { space: Space }): ReactNode {
+  const wide = useIsWide();
+  // At the title's size, very large text would break "Remembering" across two lines.
+  const roomy = useTheme().textScale < 1.4;
+  const dates = datesOf(space);
+  return (
+    <Card tone="memory" style={[{ gap: 16, paddingVertical: 24 }, wide && { flexDirection: 'row', alignItems: 'center', gap: 32, paddingHorizontal: 32 }]}>
+      <Portrait name={space.name} photoId={space.photoId} size={wide ? 144 : 96} />
+      <Stack gap={8} style={wide && { flex: 1 }}>
+        <Text variant={roomy ? 'title' : 'name'} level={1}>{space.title}</Text>
+        {dates ? <Text color="textSoft">{dates}</Text> : null}
+        {can(space.role, 'manageSpace') && (
+          <Button kind="quiet" icon={Pencil} label="Edit name, dates or photo" to={{ screen: 'SpaceDetails', params: { spaceId: space.id } }} style={{ marginBottom: -8 }} />
+        )}
+      </Stack>
+    </Card>
   );
 }
 
@@ -38,26 +58,7 @@ function Hub({ space }: { space: Space }): ReactNode {
       <ScrollView
         contentContainerStyle={[usePageMargins(true), { gap: 24, paddingTop: 8, paddingBottom: 48 }]}
       >
-        <Card
-          tone="memory"
-          style={[
-            { gap: 16, paddingVertical: 24 },
-            wide && { flexDirection: 'row', alignItems: 'center', gap: 32, paddingHorizontal: 32 },
-          ]}
-        >
-          <Portrait name={space.name} photoId={space.photoId} size={wide ? 128 : 96} />
-          <Stack style={half}>
-            <Title title={space.title} intro={datesOf(space)} />
-          </Stack>
-          {can(space.role, 'manageSpace') && (
-            <Button
-              kind="quiet"
-              icon={Pencil}
-              label="Edit name, dates or photo"
-              to={{ screen: 'SpaceDetails', params }}
-            />
-          )}
-        </Card>
+        <Heading space={space} />
 
         <Stack gap={24} style={wide && { flexDirection: 'row' }}>
           <Stack style={half}>
@@ -77,7 +78,7 @@ function Hub({ space }: { space: Space }): ReactNode {
               <Row
                 title="Memorial page"
                 hint="A tribute to share with others"
-                leading={<IconBadge glyph={Flower2} tone="memory" />}
+                leading={<IconBadge glyph={BookHeart} tone="memory" />}
                 to={{ screen: 'Memorial', params }}
               />
               <Row

@@ -7,7 +7,7 @@ import { useLeaveGuard } from '../../ui/use-leave-guard';
 import type { PlanEdit } from './edits';
 import type { Planning } from './planning';
 
-interface Props<Values> extends Pick<Planning, 'edit' | 'refusal'> {
+interface Props<Values> extends Pick<Planning, 'edit' | 'refusal' | 'backToPlan'> {
   form: {
     formState: { isDirty: boolean };
     handleSubmit(onValid: (values: Values) => Promise<void>): () => Promise<unknown>;
@@ -18,10 +18,10 @@ interface Props<Values> extends Pick<Planning, 'edit' | 'refusal'> {
 }
 
 /** The foot of a form in the plan. The form stays, with its words, until the server has taken them. */
-export function FormButtons<Values>({ form, toEdit, removal, edit, refusal }: Props<Values>): ReactNode {
+export function FormButtons<Values>({ form, toEdit, removal, edit, refusal, backToPlan }: Props<Values>): ReactNode {
   const confirm = useConfirm();
   const leave = useLeaveGuard(form.formState.isDirty);
-  const send = useAction(async (change: PlanEdit) => (await edit(change)) && leave());
+  const send = useAction(async (change: PlanEdit) => (await edit(change)) && leave(backToPlan));
 
   async function remove(noun: string, change: PlanEdit): Promise<void> {
     const question = { title: `Delete this ${noun}?`, text: 'It will go from the plan for everyone.' };

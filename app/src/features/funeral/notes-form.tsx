@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useAction } from '../../data/use-action';
 import { useKept } from '../../data/use-kept';
@@ -25,8 +24,7 @@ function together(theirs: string, mine: string): string {
   return [theirs, ...mine.split('\n').filter((line) => !known.has(line))].join('\n').trim();
 }
 
-export function NotesForm({ space, plan, edit, refusal }: Planning): ReactNode {
-  const { goBack } = useNavigation();
+export function NotesForm({ space, plan, edit, refusal, backToPlan }: Planning): ReactNode {
   const confirm = useConfirm();
   const [draft, keep, loaded] = useKept<Draft>(`spaces/${space.id}/notes`);
   const { notes, notesVersion } = draft ?? plan;
@@ -35,7 +33,7 @@ export function NotesForm({ space, plan, edit, refusal }: Planning): ReactNode {
   const save = useAction(async (version: number) => {
     if (!(await edit(saveNotes(notes, version)))) return;
     keep(undefined);
-    goBack();
+    backToPlan();
   });
 
   async function discard(): Promise<void> {

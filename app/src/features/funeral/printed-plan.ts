@@ -7,7 +7,7 @@ import { paper } from '../../ui/paper';
 import { PALETTES } from '../../ui/tokens';
 import { formatMoney } from './money';
 import { againstBudget, totalsOf } from './totals';
-import { assigneeOf, clockTime, fullDay, shortDay, STATUSES } from './words';
+import { assigneeOf, timeOfDay, fullDay, shortDay, STATUSES } from './words';
 
 const { line, outline, textSoft } = PALETTES.light;
 
@@ -58,7 +58,7 @@ const STYLES = html`<style>
 function service({ date, time, timeZone, venue, officiant }: Plan): Html {
   const facts = {
     Date: date ? fullDay(date) : 'Not yet decided',
-    Time: time && `${clockTime(time)}, ${placeOfZone(timeZone)} time`,
+    Time: time && `${timeOfDay(time)}, ${placeOfZone(timeZone)} time`,
     Venue: venue,
     'Led by': officiant,
   };

@@ -13,7 +13,7 @@ import { Icon, type Glyph } from '../../ui/icon';
 import { Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import type { Planning } from './planning';
-import { clockTime, fullDay, howSoon, ownTime } from './words';
+import { timeOfDay, fullDay, howSoon, ownTime } from './words';
 
 function Fact({ icon, text }: { icon: Glyph; text: string | null | undefined }): ReactNode {
   if (!text) return null;
@@ -46,7 +46,7 @@ export function ServiceCard({ space, plan, mayEdit }: Planning): ReactNode {
           {date ? fullDay(date) : 'No date yet'}
         </Text>
       </Stack>
-      <Fact icon={Clock} text={time && clockTime(time) + (own ? ` ${placeOfZone(timeZone)} time` : '')} />
+      <Fact icon={Clock} text={time && timeOfDay(time) + (own ? ` ${placeOfZone(timeZone)} time` : '')} />
       <Fact icon={Globe} text={own} />
       <Fact icon={MapPin} text={venue} />
       <Fact icon={UserRound} text={officiant && `Led by ${officiant}`} />

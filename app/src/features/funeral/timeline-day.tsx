@@ -1,6 +1,6 @@
 import type { Task } from '@grief/shared/contract/funeral';
 import type { ReactNode } from 'react';
-import { View, type TextStyle } from 'react-native';
+import { StyleSheet, View, type TextStyle } from 'react-native';
 import { Tappable } from '../../ui/tappable';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
@@ -78,17 +78,14 @@ export function TimelineDay({ day, today, serviceDay, tasks, chosen, onChoose }:
       aria-checked={chosen}
       aria-label={spoken.filter(Boolean).join(', ')}
       onPress={onChoose}
-      style={[
-        {
+      style={{
           flex: 1,
           minHeight: 64,
           alignItems: 'center',
           paddingVertical: 4,
           gap: 4,
           borderRadius: RADIUS.control,
-        },
-        chosen && { backgroundColor: colors.primarySoft },
-      ]}
+        }}
     >
       {/* One length of the band that runs from today to the service. */}
       {onTheWay && (
@@ -99,12 +96,15 @@ export function TimelineDay({ day, today, serviceDay, tasks, chosen, onChoose }:
           ]}
         />
       )}
+      {chosen && (
+        <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.primarySoft, borderRadius: RADIUS.control }, { borderWidth: 1, borderColor: colors.primary }]} />
+      )}
       <Bead isToday={isToday} isService={isService}>
         <Text
           variant={isToday || isService || tasks.length > 0 ? 'label' : 'body'}
           color={isService ? 'surface' : tasks.length > 0 ? 'text' : 'textSoft'}
           allowFontScaling={false}
-          style={[numerals, chosen && { textDecorationLine: 'underline' }]}
+          style={numerals}
         >
           {Number(day.slice(8))}
         </Text>

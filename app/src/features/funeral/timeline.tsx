@@ -59,7 +59,7 @@ export function Timeline(planning: Planning): ReactNode {
           {weeks.map((week, index) => (
             <Fragment key={week.days[0]}>
               {week.skipped > 0 && (
-                <Text variant="small" color="textSoft" style={{ textAlign: 'center', paddingBottom: 12 }}>
+                <Text variant="small" color="textSoft" style={{ textAlign: 'center', paddingVertical: 12 }}>
                   · · · {week.skipped} weeks with nothing due · · ·
                 </Text>
               )}

@@ -2,6 +2,7 @@ import type { Plan, Task } from '@grief/shared/contract/funeral';
 import type { Member } from '@grief/shared/contract/spaces';
 import { daysBetween, formatDay } from '@grief/shared/dates';
 import { instantOf, wallClock } from '@grief/shared/zoned-time';
+import { dayName } from '../../data/day-name';
 
 export const STATUSES: Record<Task['status'], string> = { todo: 'To do', doing: 'Doing', done: 'Done' };
 
@@ -15,7 +16,7 @@ export function shortDay(day: string, today: string): string {
   return formatDay(day, { weekday: 'short', day: 'numeric', month: 'short', year });
 }
 
-export function clockTime(time: string): string {
+export function timeOfDay(time: string): string {
   return new Date(`2000-01-01T${time}:00Z`).toLocaleTimeString(undefined, {
     hour: 'numeric',
     minute: '2-digit',
@@ -35,8 +36,8 @@ export function ownTime({ date, time, timeZone }: Plan, readerZone: string): str
   const own = wallClock(instantOf(date, time, timeZone), readerZone);
   if (own.day === date && own.time === time) return undefined;
   const otherDay =
-    own.day === date ? '' : ` on ${formatDay(own.day, { weekday: 'long', day: 'numeric', month: 'long' })}`;
-  return `${clockTime(own.time)}${otherDay} where you are`;
+    own.day === date ? '' : ` on ${dayName(own.day)}`;
+  return `${timeOfDay(own.time)}${otherDay} where you are`;
 }
 
 export function assigneeOf({ assigneeId }: Task, members: Member[]): string | undefined {
