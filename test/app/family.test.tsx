@@ -19,6 +19,11 @@ test('someone with no Person starts a space, invites a relative and manages them
   await anna.api.spaces.join({ code: device.share.mock.calls[0][0] });
   await press('Done');
   await screen.findByText('Used by Anna');
+  await press('Create invitation');
+  await press('Done');
+  await press(/^Revoke:/);
+  await press('Revoke it');
+  await screen.findByText('Revoked');
   await press('Back');
 
   await press('Manage Anna');
@@ -44,6 +49,8 @@ test('an editor plans the funeral and prints the plan', async () => {
   await type('Budget', '£4k');
   await press('Save');
 
+  await press('Start with the usual tasks');
+  await screen.findByText('0 of 7 done');
   await press('Add a task');
   await type('What needs doing?', 'Order the flowers');
   await press('Save');

@@ -52,11 +52,22 @@ const IN_A_SPACE = {
   'funeral.updateCost': [EDITORS, aCost],
   'funeral.deleteCost': [EDITORS, aCost],
 
-'files.offer': [MEMBERS, () => ({ id: randomUUID(), purpose: 'photo', mime: 'image/jpeg', size: 9 })],
+  'files.offer': [MEMBERS, () => ({ id: randomUUID(), purpose: 'photo', mime: 'image/jpeg', size: 9 })],
 
-'memories.list': [MEMBERS], 'memories.get': [MEMBERS, aMemory], 'memories.add': [MEMBERS, newMemory], 'memories.update': [EDITORS, aMemory], 'memories.delete': [OWNER, aMemory],
+  'memories.list': [MEMBERS],
+  'memories.get': [MEMBERS, aMemory],
+  'memories.add': [MEMBERS, newMemory],
+  'memories.update': [EDITORS, aMemory],
+  'memories.delete': [OWNER, aMemory],
 
-'memorial.get': [MEMBERS], 'memorial.update': [EDITORS, () => ({ version: 0, headline: 'Dad' })], 'memorial.publish': [OWNER, () => ({ version: 0 })], 'memorial.unpublish': [OWNER], 'memorial.acceptMemories': [OWNER, () => ({ acceptsMemories: true })], 'memorial.visitorMemories': [OWNER], 'memorial.approveMemory': [OWNER, () => ({ id: randomUUID(), approved: true })], 'memorial.deleteMemory': [OWNER, () => ({ id: randomUUID() })],
+  'memorial.get': [MEMBERS],
+  'memorial.update': [EDITORS, () => ({ version: 0, headline: 'Dad' })],
+  'memorial.publish': [OWNER, () => ({ version: 0 })],
+  'memorial.unpublish': [OWNER],
+  'memorial.acceptMemories': [OWNER, () => ({ acceptsMemories: true })],
+  'memorial.visitorMemories': [OWNER],
+  'memorial.approveMemory': [OWNER, () => ({ id: randomUUID(), approved: true })],
+  'memorial.deleteMemory': [OWNER, () => ({ id: randomUUID() })],
 };
 
 /** Routes that name no space, so no role bears on them. */

@@ -3,6 +3,7 @@ import { leaveAllSpaces } from '@grief/server/core/memberships';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { ownAddress } from '../support/clients';
 import { addMember, createFamily, createSpace, invite } from '../support/family';
+import { uploadPhoto } from '../support/files';
 import { startServer } from '../support/server';
 
 let server, other;
@@ -32,6 +33,17 @@ test("creating a space again changes nothing, and its id opens nobody else's", a
   expect(await owner.api.spaces.update({ spaceId: space.id, name: '' })).toMatchObject({
     title: 'Our family space',
   });
+});
+
+test("members see the space's own copy of the portrait, and never the private one", async () => {
+  const [owner, viewer] = await times(2, () => server.signUp());
+  const privateId = await uploadPhoto(owner);
+  const { id: spaceId, photoId } = await createSpace(owner, { photoId: privateId });
+  await addMember(owner, spaceId, viewer, 'viewer');
+  const statusOf = async (id) => (await viewer.fetch(`/api/photos/${id}/full`, { method: 'HEAD' })).status;
+  expect([await statusOf(photoId), await statusOf(privateId)]).toEqual([200, 404]);
+  expect(await owner.api.spaces.update({ spaceId, name: 'Thomas' })).toMatchObject({ photoId });
+  expect(await owner.api.spaces.update({ spaceId, photoId: null })).toMatchObject({ photoId: null });
 });
 
 test('of 40 people who redeem one invitation on two processes, one joins; previews spend nothing', async () => {

@@ -32,8 +32,14 @@ export function FamilyScreen(): ReactNode {
                     to={{ screen: 'Space', params: { spaceId: space.id } }}
                   />
                 ))}
-              {owned && alsoOwned.length === 0 && (
-<Button kind="main" icon={UserPlus} label="Invite someone" to={{ screen: 'Invite', params: { spaceId: owned.id } }} />)}
+                {owned && alsoOwned.length === 0 && (
+                  <Button
+                    kind="main"
+                    icon={UserPlus}
+                    label="Invite someone"
+                    to={{ screen: 'Invite', params: { spaceId: owned.id } }}
+                  />
+                )}
               </Stack>
               <Section title="Another space" hint="Each person you remember can have their own.">
                 <Button label="Start a family space" to={{ screen: 'NewSpace' }} />

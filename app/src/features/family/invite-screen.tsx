@@ -58,7 +58,11 @@ function Invitations({ space: { id: spaceId, title } }: { space: Space }): React
   }
 
   return (
-    <Screen eyebrow={title} title={TITLE} intro={`Each invitation lets in one person, and lasts ${INVITE_DAYS} days.`}>
+    <Screen
+      eyebrow={title}
+      title={TITLE}
+      intro={`Each invitation lets in one person, and lasts ${INVITE_DAYS} days.`}
+    >
       <Field
         serif
         label="Who is it for?"

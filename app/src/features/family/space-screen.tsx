@@ -36,13 +36,27 @@ function Heading({ space }: { space: Space }): ReactNode {
   const roomy = useTheme().textScale < 1.4;
   const dates = datesOf(space);
   return (
-    <Card tone="memory" style={[{ gap: 16, paddingVertical: 24 }, wide && { flexDirection: 'row', alignItems: 'center', gap: 32, paddingHorizontal: 32 }]}>
+    <Card
+      tone="memory"
+      style={[
+        { gap: 16, paddingVertical: 24 },
+        wide && { flexDirection: 'row', alignItems: 'center', gap: 32, paddingHorizontal: 32 },
+      ]}
+    >
       <Portrait name={space.name} photoId={space.photoId} size={wide ? 144 : 96} />
       <Stack gap={8} style={wide && { flex: 1 }}>
-        <Text variant={roomy ? 'title' : 'name'} level={1}>{space.title}</Text>
+        <Text variant={roomy ? 'title' : 'name'} level={1}>
+          {space.title}
+        </Text>
         {dates ? <Text color="textSoft">{dates}</Text> : null}
         {can(space.role, 'manageSpace') && (
-          <Button kind="quiet" icon={Pencil} label="Edit name, dates or photo" to={{ screen: 'SpaceDetails', params: { spaceId: space.id } }} style={{ marginBottom: -8 }} />
+          <Button
+            kind="quiet"
+            icon={Pencil}
+            label="Edit name, dates or photo"
+            to={{ screen: 'SpaceDetails', params: { spaceId: space.id } }}
+            style={{ marginBottom: -8 }}
+          />
         )}
       </Stack>
     </Card>

@@ -18,7 +18,14 @@ interface Props<Values> extends Pick<Planning, 'edit' | 'refusal' | 'backToPlan'
 }
 
 /** The foot of a form in the plan. The form stays, with its words, until the server has taken them. */
-export function FormButtons<Values>({ form, toEdit, removal, edit, refusal, backToPlan }: Props<Values>): ReactNode {
+export function FormButtons<Values>({
+  form,
+  toEdit,
+  removal,
+  edit,
+  refusal,
+  backToPlan,
+}: Props<Values>): ReactNode {
   const confirm = useConfirm();
   const leave = useLeaveGuard(form.formState.isDirty);
   const send = useAction(async (change: PlanEdit) => (await edit(change)) && leave(backToPlan));

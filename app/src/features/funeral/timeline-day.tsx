@@ -79,13 +79,13 @@ export function TimelineDay({ day, today, serviceDay, tasks, chosen, onChoose }:
       aria-label={spoken.filter(Boolean).join(', ')}
       onPress={onChoose}
       style={{
-          flex: 1,
-          minHeight: 64,
-          alignItems: 'center',
-          paddingVertical: 4,
-          gap: 4,
-          borderRadius: RADIUS.control,
-        }}
+        flex: 1,
+        minHeight: 64,
+        alignItems: 'center',
+        paddingVertical: 4,
+        gap: 4,
+        borderRadius: RADIUS.control,
+      }}
     >
       {/* One length of the band that runs from today to the service. */}
       {onTheWay && (
@@ -97,7 +97,13 @@ export function TimelineDay({ day, today, serviceDay, tasks, chosen, onChoose }:
         />
       )}
       {chosen && (
-        <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.primarySoft, borderRadius: RADIUS.control }, { borderWidth: 1, borderColor: colors.primary }]} />
+        <View
+          style={[
+            StyleSheet.absoluteFill,
+            { backgroundColor: colors.primarySoft, borderRadius: RADIUS.control },
+            { borderWidth: 1, borderColor: colors.primary },
+          ]}
+        />
       )}
       <Bead isToday={isToday} isService={isService}>
         <Text

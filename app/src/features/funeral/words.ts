@@ -35,8 +35,7 @@ export function ownTime({ date, time, timeZone }: Plan, readerZone: string): str
   if (!date || !time) return undefined;
   const own = wallClock(instantOf(date, time, timeZone), readerZone);
   if (own.day === date && own.time === time) return undefined;
-  const otherDay =
-    own.day === date ? '' : ` on ${dayName(own.day)}`;
+  const otherDay = own.day === date ? '' : ` on ${dayName(own.day)}`;
   return `${timeOfDay(own.time)}${otherDay} where you are`;
 }
 
