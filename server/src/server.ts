@@ -18,6 +18,9 @@ import { migrate } from './db/migrate';
 import { plugins } from './features';
 import type { Ports } from './ports';
 
+/** How long requests have to finish once the server is stopping. */
+const CLOSING_MS = 5000;
+
 export interface Server {
   http: FastifyInstance;
   services: Services;
@@ -75,8 +78,11 @@ export async function createServer(config: Config, ports: Ports, log: Logger): P
   await jobs.start();
 
   async function close(): Promise<void> {
+    // A browser may open a connection and never use it, which would otherwise be waited for.
+    const cutOff = setTimeout(() => http.server.closeAllConnections(), CLOSING_MS);
     // Open streams would keep the listener from closing, so they are ended alongside it.
     await Promise.all([http.close(), services.events.close(), services.ai.close()]);
+    clearTimeout(cutOff);
     await jobs.stop();
     await db.destroy();
   }

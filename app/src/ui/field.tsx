@@ -5,6 +5,8 @@ import { Text } from './text';
 import { useTheme } from './theme';
 import { RADIUS, TARGET } from './tokens';
 
+const BORDERS = 2;
+
 export interface Labels {
   label: string;
   hint?: string;
@@ -53,7 +55,8 @@ export function Field({ label, hint, error, serif, style, ...input }: FieldProps
         accessibilityHint={hint}
         keyboardAppearance={scheme}
         placeholderTextColor={colors.textSoft}
-        onContentSizeChange={({ nativeEvent }) => setContentHeight(nativeEvent.contentSize.height)}
+        // It only grows: a browser reports the box's own height as its content's, so following that down never settles.
+onContentSizeChange={({ nativeEvent: { contentSize } }) => setContentHeight((height) => Math.max(height, contentSize.height + BORDERS))}
         {...input}
         style={[
           type(serif ? 'excerpt' : 'body'),
