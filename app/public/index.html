@@ -11,6 +11,8 @@
       name="description"
       content="A quiet place to write, talk, remember and plan after someone has died."
     />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
     <title>Grief Support Companion</title>
     <style>
       /* The page's colour before the app has loaded, so that nothing flashes white at night. */

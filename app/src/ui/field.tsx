@@ -56,7 +56,9 @@ export function Field({ label, hint, error, serif, style, ...input }: FieldProps
         keyboardAppearance={scheme}
         placeholderTextColor={colors.textSoft}
         // It only grows: a browser reports the box's own height as its content's, so following that down never settles.
-onContentSizeChange={({ nativeEvent: { contentSize } }) => setContentHeight((height) => Math.max(height, contentSize.height + BORDERS))}
+        onContentSizeChange={({ nativeEvent: { contentSize } }) =>
+          setContentHeight((height) => Math.max(height, contentSize.height + BORDERS))
+        }
         {...input}
         style={[
           type(serif ? 'excerpt' : 'body'),
