@@ -15,7 +15,7 @@ function toRefusal(error: FastifyError, request: FastifyRequest): ORPCError<stri
 /** Answers a failure outside the contract's routes just as one inside them would be answered. */
 export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
   const refusal = toRefusal(error, request);
-  const status = STATUSES[refusal.code] ?? 500;
+  const status = error.statusCode ?? STATUSES[refusal.code] ?? 500;
   if (status === 500)
     request.log.error({ route: request.routeOptions.url, ...describeError(error) }, 'a request failed');
   return reply.code(status).type('application/json').send(refusal.toJSON());
