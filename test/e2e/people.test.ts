@@ -1,4 +1,6 @@
+import { GARDEN_JPEG } from '../support/files';
 import { checkScreen, expect, test } from './fixtures';
+import { choosePhotos, expectDrawn } from './photos';
 
 test('a date of death saved three times in Los Angeles, with the server in Tokyo, stays put', async ({
   server,
@@ -49,4 +51,26 @@ test('a baby needs no name, and may be born and die on one day', async ({ server
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByRole('link', { name: 'My baby 2 March 2026', exact: true })).toBeVisible();
   await checkScreen(page, 'people');
+});
+
+test('a portrait that could not be sent is tried again, and shows on another device', async ({
+  server,
+  open,
+}) => {
+  const user = await server.signUp();
+  const page = await open(user, '/people');
+  await page.getByRole('link', { name: 'Add someone' }).click();
+  await page.getByRole('textbox', { name: 'Their name' }).fill('Tom');
+  await page.context().setOffline(true);
+  await choosePhotos(page, 'Choose a photo', GARDEN_JPEG);
+  await expect(page.getByRole('alert')).toContainText("You're offline");
+  await page.context().setOffline(false);
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expectDrawn(page.locator('img'), [400]);
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  const synced = server.db.selectFrom('records').where('userId', '=', user.id).where('kind', '=', 'person');
+  await expect.poll(() => synced.select('id').execute()).toHaveLength(1);
+  const laptop = await open(user, '/people');
+  await expectDrawn(laptop.getByRole('link', { name: 'Tom' }).locator('img'), [400]);
 });

@@ -25,6 +25,7 @@ export function PhotoButtons({ label, most = 1, onPhotos, children }: Props): Re
   const [opened, setOpened] = useState<number>();
 
   const pick = useAction(async (open: () => Promise<ChosenPhoto[] | 'refused'>) => {
+    if (most < 1) throw new PlainError('There is no room for more photos here. Please remove one first.');
     const chosen = await open();
     if (chosen === 'refused')
       throw new PlainError(

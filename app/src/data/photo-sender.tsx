@@ -26,22 +26,27 @@ export function PhotoSender({ spaceId, onSent, onBusy, ...buttons }: Props): Rea
   const session = useSession();
   const unsent = useRef<{ id: string; bytes: Bytes }[]>([]);
   const [done, setDone] = useState(0);
-  // The user goes on typing meanwhile, so each photo must join the form as it is by then.
-  const latest = useRef(onSent);
-  useEffect(() => void (latest.current = onSent));
+  // The user goes on typing meanwhile, so each photo must join the form as it is by then, if it is still open.
+  const form = useRef<Props['onSent']>(null);
+  useEffect(() => {
+    form.current = onSent;
+    return () => void (form.current = null);
+  });
 
   const send = useAction(async () => {
-    const batch = unsent.current;
-    for (const [index, { id, bytes }] of batch.entries()) {
+    for (let sent = 0; unsent.current[0] && form.current; sent++) {
+      const { id, bytes } = unsent.current[0];
       const file = {
         id,
         purpose: spaceId ? 'photo' : 'portrait',
         spaceId: spaceId ?? null,
         mime: 'image/jpeg',
       } as const;
-      await sendFile(device, session, file, bytes, (part) => setDone((index + part) / batch.length));
-      unsent.current = batch.slice(index + 1);
-      latest.current(id);
+      await sendFile(device, session, file, bytes, (part) =>
+        setDone((sent + part) / (sent + unsent.current.length)),
+      );
+      unsent.current.shift();
+      form.current?.(id);
     }
   });
   useEffect(() => {
@@ -50,7 +55,9 @@ export function PhotoSender({ spaceId, onSent, onBusy, ...buttons }: Props): Rea
   }, [onBusy, send.busy]);
 
   function begin(photos: Bytes[]): Promise<void> {
-    unsent.current = photos.map((bytes) => ({ id: newId(), bytes }));
+    // Choosing again after a failure replaces what failed.
+    if (send.error) unsent.current = [];
+    unsent.current.push(...photos.map((bytes) => ({ id: newId(), bytes })));
     return send.run();
   }
 

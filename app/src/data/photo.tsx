@@ -27,7 +27,7 @@ export function Picture({
   fit = 'cover',
   style,
   children,
-}: Frame & { load(): Promise<Bytes>; mime: string }): ReactNode {
+}: Frame & { load(): Promise<Bytes | undefined>; mime: string }): ReactNode {
   const { pictureUri, network } = useDevice();
   const [shown, setShown] = useState<{ load: unknown; uri: string }>();
 

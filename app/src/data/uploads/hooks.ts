@@ -28,7 +28,7 @@ function useQueue<Details>(kind: UploadKind<Details>): UploadQueue<Details> {
 /** What is waiting to be sent, oldest first. */
 export function useUploads<Details>(
   kind: UploadKind<Details>,
-): Pick<UploadQueue<Details>, 'add' | 'retry' | 'discard'> & { uploads: Upload<Details>[] } {
+): UploadQueue<Details> & { uploads: Upload<Details>[] } {
   const queue = useQueue(kind);
   useEffect(() => void queue.reload(), [queue]);
   return { ...queue, uploads: useSignal(queue) };

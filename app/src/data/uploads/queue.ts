@@ -39,6 +39,7 @@ export interface UploadQueue<Details> extends Omit<Signal<Upload<Details>[]>, 's
   /** Sends all that is waiting, oldest first. One that fails does not hold up the rest. Never throws. */
   retry(): Promise<void>;
   discard(id: string): Promise<void>;
+  bytesOf(id: string): Promise<Bytes | undefined>;
   /** Reads the queue again, for when another tab has changed it. */
   reload(): Promise<void>;
 }
@@ -62,6 +63,9 @@ export function createUploadQueue<Details>(
   let waiting: Waiting<Details>[] = [];
 
   const show = (): void => uploads.set(waiting.map((upload) => ({ ...upload, ...attempts.get(upload.id) })));
+
+  const bytesOf = (id: string): Promise<Bytes | undefined> =>
+    database.read((reader) => reader.get('bytes', keyOf(id)));
 
   function note(id: string, attempt: Attempt): void {
     attempts.set(id, attempt);
@@ -91,7 +95,7 @@ export function createUploadQueue<Details>(
 
   async function send({ id, file, details }: Waiting<Details>): Promise<void> {
     note(id, { progress: 0 });
-    const bytes = await database.read((reader) => reader.get<Bytes>('bytes', keyOf(id)));
+    const bytes = await bytesOf(id);
     if (file && bytes && isWanted(id))
       await sendFile(device, session, file, bytes, (progress) => note(id, { progress }));
     if (!isWanted(id)) return;
@@ -118,6 +122,7 @@ export function createUploadQueue<Details>(
     subscribe: uploads.subscribe,
     retry,
     discard,
+    bytesOf,
     reload: () => reload().catch(() => undefined),
     async add(upload, bytes) {
       const storing = database.write(async (writer) => {

@@ -1,5 +1,13 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { trimPhotos } from '../../data/photo-cache';
+import { useResumeUploads } from '../../data/uploads/hooks';
+import { useUserData } from '../../data/user-data';
+import { MEMORY_UPLOADS } from './uploads';
 
 export function UploadRunner(): ReactNode {
+  const { database } = useUserData();
+  useResumeUploads(MEMORY_UPLOADS);
+  // If this fails, it is tried again the next time that the app opens.
+  useEffect(() => void trimPhotos(database).catch(() => undefined), [database]);
   return null;
 }

@@ -1,7 +1,8 @@
+import { datesOf } from '@grief/shared/life-dates';
 import Heart from 'lucide-react-native/icons/heart';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { datesOf, nameOf, usePeople } from '../../data/people';
+import { nameOf, usePeople } from '../../data/people';
 import { Portrait } from '../../data/portrait';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/card';

@@ -3,7 +3,7 @@ import { Id } from '@grief/shared/text';
 import type { FastifyInstance } from 'fastify';
 import * as z from 'zod';
 import { roleIn } from '../../core/access';
-import { missingFile, refuseAsApi, sendFile } from '../../core/files';
+import { missingFile, sendFile } from '../../core/files';
 import { folderOf, removeFolder } from '../../core/files-volume';
 import { identify } from '../../core/procedures';
 import type { Services } from '../../core/services';
@@ -11,8 +11,6 @@ import type { Db } from '../../db/connect';
 import { receive } from './receive';
 import { sweepFiles } from './sweep';
 import { readUploadToken } from './upload-tokens';
-
-const SILENCE_MS = 120_000;
 
 const PhotoAddress = z.object({ id: Id, size: PhotoSize });
 
@@ -24,13 +22,12 @@ async function maySee(db: Db, userId: string, id: string): Promise<boolean> {
 }
 
 export function filesPlugin(http: FastifyInstance, services: Services): void {
-  const { jobs, config, db, log } = services;
+  const { jobs, config, db } = services;
   jobs.hourly('sweep-files', () => sweepFiles(services));
   jobs.handle('remove-files', async ({ names }: { names: string[] }) => {
     for (const name of names) await removeFolder(folderOf(config, name));
   });
 
-  refuseAsApi(http, log);
   // The body is streamed to disk, whatever it says that it is.
   http.removeAllContentTypeParsers();
   http.addContentTypeParser('*', (_request, _body, done) => done(null));
@@ -38,7 +35,6 @@ export function filesPlugin(http: FastifyInstance, services: Services): void {
   http.put('/api/files', async (request, reply) => {
     const { user } = await identify(services, request);
     const offer = await readUploadToken(services, user.id, String(request.headers[UPLOAD_TOKEN_HEADER]));
-    reply.raw.setTimeout(SILENCE_MS);
     await receive(services, user.id, offer, request.raw).catch((error: unknown) => {
       // Whatever is still on its way is not wanted.
       reply.header('connection', 'close');

@@ -11,11 +11,16 @@ import type { Services } from '../../core/services';
 import { admit } from './admit';
 import { encodePhoto } from './encode-photo';
 
-/** Passes a body on, and stops at the first byte too many. */
+const SILENCE_MS = 120_000;
+
+/** Passes a body on, and stops at the first byte too many or when the sender falls silent. */
 async function* exactly(size: number, body: Readable): AsyncGenerator<Buffer> {
   let received = 0;
+  const silence = setTimeout(() => body.destroy(), SILENCE_MS).unref();
+  body.once('close', () => clearTimeout(silence));
   // The request stays open, so that the refusal can be sent.
   for await (const chunk of body.iterator({ destroyOnReturn: false })) {
+    silence.refresh();
     received += chunk.length;
     if (received > size) break;
     yield chunk;

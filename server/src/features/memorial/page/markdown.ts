@@ -1,6 +1,9 @@
 import { html, type Html } from '@grief/shared/html';
 import { Lexer, type MarkedToken, type Token } from 'marked';
 
+/** The parser's time grows with the square of these, and no life story needs more. */
+const MOST_MARKS = 300;
+
 /** Only the elements named here can be made. All else, HTML and images included, shows as it was typed. */
 function render(token: MarkedToken): Html {
   const inside = (tokens: Token[]): Html[] => tokens.map((each) => render(each as MarkedToken));
@@ -46,6 +49,8 @@ function render(token: MarkedToken): Html {
 }
 
 export function markdown(source: string): Html {
+  if ((source.match(/[*_~[]/g)?.length ?? 0) > MOST_MARKS)
+    return html`<p class="typed" dir="auto">${source}</p>`;
   // An indented paragraph would be read as code, and markers nested without end would overflow the stack.
   const flat = source
     .replace(/^[ \t]+/gm, '')

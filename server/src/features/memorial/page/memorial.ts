@@ -28,25 +28,24 @@ function linkPreview(visit: Visit, { prints, origin }: Extras): Html {
     <meta name="twitter:card" content="summary" />`;
 }
 
-/** A round-headed window that holds their portrait, or else their initial. */
+/** Their portrait in a round-headed window, or their initial in a locket. An empty arch would look like a headstone. */
+function likeness(visit: Visit): Html {
+  const { name, portraitId } = visit;
+  if (portraitId) {
+    const source = photoPath(visit, portraitId, 'thumbnail');
+    return html`<div class="window">
+      <img src="${source}" alt="${name || 'Their photo'}" fetchpriority="high" />
+    </div>`;
+  }
+  const initial = /\p{L}\p{M}*/u.exec(name)?.[0].toUpperCase();
+  return initial ? html`<div class="locket" aria-hidden="true">${initial}</div>` : html`<hr />`;
+}
+
 function opening(visit: Visit): Html {
-  const { name, headline, portraitId } = visit;
+  const { name, headline } = visit;
   const dates = datesOf(visit, visit.locale)?.split(/ (?=to )/);
   return html`<header class="opening">
-    ${
-      portraitId
-        ? html`<div class="window">
-            <img
-              src="${photoPath(visit, portraitId, 'thumbnail')}"
-              alt="${name || 'Their photo'}"
-              fetchpriority="high"
-            />
-          </div>`
-        : html`<div class="window plain" aria-hidden="true">
-            <span>${/\p{L}\p{M}*/u.exec(name)?.[0].toUpperCase()}</span>
-          </div>`
-    }
-    ${name && html`<p class="lead-in">In memory of</p>`}
+    ${likeness(visit)} ${name && html`<p class="lead-in">In memory of</p>`}
     <h1 dir="auto" class="${name.length > 28 && 'long'}">${name || 'In memory'}</h1>
     ${dates && html`<p class="dates">${dates.map((part) => html`<span>${part}</span> `)}</p>`}
     ${

@@ -16,11 +16,20 @@ export function photoPath({ path }: Visit, id: string, size?: PhotoSize): string
   return `${path}/photos/${id}${size ? `/${size}` : ''}`;
 }
 
+/** The page's policy forbids style attributes, so a print's proportions are given as the nearest of a few classes. */
+function shapeOf({ width, height }: Print): string {
+  const widest = { tall: 0.88, square: 1.17, landscape: 1.42, wide: 1.65 };
+  return (
+    Object.entries(widest).find(([, ratio]) => Number(width) / Number(height) < ratio)?.[0] ?? 'panorama'
+  );
+}
+
 export function album(visit: Visit, prints: Print[]): Html {
   const few = prints.length < 3;
-  const mounted = prints.map(({ id, caption, width, height }, index) => {
+  const mounted = prints.map((print, index) => {
+    const { id, caption, width, height } = print;
     const [small, sharp] = [photoPath(visit, id, 'small'), photoPath(visit, id, 'thumbnail')];
-    return html`<figure id="photo-${index + 1}">
+    return html`<figure id="photo-${index + 1}" class="${shapeOf(print)}">
       <a href="${photoPath(visit, id)}">
         <picture>
           <source media="(min-width: 40em) and (min-resolution: 1.5x)" srcset="${sharp}" />
@@ -37,7 +46,7 @@ export function album(visit: Visit, prints: Print[]): Html {
     </figure>`;
   });
   const folded = prints.length > UNFOLDED + 2 ? mounted.splice(UNFOLDED) : [];
-  return html`<div class="album of-${mounted.length}">${mounted}</div>
+  return html`<div class="album ${few && 'few'}">${mounted}</div>
     ${
       folded.length > 0 &&
       html`<details>

@@ -75,6 +75,7 @@ body {
     Georgia,
     serif;
   overflow-wrap: anywhere;
+  text-wrap: pretty;
 }
 
 h1,
@@ -218,6 +219,7 @@ footer {
   justify-items: center;
   margin-top: auto;
   padding: 40px 20px 28px;
+  text-wrap: balance;
   text-align: center;
 }
 footer a {

@@ -15,29 +15,29 @@
   border: 1px solid var(--gilt);
   border-radius: 999px 999px 40px 40px;
 }
-.window > * {
+.window img {
   width: 100%;
   aspect-ratio: 4 / 5;
   border-radius: 999px 999px 16px 16px;
   background: var(--surface);
-}
-/* Faces are usually above the middle. */
-.window img {
   object-fit: cover;
+  /* Faces are usually above the middle. */
   object-position: 50% 25%;
 }
-.window.plain {
-  width: 148px;
-}
-.window span {
+.locket {
   display: grid;
   place-items: center;
-  padding-top: 10px;
+  width: 124px;
+  height: 124px;
+  margin: 9px 0 40px;
+  border-radius: 50%;
+  outline: 1px solid var(--gilt);
+  outline-offset: 8px;
+  background: var(--surface);
   color: var(--memory);
-  font-size: 76px;
+  font-size: 64px;
   font-style: italic;
   line-height: 1;
-  background: linear-gradient(var(--surface) 35%, var(--glow));
 }
 
 .opening h1 {

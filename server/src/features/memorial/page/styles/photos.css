@@ -1,16 +1,17 @@
 /* Prints on an album's page. None is cropped, so nobody is cut out of a picture. */
 .album {
-  --across: 2;
-  --gap: clamp(12px, 2vw, 24px);
+  --row: 7rem;
   display: flex;
   flex-wrap: wrap;
   align-items: baseline;
   justify-content: center;
-  gap: 28px var(--gap);
+  gap: 28px clamp(12px, 2vw, 24px);
 }
+/* Widths in proportion to their shapes make a row's prints about equally tall. */
 .album figure {
-  width: calc((100% + var(--gap)) / var(--across) - var(--gap) - 0.1px);
-  max-width: 36rem;
+  flex: calc(var(--shape) * 2) 1 calc(var(--shape) * var(--row));
+  min-width: 0;
+  max-width: calc(var(--shape) * var(--row) * 1.5);
   scroll-margin-top: 30vh;
 }
 .album a {
@@ -39,20 +40,31 @@
   text-align: center;
   text-wrap: balance;
 }
-.album.of-1,
-.album.of-2 {
-  --across: 1;
+.album.few {
+  --row: 18rem;
+}
+.tall {
+  --shape: 0.77;
+}
+.square {
+  --shape: 1;
+}
+.landscape {
+  --shape: 1.33;
+}
+.wide {
+  --shape: 1.5;
+}
+.panorama {
+  --shape: 1.9;
 }
 
 @media (min-width: 40em) {
   .album {
-    --across: 3;
+    --row: 13rem;
   }
-  .album.of-2 {
-    --across: 2;
-  }
-  .album.of-4 {
-    --across: 4;
+  .album:has(+ details) {
+    --row: 9.5rem;
   }
 }
 

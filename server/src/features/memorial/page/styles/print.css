@@ -9,8 +9,7 @@
     --glow: white;
     font-size: 9.5pt;
   }
-  body,
-  .quotations figure {
+  body {
     display: block;
   }
   p,
@@ -37,16 +36,14 @@
     padding: 0 0 8pt;
     background: none;
   }
-  .window:not(.plain) {
+  .window {
     width: 55mm;
   }
-  .album,
-  .album.of-4 {
-    --across: 4;
+  .album {
+    --row: 36mm;
   }
-  .album.of-1,
-  .album.of-2 {
-    --across: 2;
+  .album.few {
+    --row: 54mm;
   }
   .quotations {
     columns: 1;

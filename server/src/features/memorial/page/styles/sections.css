@@ -113,7 +113,6 @@ h2 {
 .quotations {
   columns: 24rem 2;
   gap: 24px;
-  margin-bottom: -24px;
 }
 .quotations:has(> :only-child) {
   max-width: 38rem;
@@ -121,11 +120,8 @@ h2 {
   columns: 1;
 }
 .quotations figure {
-  display: inline-block;
-  width: 100%;
   margin-bottom: 24px;
   padding: clamp(24px, 3vw, 36px);
-  vertical-align: top;
   border: 1px solid var(--line);
   border-radius: 20px;
   background: var(--surface);

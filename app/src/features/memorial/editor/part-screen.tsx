@@ -1,0 +1,141 @@
+import type { Memorial } from '@grief/shared/contract/memorial';
+import { useState, type ComponentType, type ReactNode } from 'react';
+import { PlainError } from '../../../data/api';
+import { useApi } from '../../../data/app-services';
+import { Portrait } from '../../../data/portrait';
+import { WithSpace } from '../../../data/space-gate';
+import { useAction } from '../../../data/use-action';
+import { useKept } from '../../../data/use-kept';
+import type { ServerData } from '../../../data/use-server-data';
+import type { ScreenProps } from '../../../routes';
+import { Button } from '../../../ui/button';
+import { useConfirm } from '../../../ui/dialog';
+import { Loaded } from '../../../ui/loaded';
+import { Notice } from '../../../ui/notice';
+import { OtherVersion } from '../../../ui/other-version';
+import { Screen } from '../../../ui/screen';
+import { Text } from '../../../ui/text';
+import { useLeaveGuard } from '../../../ui/use-leave-guard';
+import { editsKey, PART_TITLES, useMemorial, type Part } from '../use-memorial';
+import { AboutPart } from './about-part';
+import { reconcile, settled, withChange, type Edits } from './edits';
+import { errorsIn, LABELS, type Form } from './form';
+import { PhotosPart } from './photos-part';
+import { ServicePart } from './service-part';
+import { StoriesPart } from './stories-part';
+
+const PARTS: Record<Part, ComponentType<Form>> = {
+  about: AboutPart,
+  photos: PhotosPart,
+  stories: StoriesPart,
+  service: ServicePart,
+};
+
+export function PartScreen({ route, navigation }: ScreenProps<'MemorialPart'>): ReactNode {
+  const { spaceId, part } = route.params;
+  const fetched = useMemorial(spaceId);
+  const onDone = (): void => navigation.popTo('Memorial', { spaceId });
+  return (
+    <WithSpace spaceId={spaceId} title={PART_TITLES[part]} needs="editMemorial">
+      {() => (
+        <Screen
+          eyebrow="Memorial page"
+          title={PART_TITLES[part]}
+          intro="Visitors see nothing that you save here until it is published."
+        >
+          <Loaded from={fetched}>
+            {(memorial) => (
+              <Editor
+                key={part}
+                {...route.params}
+                memorial={memorial}
+                mutate={fetched.mutate}
+                onDone={onDone}
+              />
+            )}
+          </Loaded>
+        </Screen>
+      )}
+    </WithSpace>
+  );
+}
+
+interface Props extends Pick<ServerData<Memorial>, 'mutate'> {
+  spaceId: string;
+  part: Part;
+  memorial: Memorial;
+  onDone(): void;
+}
+
+function Editor({ spaceId, part, memorial: { draft: theirs, planned }, mutate, onDone }: Props): ReactNode {
+  const api = useApi();
+  const confirm = useConfirm();
+  const [kept, keep, loaded] = useKept<Edits>(editsKey(spaceId, part));
+  const [sendingPhotos, setSendingPhotos] = useState(false);
+  // Everything else is kept on the device, so only photos on their way could be lost by leaving.
+  useLeaveGuard(sendingPhotos);
+  const edits = kept ?? { mine: {}, base: {} };
+  const { changes, clashes } = reconcile(edits, theirs);
+  const draft = { ...theirs, ...changes };
+
+  const save = useAction(async () => {
+    if (!kept) return onDone();
+    const [mistake] = Object.values(errorsIn(changes, draft));
+    if (mistake) throw new PlainError(`Something above needs another look. ${mistake}`);
+    // This device may have missed a live update, and someone else's change to another field is no reason to stop.
+    const newest = await api.memorial.get({ spaceId });
+    await mutate(newest, { revalidate: false });
+    const merged = reconcile(kept, newest.draft);
+    if (merged.clashes.length > 0)
+      throw new PlainError('Please choose which version to keep, then save again.');
+    await mutate(await api.memorial.update({ ...merged.changes, spaceId, version: newest.version }));
+    keep(undefined);
+    onDone();
+  });
+
+  async function discard(): Promise<void> {
+    if (
+      await confirm({
+        title: 'Discard your changes?',
+        action: 'Discard them',
+        cancel: 'Keep them',
+        danger: true,
+      })
+    )
+      keep(undefined);
+  }
+
+  if (!loaded) return null;
+  const Fields = PARTS[part];
+  return (
+    <>
+      <Fields
+        spaceId={spaceId}
+        draft={draft}
+        planned={planned}
+        errors={save.error ? errorsIn(changes, draft) : {}}
+        change={(fields) => !save.busy && keep(withChange(edits, theirs, fields))}
+        onSendingPhotos={setSendingPhotos}
+      />
+      {clashes.map((field) => (
+        <OtherVersion
+          key={field}
+          what={`"${LABELS[field]}"`}
+          onKeepMine={() => keep(settled(edits, theirs, field, 'mine'))}
+          onUseTheirs={() => keep(settled(edits, theirs, field, 'theirs'))}
+        >
+          {field === 'portraitId' ? (
+            <Portrait name={theirs.name} photoId={theirs.portraitId} size={104} />
+          ) : (
+            <Text selectable variant="excerpt">
+              {theirs[field] || 'They left it empty.'}
+            </Text>
+          )}
+        </OtherVersion>
+      ))}
+      <Notice tone="danger" text={save.error} />
+      <Button kind="main" label="Save" busy={save.busy || sendingPhotos} onPress={save.run} />
+      {kept && <Button kind="quiet" label="Discard my changes" onPress={discard} />}
+    </>
+  );
+}

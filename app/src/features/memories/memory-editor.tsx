@@ -1,0 +1,97 @@
+import type { Memory } from '@grief/shared/contract/memories';
+import { useState, type ReactNode } from 'react';
+import { useApi } from '../../data/app-services';
+import { Photo } from '../../data/photo';
+import { PhotoSender } from '../../data/photo-sender';
+import { useAction } from '../../data/use-action';
+import { useKept } from '../../data/use-kept';
+import { Button } from '../../ui/button';
+import { Field, Labelled } from '../../ui/field';
+import { Notice } from '../../ui/notice';
+import { OtherVersion } from '../../ui/other-version';
+import { Text } from '../../ui/text';
+import { RADIUS } from '../../ui/tokens';
+
+interface Props {
+  spaceId: string;
+  memory: Memory;
+  refetch(): Promise<unknown>;
+  onClose(): void;
+}
+
+/** Only what the user has changed, and the version of the text that they began from. */
+interface Edits {
+  version?: number;
+  text?: string;
+  photoId?: string | null;
+}
+
+export function MemoryEditor({ spaceId, memory, refetch, onClose }: Props): ReactNode {
+  const api = useApi();
+  const [edits = {}, keep, loaded] = useKept<Edits>(`memory/${spaceId}/${memory.id}`);
+  const [sendingPhoto, setSendingPhoto] = useState(false);
+  const { version = memory.version, text = memory.text, photoId = memory.photo?.id } = edits;
+
+  function close(): void {
+    keep(undefined);
+    onClose();
+  }
+
+  const save = useAction(async () => {
+    await api.memories.update({ ...edits, spaceId, id: memory.id, version }).finally(refetch);
+    close();
+  });
+
+  if (!loaded) return null;
+  return (
+    <>
+      <Field
+        serif
+        multiline
+        label="The memory"
+        value={text}
+        onChangeText={(typed) => keep({ ...edits, version, text: typed })}
+      />
+      {version !== memory.version && text.trim() !== memory.text && (
+        <OtherVersion
+          what="this memory"
+          onKeepMine={() => keep({ ...edits, version: memory.version })}
+          onUseTheirs={() => keep({ photoId: edits.photoId })}
+        >
+          <Text selectable variant="excerpt">
+            {memory.text}
+          </Text>
+        </OtherVersion>
+      )}
+      <Labelled
+        label="Photo"
+        hint={
+          memory.photo && photoId !== memory.photo.id
+            ? 'Saving will delete the photo that was here, wherever it is shown.'
+            : undefined
+        }
+      >
+        {photoId && (
+          <Photo
+            id={photoId}
+            label="The photo"
+            style={{ aspectRatio: 3 / 2, borderRadius: RADIUS.control }}
+          />
+        )}
+        <PhotoSender
+          spaceId={spaceId}
+          label={photoId ? 'Change photo' : 'Choose a photo'}
+          onSent={(id) => keep({ ...edits, photoId: id })}
+          onBusy={setSendingPhoto}
+        >
+          {photoId && (
+            <Button kind="quiet" label="Remove photo" onPress={() => keep({ ...edits, photoId: null })} />
+          )}
+        </PhotoSender>
+      </Labelled>
+      <Notice tone="danger" text={save.error} />
+      <Button kind="main" label="Save" busy={save.busy || sendingPhoto} onPress={save.run} />
+      <Button kind="quiet" label="Leave it as it was" onPress={close} />
+    </>
+  );
+}

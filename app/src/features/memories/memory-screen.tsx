@@ -1,0 +1,72 @@
+import type { Space } from '@grief/shared/contract/spaces';
+import { useState, type ReactNode } from 'react';
+import { boardKey, dayOf, useBoard } from '../../data/memories';
+import { WithSpace } from '../../data/space-gate';
+import { useServerData } from '../../data/use-server-data';
+import type { ScreenProps } from '../../routes';
+import { Loaded } from '../../ui/loaded';
+import { Screen } from '../../ui/screen';
+import { MemoryEditor } from './memory-editor';
+import { WholeMemory } from './whole-memory';
+
+export function MemoryScreen({ route, navigation }: ScreenProps<'Memory'>): ReactNode {
+  const { spaceId, id } = route.params;
+  return (
+    <WithSpace spaceId={spaceId} title="A memory">
+      {(space) => (
+        <OneMemory
+          key={id}
+          space={space}
+          id={id}
+          toBoard={() => navigation.popTo('MemoryBoard', { spaceId })}
+        />
+      )}
+    </WithSpace>
+  );
+}
+
+function OneMemory({ space, id, toBoard }: { space: Space; id: string; toBoard(): void }): ReactNode {
+  const [editing, setEditing] = useState(false);
+  const board = useBoard(space.id);
+  const fetched = useServerData(`${boardKey(space.id)}/${id}`, (api) =>
+    api.memories.get({ spaceId: space.id, id }),
+  );
+  // The board's copy stands in, so that it opens at once and offline.
+  const memory = fetched.gone
+    ? undefined
+    : (fetched.data ?? board.data?.memories.find((each) => each.id === id));
+
+  function onDeleted(): void {
+    void board.mutate(
+      (shown) => shown && { ...shown, memories: shown.memories.filter((each) => each.id !== id) },
+    );
+    toBoard();
+  }
+
+  return (
+    <Screen
+      eyebrow={memory && dayOf(memory)}
+      title={memory ? (editing ? 'Change this memory' : `From ${memory.authorName}`) : 'A memory'}
+    >
+      <Loaded from={{ ...fetched, data: memory }}>
+        {(loaded) =>
+          editing ? (
+            <MemoryEditor
+              spaceId={space.id}
+              memory={loaded}
+              refetch={() => Promise.all([fetched.mutate(), board.mutate()])}
+              onClose={() => setEditing(false)}
+            />
+          ) : (
+            <WholeMemory
+              space={space}
+              memory={loaded}
+              onEdit={() => setEditing(true)}
+              onDeleted={onDeleted}
+            />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,108 @@
+import { randomUUID } from 'node:crypto';
+import { ownMemories } from '@grief/server/core/own-memories';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { createFamily } from '../support/family';
+import { uploadPhoto } from '../support/files';
+import { addMemory, publishMemorial } from '../support/memories';
+import { startServer } from '../support/server';
+
+let server;
+beforeAll(async () => void (server = await startServer()));
+afterAll(() => server.close());
+
+const refused = (request, code) => expect(request).rejects.toMatchObject({ code });
+const statusOfPhoto = async (user, id) => (await user.fetch(`/api/photos/${id}/small`)).status;
+
+test('pages neither skip nor repeat while the board changes, and a retry adds nothing', async () => {
+  const { spaceId, owner, viewer } = await createFamily(server);
+  const first = {
+    spaceId,
+    id: randomUUID(),
+    text: ' 1\0\uD83D ',
+    photoId: await uploadPhoto(viewer, spaceId),
+  };
+  await Promise.all([viewer.api.memories.add(first), viewer.api.memories.add(first)]);
+  for (const text of ['2', '3', '4']) await addMemory(owner, spaceId, text);
+
+  const page = await owner.api.memories.list({ spaceId, limit: 2 });
+  expect(page).toMatchObject({ more: true, memories: [{ text: '4' }, { text: '3' }] });
+  await addMemory(owner, spaceId, '5');
+  await owner.api.memories.delete({ spaceId, id: page.memories[1].id });
+  expect(
+    await owner.api.memories.list({ spaceId, limit: 2, before: page.memories[1].position }),
+  ).toMatchObject({
+    more: false,
+    memories: [{ text: '2' }, { text: '1', authorName: 'David', photo: { width: 640, height: 480 } }],
+  });
+  await expect(addMemory(owner, spaceId, ' \n')).rejects.toThrow('a few words or choose a photo');
+  await expect(addMemory(owner, spaceId, 'x'.repeat(2001))).rejects.toThrow('2,000 characters');
+});
+
+test('a viewer changes and deletes their own memories, and cannot take over a photo', async () => {
+  const { spaceId, owner, viewer } = await createFamily(server);
+  const [old, next] = [await uploadPhoto(viewer, spaceId), await uploadPhoto(viewer, spaceId)];
+  const { id } = await addMemory(viewer, spaceId, 'Mine', old);
+  for (const photoId of [old, await uploadPhoto(owner, spaceId), await uploadPhoto(viewer), randomUUID()])
+    await refused(addMemory(viewer, spaceId, 'Taken', photoId), 'BAD_REQUEST');
+
+  await viewer.api.memories.update({ spaceId, id, version: 0, text: 'Reworded' });
+  expect(await statusOfPhoto(owner, old)).toBe(200);
+  const changed = await viewer.api.memories.update({ spaceId, id, version: 0, photoId: next });
+  expect(changed).toMatchObject({ text: 'Reworded', photo: { id: next } });
+  await refused(
+    viewer.api.memories.update({ spaceId, id, version: 1, text: '', photoId: null }),
+    'BAD_REQUEST',
+  );
+  await viewer.api.memories.delete({ spaceId, id });
+  expect([await statusOfPhoto(owner, old), await statusOfPhoto(owner, next)]).toEqual([404, 404]);
+});
+
+test('of two saves at once through two processes, one wins and the other is told', async () => {
+  const { spaceId, owner, editor } = await createFamily(server);
+  const writers = [owner, (await server.spawn()).as(editor)];
+  const { id } = await addMemory(owner, spaceId, 'First');
+  const saves = [
+    ({ api, email }) => api.memories.update({ spaceId, id, version: 0, text: email }),
+    ({ api, email }) => api.memorial.update({ spaceId, version: 0, bio: email }),
+  ];
+  for (const save of saves) {
+    const results = await Promise.allSettled(writers.map(save));
+    expect(results.map(({ reason }) => reason?.code ?? 'saved').sort()).toEqual(['CONFLICT', 'saved']);
+  }
+});
+
+test("someone's memories stay when they leave, are theirs to export, and go with their account", async () => {
+  const { spaceId, owner, viewer } = await createFamily(server);
+  const photoId = await uploadPhoto(viewer, spaceId);
+  const { id, text } = await addMemory(viewer, spaceId, 'The tin of string', photoId);
+  await addMemory(owner, spaceId, 'Not his');
+  const url = await publishMemorial(owner, spaceId, {
+    portraitId: photoId,
+    photos: [{ id: photoId, caption: '' }],
+    stories: [{ id, text, author: 'David', memoryId: id }],
+  });
+  await viewer.api.spaces.leave({ spaceId });
+  expect(await owner.api.memories.get({ spaceId, id })).toMatchObject({ onMemorial: true });
+  expect(await (await fetch(url)).text()).toContain(text);
+  expect(await ownMemories(server.db, viewer.id)).toMatchObject({
+    memories: [{ about: 'Tom', text, photoId }],
+    photoIds: [photoId],
+  });
+  expect(await statusOfPhoto(viewer, photoId)).toBe(200);
+
+  await server.db.deleteFrom('users').where('id', '=', viewer.id).execute();
+  expect((await owner.api.memories.list({ spaceId })).memories).toMatchObject([{ text: 'Not his' }]);
+  expect(await (await fetch(url)).text()).not.toMatch(new RegExp(`${text}|David|${photoId}`));
+  expect(await statusOfPhoto(owner, photoId)).toBe(404);
+});
+
+test('deleting a space takes its board, its photos and its page', async () => {
+  const { spaceId, owner } = await createFamily(server);
+  const photoId = await uploadPhoto(owner, spaceId);
+  const { id, text } = await addMemory(owner, spaceId, 'Whitby', photoId);
+  await owner.api.spaces.update({ spaceId, photoId });
+  const stories = [{ id, text, author: '', memoryId: id }];
+  const url = await publishMemorial(owner, spaceId, { photos: [{ id: photoId, caption: '' }], stories });
+  await owner.api.spaces.delete({ spaceId });
+  expect([(await fetch(url)).status, await statusOfPhoto(owner, photoId)]).toEqual([404, 404]);
+});
