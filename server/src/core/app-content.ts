@@ -1,5 +1,6 @@
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { JurisdictionGuide, Step, Steps } from '@grief/shared/checklist-content';
 import { Day } from '@grief/shared/dates';
 import { Prompts } from '@grief/shared/prompts';
 import * as z from 'zod';
@@ -31,12 +32,22 @@ const Helplines = z.object({
   ),
 });
 
-const SCHEMAS: Record<string, z.ZodType> = { 'helplines.json': Helplines, 'prompts.json': Prompts };
+/** The checklist's other files are one jurisdiction each. */
+const SHARED_STEPS: Record<string, z.ZodType> = {
+  'everywhere.json': Step.array(),
+  'united-kingdom.json': Steps,
+};
+
+function check(name: string, schema: z.ZodType): void {
+  const file = join(CONTENT_DIR, name);
+  checkContent(file, schema, () => JSON.parse(readFileSync(file, 'utf8')));
+}
 
 /** Checks the content that is built into the app, which the server never otherwise reads. */
 export function checkAppContent(): void {
-  for (const [name, schema] of Object.entries(SCHEMAS)) {
-    const file = join(CONTENT_DIR, name);
-    checkContent(file, schema, () => JSON.parse(readFileSync(file, 'utf8')));
+  check('helplines.json', Helplines);
+  check('prompts.json', Prompts);
+  for (const name of readdirSync(join(CONTENT_DIR, 'checklist'))) {
+    if (name.endsWith('.json')) check(`checklist/${name}`, SHARED_STEPS[name] ?? JurisdictionGuide);
   }
 }

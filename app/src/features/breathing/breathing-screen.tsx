@@ -23,11 +23,11 @@ const LENGTH_OPTIONS = ([1, 3, 5] as const).map((value) => ({ value, label: `${v
 
 const ENDINGS = {
   completed: {
-    title: 'That is the end',
+    title: 'The exercise has finished',
     text: 'Let your breath find its own pace. Stay as long as you like.',
   },
   stopped: {
-    title: 'You have stopped',
+    title: 'You have stopped the exercise',
     text: 'A few breaths can be enough. This is here whenever you want it.',
   },
 };

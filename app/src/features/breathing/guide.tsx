@@ -3,15 +3,15 @@ import { AccessibilityInfo, Animated, Easing, useWindowDimensions, View, type Vi
 import { Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
-import { PAGE_MARGIN, RADIUS } from '../../ui/tokens';
+import { PAGE_MARGIN, RADIUS, type Color } from '../../ui/tokens';
 import type { TimedStep } from './patterns';
 import type { Stopwatch } from './use-stopwatch';
 
 /** Each ring's share of the whole, with the lungs empty and full. */
-const RINGS = [
-  [0.5, 1],
-  [0.45, 0.82],
-  [0.4, 0.64],
+const RINGS: { outputRange: number[]; color: Color; opacity: number }[] = [
+  { outputRange: [0.5, 1], color: 'primarySoft', opacity: 1 },
+  { outputRange: [0.45, 0.82], color: 'primary', opacity: 0.14 },
+  { outputRange: [0.4, 0.64], color: 'primary', opacity: 0.2 },
 ];
 const CORE = 0.35;
 
@@ -67,13 +67,13 @@ function Rings({ step, stopwatch: { read, running }, children }: Props & { child
   });
   return (
     <View aria-hidden style={[disc(size), { borderWidth: 1, borderColor: colors.line }]}>
-      {RINGS.map((outputRange, index) => (
+      {RINGS.map(({ outputRange, color, opacity }, index) => (
         <Animated.View
           key={index}
           testID="breathing-ring"
           style={[
             disc(size),
-            { position: 'absolute', backgroundColor: colors.primary, opacity: 0.13 },
+            { position: 'absolute', backgroundColor: colors[color], opacity },
             { transform: [{ scale: fullness.interpolate({ inputRange: [0, 1], outputRange }) }] },
           ]}
         />
@@ -103,7 +103,7 @@ export function Guide({ step, stopwatch }: Props): ReactNode {
     </Text>
   );
   return (
-    <Stack gap={20} style={{ alignItems: 'center', paddingVertical: reduced ? 48 : 0 }}>
+    <Stack gap={20} style={{ alignItems: 'center', paddingVertical: reduced ? 16 : 0 }}>
       {reduced === false && (
         <Rings step={step} stopwatch={stopwatch}>
           {count}

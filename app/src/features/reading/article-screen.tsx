@@ -24,7 +24,7 @@ function WaysOn({ tool, next }: { tool: Article['tool']; next: Article | undefin
   return (
     <Stack>
       <Text variant="label" color="textSoft" level={2}>
-        If you would like to go on
+        If it would help
       </Text>
       <Row tone={tool === 'help' ? 'help' : 'primary'} {...RELATED_TOOLS[tool]} />
       {next && (
