@@ -4,7 +4,10 @@ import { checkScreen, expect, test } from './fixtures';
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 const track = (page) => page.getByRole('link', { name: 'Resting a tired body' });
 
-test('acceptance 12: restoring a purchase made on another device unlocks the audio', async ({ server, open }) => {
+test('acceptance 12: restoring a purchase made on another device unlocks the audio', async ({
+  server,
+  open,
+}) => {
   const user = await server.signUp();
   const tablet = await open(user, '/listen');
   await expect(track(tablet)).toContainText('Premium');
@@ -27,7 +30,10 @@ test('acceptance 12: restoring a purchase made on another device unlocks the aud
   await expect(button(tablet, 'Play')).toBeVisible();
 });
 
-test('a message kept back by the Paywall is still there after buying, and sends', async ({ server, open }) => {
+test('a message kept back by the Paywall is still there after buying, and sends', async ({
+  server,
+  open,
+}) => {
   const user = await server.signUp();
   const threadId = await spendMessages(user);
   const page = await open(user, `/chat/${threadId}`);

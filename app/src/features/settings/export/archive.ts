@@ -12,6 +12,7 @@ export interface Archive {
 
 /** A plain ZIP ends at 4 GiB and 65,535 files. Past either, another is begun. */
 const ZIP_LIMITS = { bytes: 3.5 * 2 ** 30, files: 65_000 };
+const FASTEST = { level: 1, mem: 4 } as const;
 const BATCH_CHARACTERS = 500_000;
 
 export function createArchive(startPart: (number: number) => OutgoingFile, limits = ZIP_LIMITS): Archive {
@@ -51,7 +52,7 @@ export function createArchive(startPart: (number: number) => OutgoingFile, limit
         part = begin();
       }
       part.files++;
-      if (!ArrayBuffer.isView(contents)) return addText(new ZipDeflate(path, { level: 1 }), contents);
+      if (!ArrayBuffer.isView(contents)) return addText(new ZipDeflate(path, FASTEST), contents);
       // Photos and PDFs are compressed already.
       const entry = new ZipPassThrough(path);
       part.zip.add(entry);

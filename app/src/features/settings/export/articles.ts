@@ -1,4 +1,4 @@
-import { formatDay, localDay } from '@grief/shared/dates';
+import { localDay } from '@grief/shared/dates';
 import { html, richTextHtml, type Html } from '@grief/shared/html';
 import type { DataOf } from '@grief/shared/records/kinds';
 import { MOODS } from '@grief/shared/records/writing';
@@ -9,7 +9,15 @@ import { photoPath } from './page';
 
 type Fact = string | false | null | undefined;
 
-const dayOf = (instant: string): string => formatDay(localDay(new Date(instant)));
+// `formatDay` makes a formatter for each call, which over a long journal takes longer than writing its pages.
+const days = new Intl.DateTimeFormat(undefined, {
+  day: 'numeric',
+  month: 'long',
+  year: 'numeric',
+  timeZone: 'UTC',
+});
+const inWords = (day: string): string => days.format(new Date(day));
+const dayOf = (instant: string): string => inWords(localDay(new Date(instant)));
 const joined = (...facts: Fact[]): string => facts.filter(Boolean).join(' · ');
 const heading = (text: string): Html => html`<h2>${text}</h2>`;
 const subheading = (text: string): Html => html`<h3>${text}</h3>`;
@@ -29,7 +37,7 @@ export function person(data: DataOf<'person'>): Html {
 
 export function checkIn({ date, mood, emotions, note, promptId }: DataOf<'checkIn'>): Html {
   return all(
-    heading(formatDay(date)),
+    heading(inWords(date)),
     aside(joined(MOODS[mood], ...emotions)),
     aside(note && promptById(promptId)?.text),
     words(note),
@@ -37,7 +45,7 @@ export function checkIn({ date, mood, emotions, note, promptId }: DataOf<'checkI
 }
 
 export function journalEntry({ title, date, mood, tags, promptId, body }: DataOf<'journalEntry'>): Html {
-  const day = formatDay(date);
+  const day = inWords(date);
   return all(
     heading(title || day),
     aside(joined(title && day, mood && MOODS[mood], ...tags)),
@@ -55,7 +63,7 @@ export function letter({ title, createdAt, body }: DataOf<'letter'>, to: string 
 }
 
 export function hardDate({ label, date, yearly }: DataOf<'hardDate'>): Html {
-  return all(heading(label), aside(joined(formatDay(date), yearly && 'Every year')));
+  return all(heading(label), aside(joined(inWords(date), yearly && 'Every year')));
 }
 
 export function conversation({ thread, messages }: Gathered['conversations'][number]): Html {
@@ -80,7 +88,7 @@ export function space({ title, members, funeral, memorial }: Gathered['spaces'][
     subheading('Funeral plan'),
     aside(
       joined(
-        plan.date && formatDay(plan.date),
+        plan.date && inWords(plan.date),
         plan.time,
         plan.venue,
         plan.officiant,
@@ -90,7 +98,7 @@ export function space({ title, members, funeral, memorial }: Gathered['spaces'][
     words(plan.notes),
     list(
       tasks.map((task) =>
-        joined(task.title, task.due && formatDay(task.due), task.status === 'done' && 'Done'),
+        joined(task.title, task.due && inWords(task.due), task.status === 'done' && 'Done'),
       ),
     ),
     list(
