@@ -4,7 +4,7 @@ import type { OutgoingFile } from '../../../device/abilities/accounts';
 /** Text comes in pieces, so that a long journal is never one string. */
 export type Contents = Uint8Array | Iterable<string>;
 
-export interface Archive {
+interface Archive {
   add(path: string, contents: Contents): Promise<void>;
   save(): Promise<void>;
   discard(): void;
