@@ -1,7 +1,7 @@
 import type { AppleProof } from '@grief/shared/contract/apple';
 import { ORPCError } from '@orpc/server';
 import { issueChallenge, spendChallenge } from '../../core/challenges';
-import { beforeConsent, open, signedIn, type RequestContext } from '../../core/procedures';
+import { open, signedIn, type RequestContext } from '../../core/procedures';
 import type { UserRow } from '../../core/profiles';
 import { beginSignIn, userWithEmail } from '../../core/sign-ins';
 import type { Db } from '../../db/connect';
@@ -81,7 +81,7 @@ export const apple = {
     return beginSignIn(context, user);
   }),
 
-  link: beforeConsent.apple.link.handler(async ({ context, input }) => {
+  link: signedIn.apple.link.handler(async ({ context, input }) => {
     const appleUser = await readProof(context, input);
     await link(context.db, context.user.id, appleUser.subject, await spendProof(context, input, appleUser));
   }),

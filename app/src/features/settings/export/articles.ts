@@ -1,8 +1,9 @@
 import { localDay } from '@grief/shared/dates';
 import { html, richTextHtml, type Html } from '@grief/shared/html';
+import { datesOf } from '@grief/shared/life-dates';
 import type { DataOf } from '@grief/shared/records/kinds';
 import { MOODS } from '@grief/shared/records/writing';
-import { datesOf, nameOf } from '../../../data/people';
+import { nameOf } from '../../../data/people';
 import { promptById } from '../../../data/prompts';
 import type { Gathered } from './gather';
 import { photoPath } from './page';
