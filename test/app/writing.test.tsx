@@ -4,7 +4,16 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { editorAbilities } from '../../app/src/device/phone/editor';
 import { closeWebViews, webViews } from '../stand-ins/web-view';
 import { addPerson, saveRecords } from '../support/clients';
-import { checkIn, entry, onServer, paste, SCRIPTS, TABLE, wordsOnServer } from '../support/writing';
+import {
+  caretToEnd,
+  checkIn,
+  entry,
+  onServer,
+  paste,
+  SCRIPTS,
+  TABLE,
+  wordsOnServer,
+} from '../support/writing';
 import { openApp, press, server, type } from './phone';
 
 jest.mock('react-native-webview', () => jest.requireActual('../stand-ins/web-view'));
@@ -94,7 +103,7 @@ describe("the phone's own editor, with tentap's page in Chromium", () => {
 
     await press(/Sunday both/);
     const first = await editorPage();
-    await first.box.press('Control+End');
+    await caretToEnd(first.box);
     await first.box.press('Enter');
     await paste(first.box, TABLE);
     await first.box.press('Enter');
@@ -102,7 +111,7 @@ describe("the phone's own editor, with tentap's page in Chromium", () => {
 
     fireEvent(screen.getByTestId('web-view'), 'contentProcessDidTerminate');
     const { page, box } = await editorPage();
-    await box.press('Control+End');
+    await caretToEnd(box);
     await page.keyboard.type('\n'.repeat(40));
     await press('Bold');
     await screen.findByRole('checkbox', { name: 'Bold', checked: true });

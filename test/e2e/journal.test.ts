@@ -1,5 +1,5 @@
 import { saveRecords } from '../support/clients';
-import { entry, onServer, paste, SCRIPTS, TABLE, wordsOnServer } from '../support/writing';
+import { caretToEnd, entry, onServer, paste, SCRIPTS, TABLE, wordsOnServer } from '../support/writing';
 import { checkScreen, expect, test } from './fixtures';
 
 const body = (page) => page.getByRole('textbox', { name: 'Your entry' });
@@ -10,12 +10,21 @@ test('acceptance 3: the journal works offline', async ({ server, open }) => {
   const user = await server.signUp();
   const page = await open(user, '/journal');
   await expect(page.getByText('A place to put it down')).toBeVisible();
-  // These tests block the service worker, so the editor's code is fetched first. Looking at a blank page saves nothing.
+  await page.waitForFunction(() =>
+    ['entry-screen', 'tiptap'].every((code) =>
+      performance.getEntriesByType('resource').some(({ name }) => name.includes(code)),
+    ),
+  );
+  await page.context().setOffline(true);
+
   await page.getByRole('link', { name: 'Write an entry' }).click();
   await body(page).click();
-  await press(page, 'Back');
+  await press(page, 'Done');
+  await expect(
+    page.getByText('A place to put it down'),
+    'looking at a blank page saves nothing',
+  ).toBeVisible();
 
-  await page.context().setOffline(true);
   await page.getByRole('link', { name: 'Write an entry' }).click();
   await page.getByRole('textbox', { name: 'Title' }).fill('The café');
   await page.getByRole('radio', { name: 'Heavy', exact: true }).click();
@@ -72,7 +81,7 @@ test('an answer to a Reflect prompt keeps whatever is typed or pasted, through a
   await expect.poll(() => wordsOnServer(user, 'journalEntry')).toEqual([lines.join('\n')]);
   expect(await onServer(user, 'journalEntry')).toMatchObject([{ promptId: 'small-detail' }]);
 
-  await body(page).press('Control+End');
+  await caretToEnd(body(page));
   await page.keyboard.type(`${'\n'.repeat(40)}last`);
   // A phone's keyboard makes the window shorter.
   await page.setViewportSize({ width: 390, height: 380 });

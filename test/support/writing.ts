@@ -55,3 +55,11 @@ export function paste(box, markup) {
     element.dispatchEvent(new ClipboardEvent('paste', { clipboardData, bubbles: true, cancelable: true }));
   }, markup);
 }
+
+/** Control+End straight after a click is a race: the editor puts its own caret back a moment after it gets focus. */
+export async function caretToEnd(box) {
+  await box.evaluate(({ editor }) => {
+    editor.commands.focus('end');
+    editor.view.focus();
+  });
+}

@@ -15,4 +15,6 @@ export interface RichTextEditorProps {
 export interface EditorAbilities {
   /** A field, to go inside a `Screen`. */
   RichTextEditor: ComponentType<RichTextEditorProps>;
+  /** Fetches the editor's code ahead of need, where it does not come with the app. */
+  fetchEditor: (() => Promise<unknown>) | null;
 }

@@ -4,16 +4,17 @@ import type { EditorAbilities, RichTextEditorProps } from '../abilities/editor';
 
 let fetched: typeof import('./tiptap-editor') | undefined;
 
-/** tiptap is large, so it is fetched when someone first writes. */
+/** tiptap is large, so it is not part of the first download. */
+async function fetchEditor(): Promise<typeof fetched> {
+  return (fetched ??= await import('./tiptap-editor'));
+}
+
 function RichTextEditor(props: RichTextEditorProps): ReactNode {
   const [code, setCode] = useState(fetched);
   const [failure, setFailure] = useState<Error>();
-  useEffect(
-    () => void import('./tiptap-editor').then((loaded) => setCode((fetched = loaded)), setFailure),
-    [],
-  );
+  useEffect(() => void fetchEditor().then(setCode, setFailure), []);
   if (failure) throw failure;
   return code ? <code.TiptapEditor {...props} /> : <Loading />;
 }
 
-export const editorAbilities: EditorAbilities = { RichTextEditor };
+export const editorAbilities: EditorAbilities = { RichTextEditor, fetchEditor };

@@ -105,4 +105,4 @@ function TentapEditor({
   );
 }
 
-export const editorAbilities: EditorAbilities = { RichTextEditor };
+export const editorAbilities: EditorAbilities = { RichTextEditor, fetchEditor: null };

@@ -4,6 +4,7 @@ import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useRecords } from '../../data/records/hooks';
 import type { Saved } from '../../data/records/shelf';
 import { SyncNotice } from '../../data/records/sync-notice';
+import { useEditorAhead } from '../../data/use-editor-ahead';
 import type { ScreenProps } from '../../routes';
 import { Button } from '../../ui/button';
 import { optionsOf } from '../../ui/choice';
@@ -21,6 +22,7 @@ import { search } from './search';
 import { useEntries } from './use-entries';
 
 const TABS = optionsOf({ entries: 'Entries', 'check-ins': 'Check-ins', patterns: 'Patterns' });
+const fetchEntryScreen = (): Promise<unknown> => import('./entry-screen');
 
 export function JournalScreen({ route, navigation }: ScreenProps<'Journal'>): ReactNode {
   const tab = TABS.find(({ value }) => value === route.params?.tab)?.value ?? 'entries';
@@ -29,6 +31,7 @@ export function JournalScreen({ route, navigation }: ScreenProps<'Journal'>): Re
   const [query, setQuery] = useState('');
   const asked = useDeferredValue(query.trim());
   const found = useMemo(() => search(entries ?? [], asked), [entries, asked]);
+  useEditorAhead(fetchEntryScreen);
   if (!entries || !checkIns) return <LoadingScreen />;
 
   const days = [...checkIns].sort((a, b) => (a.data.date < b.data.date ? 1 : -1));

@@ -7,15 +7,19 @@ import { usePeople } from '../../data/people';
 import { PageRow } from '../../data/records/page-row';
 import { SyncNotice } from '../../data/records/sync-notice';
 import { useRecordsInView } from '../../data/records/use-records-in-view';
+import { useEditorAhead } from '../../data/use-editor-ahead';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { ListScreen } from '../../ui/list-screen';
 import { LoadingScreen } from '../../ui/screen-boundary';
 import { addressOf } from './addressee';
 
+const fetchLetterScreen = (): Promise<unknown> => import('./letter-screen');
+
 export function LettersScreen(): ReactNode {
   const letters = useRecordsInView('letter');
   const people = usePeople();
+  useEditorAhead(fetchLetterScreen);
   if (!letters || !people) return <LoadingScreen />;
 
   const name = (people.length === 1 && people[0]?.data.name) || 'them';
