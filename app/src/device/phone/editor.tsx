@@ -43,17 +43,18 @@ function TentapEditor({
   onEnded,
 }: RichTextEditorProps & { onEnded: () => void }): ReactNode {
   const theme = useTheme();
-  const editor = useEditorBridge({
+  const bridge = useEditorBridge({
     bridgeExtensions: BRIDGES,
     initialContent: initial,
     autofocus: autoFocus,
     disableColorHighlight: true,
     theme: CLEAR,
   });
+  // Each render makes a new bridge to the same page, and on Android each new one would reset the editor's options.
+  const [editor] = useState(bridge);
+  const { injectCSS } = editor;
   const state = useBridgeState(editor);
   const { frame, room } = useRoomAboveKeyboard(state.isFocused);
-  // The bridge is made anew at each render, though every one of them reaches the same page.
-  const [{ injectCSS }] = useState(editor);
   // On iOS tentap loads its page twice.
   const [loads, setLoads] = useState(0);
 
