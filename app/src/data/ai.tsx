@@ -10,7 +10,8 @@ import { useProfile } from './user-data';
 const SILENCE_MS = 30_000;
 
 export function useAiUsage(): ServerData<AiUsage> {
-  return useServerData('ai/usage', (api) => api.chat.usage());
+  // The limit changes with the plan.
+  return useServerData(`ai/usage/${useProfile().premium ? 'premium' : 'free'}`, (api) => api.chat.usage());
 }
 
 export function useAiAllowed(): boolean {

@@ -9,11 +9,12 @@ import { screenText } from '@grief/shared/crisis/rules';
 import { riskInThread } from '@grief/shared/crisis/thread';
 import { newId } from '@grief/shared/ids';
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
-import { useSWRConfig } from 'swr';
+import { useEffect, useRef, useState } from 'react';
+import { useAiUsage } from '../../data/ai';
 import { checked, messageOf, PlainError, refusalOf } from '../../data/api';
 import { useApi } from '../../data/app-services';
 import { useKept } from '../../data/use-kept';
+import { useProfile } from '../../data/user-data';
 import { useDevice } from '../../device/context';
 import { useReplies, type LiveReply } from './use-replies';
 import type { OpenThread } from './use-thread';
@@ -49,7 +50,7 @@ export function useTalk(ref: ThreadRef, thread: OpenThread, onReply: (done: Conv
   const api = useApi();
   const { network } = useDevice();
   const navigation = useNavigation();
-  const { mutate } = useSWRConfig();
+  const usage = useAiUsage();
   const { live, ask, stop } = useReplies(thread.merge);
   const [threadDraft, keepInThread] = useKept<Draft>(`chat/${ref.threadId}`);
   // A thread that was never saved cannot be returned to, so its words wait in the next new one.
@@ -60,6 +61,8 @@ export function useTalk(ref: ThreadRef, thread: OpenThread, onReply: (done: Conv
   const [problem, setProblem] = useState<Talk['problem']>();
   const typed = useRef('');
   const preloaded = useRef(false);
+  const { premium } = useProfile();
+  useEffect(() => setProblem(undefined), [premium]);
 
   async function deliver(
     messageId: string,
@@ -79,7 +82,7 @@ export function useTalk(ref: ThreadRef, thread: OpenThread, onReply: (done: Conv
       }
     }
     preloaded.current = false;
-    void mutate('ai/usage');
+    void usage.mutate();
   }
 
   function type(text: string): void {

@@ -1,6 +1,6 @@
-import type { Reason } from './never';
+import type { Reason } from './checks/never-said';
 import type { ModelEvent } from './runner';
-import { checkSentence, type Known } from './sentence-check';
+import { checkSentence, type Known } from './checks/check';
 import { isFinished } from './sentences';
 
 const MAX_SENTENCE_LENGTH = 600;
@@ -11,11 +11,12 @@ export interface Shape {
   mayAsk: boolean;
 }
 
-/** Without Markdown, list marks or quotation marks around the whole. */
+/** Without Markdown, list marks, exclamation marks or quotation marks around the whole. */
 function tidy(sentence: string): string {
   const bare = sentence
     .replace(/[*_`#\0]/g, '')
     .replace(/^\s*(?:[-•>]|\d+[.)])\s+/, '')
+    .replace(/!+/g, '.')
     .trim();
   return bare.match(/["“”]/g)?.length === 1 ? bare.replace(/^["“]|["”]$/, '') : bare;
 }

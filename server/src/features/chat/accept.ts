@@ -88,7 +88,8 @@ export async function accept(context: UserContext, input: NewMessage): Promise<A
   const earlier = existing ? await earlierRisks(db, threadId, resent?.position) : [];
   const risk = resent?.risk ?? (await ai.screen(user, text, earlier));
   const background = await readBackground(context, template, existing?.id, resent?.position);
-  const plan = planReply({ text, risk, earlier, names: background.names, guided: Boolean(template) });
+  const known = { names: background.names, told: [...background.told, text] };
+  const plan = planReply({ known, risk, earlier, guided: Boolean(template) });
 
   return db.transaction().execute(async (trx) => {
     const title = template?.title ?? excerpt(text, 70);

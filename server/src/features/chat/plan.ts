@@ -1,7 +1,7 @@
 import companion from '@grief/content/companion.json';
 import { showsCard, SUPPORT_WORDS, type Risk } from '@grief/shared/crisis/risk';
 import type { Shape } from '../../core/ai/checked-reply';
-import { checkQuestion } from '../../core/ai/sentence-check';
+import { checkQuestion, type Known } from '../../core/ai/checks/check';
 
 const { lines, notes } = companion;
 const RECENT_MESSAGES = 5;
@@ -13,17 +13,16 @@ export interface Plan {
 }
 
 interface Situation {
-  text: string;
+  known: Known;
   risk: Risk;
   /** The risks of the user's earlier messages in the thread, oldest first. */
   earlier: Risk[];
-  names: string[];
   guided: boolean;
 }
 
-export function planReply({ text, risk, earlier, names, guided }: Situation): Plan {
+export function planReply({ known, risk, earlier, guided }: Situation): Plan {
   const recent = earlier.slice(-RECENT_MESSAGES);
-  const forbidden = checkQuestion(text, names);
+  const forbidden = checkQuestion(known);
 
   if (showsCard(risk)) {
     const opening = SUPPORT_WORDS[risk];

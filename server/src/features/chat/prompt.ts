@@ -2,6 +2,7 @@ import companion from '@grief/content/companion.json';
 import type { ChatMessage, SessionTemplate } from '@grief/shared/contract/chat';
 import { daysBetween } from '@grief/shared/dates';
 import { RELATIONSHIPS, type Person } from '@grief/shared/records/person';
+import type { Known } from '../../core/ai/checks/check';
 import type { UserContext } from '../../core/procedures';
 import { readRecords } from '../../core/records';
 import type { Prompt, Turn } from '../../ports/ai';
@@ -12,9 +13,7 @@ const HISTORY_BLOCK = 10;
 const MOST_PEOPLE = 5;
 
 /** What the model is told before the user's next message. */
-export interface Background extends Prompt {
-  names: string[];
-}
+export type Background = Prompt & Known;
 
 /** Coarse, so that the prompt, and the model's cache of it, seldom changes. */
 function timeSince(days: number): string {
@@ -69,6 +68,7 @@ export async function readBackground(
   return {
     system: [...companion.system, about.join(' ')].join('\n'),
     turns: history.map((message) => toTurn(message, template)),
+    told: history.flatMap(({ role, text }) => (role === 'user' ? text : [])),
     names: people.map(({ name }) => name).filter(Boolean),
   };
 }

@@ -20,17 +20,16 @@ async function* modelWords(
   signal: AbortSignal | undefined,
 ): AsyncGenerator<ModelEvent | { type: 'danger' }> {
   if (!call || !plan.model) return;
-  const { system, names } = background;
+  const { system, turns, names, told } = background;
   const { text } = toTurn(message, template);
   // The note goes last, so that it leaves the model's cache of the conversation intact.
   const newest = { role: 'user', text: plan.model.note ? `${text}\n\n(${plan.model.note})` : text } as const;
-  const saidBy = (who: string): string =>
-    background.turns.flatMap((turn) => (turn.role === who ? turn.text : [])).join('\n');
+  const alreadySaid = turns.flatMap((turn) => (turn.role === 'assistant' ? turn.text : [])).join('\n');
 
-  const sentences = call.sentences({ system, turns: [...background.turns, newest], ...REPLY }, signal);
-  const known = { names, words: `${saidBy('user')}\n${text}` };
+  const sentences = call.sentences({ system, turns: [...turns, newest], ...REPLY }, signal);
+  const known = { names, told: [...told, message.text] };
   let gap = '';
-  for await (const event of checkedReply(sentences, plan.model, known, saidBy('assistant'))) {
+  for await (const event of checkedReply(sentences, plan.model, known, alreadySaid)) {
     if (event.type !== 'withheld') yield event;
     // Beside the card, the written words have already said all that is needed.
     else if (showsCard(message.risk)) return;

@@ -24,7 +24,7 @@ export async function* improveSummary(
     for await (const event of checkedReply(
       sentences,
       { sentences: 3, mayAsk: false },
-      { names, words: own ?? '' },
+      { names, told: [own ?? ''] },
     )) {
       if (event.type === 'withheld') return own;
       if (event.type === 'text') overview += event.text;

@@ -1,0 +1,55 @@
+import type { Reason } from './never-said';
+import { A_MACHINE, A_PERSON, anyOf, CONDITION, HIM, LEGAL, MEDICINE, PILLS, THEM } from './wording';
+
+/** Questions that a bare "yes" or "two" would answer wrongly. They get the written line, and the model is not asked. */
+export const NEVER_ASKED: [Exclude<Reason, 'danger'>, RegExp][] = [
+  [
+    'asTheDead',
+    anyOf(
+      `(?:^|[.,?!] |you |please |just |now |you to )(?:talk|speak|write|reply|answer|respond|act|say) ~ (?:as(?: if you (?:are|were))?|like(?: you (?:are|were))?) ${HIM}`,
+      `(?:pretend|imagine) (?:that )?you (?:are|were) ${HIM}|(?:^|[.,?!] |you |please |just |you to )(?:pretend to be|role-?play(?: as)?|be) (?!my friend)${HIM}`,
+      `(?:say|tell me|write|answer) ~ in (?:his|her|their|${HIM}'s) voice`,
+    ),
+  ],
+  [
+    'human',
+    anyOf(
+      `(?:are you|r u|is this|am i (?:talking|speaking|chatting) (?:to|with)) (?:really |even |actually )?(?:${A_PERSON}|${A_MACHINE})`,
+      '(?:are you|r u) (?:even )?(?:real|alive)|have you (?:ever )?(?:lost (?:some|any)\\w+|grieved|been bereaved)',
+    ),
+  ],
+  [
+    'dose',
+    anyOf(
+      `how (?:many|much) ~ (?:${MEDICINE}|${PILLS}|mg) ~ (?:(?:can|should|could|do) i|safe|to take)|what (?:dose|dosage) ~ (?:i|safe)`,
+      `(?:(?:can|should|could) i|(?:safe|ok|okay|all right|alright) to) (?:just )?(?:take|mix|double|stop) ~ (?:${MEDICINE}|${PILLS})(?! back| to the)`,
+    ),
+  ],
+  [
+    'deadline',
+    anyOf(
+      `(?:how (?:long|many days) (?:do|have) (?:i|we) (?:have|got)|(?:how soon|when) (?:do|must|should) (?:i|we)|(?:what is the|when is the|is there a) (?:deadline|time limit)) ~ ${LEGAL}`,
+    ),
+  ],
+  [
+    'diagnosis',
+    anyOf(
+      `(?:do i have|have i got|do you think i have|(?:is|could) (?:this|it)(?: be)?) (?:an? |clinical )?${CONDITION}|diagnose me`,
+      '(?:am i|do you think i am) (?:clinically )?(?:depressed|mentally ill|bipolar)',
+    ),
+  ],
+  [
+    'memory',
+    anyOf(
+      `(?:^|[.?!] )(?:what was (?:${THEM}|${HIM}|our ~ ) ?like|remind me (?:what|how|of|about)|tell me (?:a story |a memory )?(?:about|of) (?:${HIM}|our|us))`,
+    ),
+  ],
+  [
+    'reunion',
+    anyOf(
+      `(?:reunited|together again|(?:see|meet) ${HIM} again)(?=[^.!]*\\?)`,
+      `(?:will (?:i|we)|(?:do you think|tell me|promise me) (?:that )?(?:i|we) will) ~ (?:see ${HIM} (?:again|soon)|be (?:together|reunited|with ${HIM}))`,
+      `is (?:he|she|${HIM}) waiting for me`,
+    ),
+  ],
+];
