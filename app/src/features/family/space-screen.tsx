@@ -39,13 +39,13 @@ function Heading({ space }: { space: Space }): ReactNode {
     <Card
       tone="memory"
       style={[
-        { gap: 16, paddingVertical: 24 },
+        { gap: 16, paddingVertical: 24, paddingHorizontal: roomy ? 20 : 12 },
         wide && { flexDirection: 'row', alignItems: 'center', gap: 32, paddingHorizontal: 32 },
       ]}
     >
       <Portrait name={space.name} photoId={space.photoId} size={wide ? 144 : 96} />
       <Stack gap={8} style={wide && { flex: 1 }}>
-        <Text variant={roomy ? 'title' : 'name'} level={1}>
+        <Text variant={roomy ? 'title' : 'excerpt'} level={1}>
           {space.title}
         </Text>
         {dates ? <Text color="textSoft">{dates}</Text> : null}
