@@ -48,6 +48,9 @@ test('one tap from Home starts a conversation, which is saved, survives being of
   await button(page, 'Delete The house is so quiet.').click();
   await button(page, 'Delete it').click();
   await expect(page.getByText('Your conversations are kept here')).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'Start a conversation').click();
+  await expect(field(page)).toHaveValue('');
 });
 
 test('a reply leaves someone who scrolled up where they are, and can be stopped or asked for again', async ({

@@ -27,7 +27,7 @@ export function ChatScreen({ route, navigation }: ScreenProps<'Chats'>): ReactNo
   const history = (
     <Button kind="quiet" icon={MessagesSquare} label="Earlier conversations" to={{ screen: 'ChatHistory' }} />
   );
-  if (!useAiAllowed()) {
+  if (!useAiAllowed() && !place.saved) {
     return (
       <Screen title={title}>
         <AiGate />
@@ -53,7 +53,7 @@ export function GuidedSessionScreen({
   const place = useThreadPlace(params.id, navigation.setParams);
   const templates = useServerData('ai/sessions', (api) => api.chat.templates());
   const template = templates.data?.find(({ id }) => id === params.templateId);
-  if (!useAiAllowed() || !template) {
+  if ((!useAiAllowed() && !place.saved) || !template) {
     return (
       <Screen title="Guided session">
         <AiGate>

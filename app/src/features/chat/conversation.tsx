@@ -1,6 +1,8 @@
 import type { Conversation as News, SessionTemplate } from '@grief/shared/contract/chat';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { AiGate, useAiAllowed } from '../../data/ai';
 import { Button } from '../../ui/button';
 import { Loaded } from '../../ui/loaded';
 import { Notice } from '../../ui/notice';
@@ -29,6 +31,8 @@ interface Props extends ThreadPlace {
 
 export function Conversation({ threadId, saved, onSaved, template, children }: Props): ReactNode {
   const { colors, textScale } = useTheme();
+  const allowed = useAiAllowed();
+  const { dispatch } = useNavigation();
   const margins = usePageMargins();
   const [announcer, announce] = useAnnouncer();
   const following = useFollowing(saved);
@@ -46,7 +50,7 @@ export function Conversation({ threadId, saved, onSaved, template, children }: P
   // With the keyboard open there is room for only one of the two.
   const top = template ? <SessionProgress template={template} stepIndex={thread?.stepIndex ?? 0} /> : banner;
   const ended = open.gone || (thread && thread.status !== 'active');
-  const composer = (!ended || talk.draft !== '') && (
+  const composer = allowed && (!ended || talk.draft !== '') && (
     <Composer
       talk={{ ...talk, send: () => (following.resume(), talk.send()) }}
       label={template ? 'Your answer' : 'Your message'}
@@ -83,7 +87,10 @@ export function Conversation({ threadId, saved, onSaved, template, children }: P
         {template && (!talk.live || talk.sending) && (thread || !saved) && (
           <CurrentStep threadId={threadId} template={template} open={open} onSkipped={readOut} />
         )}
-        {!pinned && composer}
+        {open.gone && (
+          <Button label="Start a conversation" onPress={() => dispatch(StackActions.replace('Chats'))} />
+        )}
+        <AiGate>{!pinned && composer}</AiGate>
       </ScrollView>
       {pinned && composer && (
         <View style={[margins, { paddingVertical: 12, borderTopWidth: 1, borderColor: colors.line }]}>

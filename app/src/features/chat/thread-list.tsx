@@ -2,6 +2,7 @@ import type { ChatThread } from '@grief/shared/contract/chat';
 import { formatDay, localDay } from '@grief/shared/dates';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useRef, type ReactNode } from 'react';
+import { useSWRConfig } from 'swr';
 import { useApi } from '../../data/app-services';
 import { useAction } from '../../data/use-action';
 import { useServerData, type ServerData } from '../../data/use-server-data';
@@ -16,7 +17,6 @@ import { Notice } from '../../ui/notice';
 import { Tappable } from '../../ui/tappable';
 import { Text } from '../../ui/text';
 import { RADIUS } from '../../ui/tokens';
-import { useSWRConfig } from 'swr';
 
 const PAGE = 50;
 const STATUS_WORDS = { active: 'In progress', completed: 'Finished', abandoned: 'Set aside' };
@@ -70,7 +70,10 @@ function ThreadCard({
     await api.chat.remove({ threadId: thread.id });
     const key = `ai/threads/${thread.id}`;
     await mutate(key, undefined);
-    await database.write((writer) => writer.delete('cache', key));
+    await database.write(async (writer) => {
+      await writer.delete('cache', key);
+      await writer.delete('forms', `chat/${thread.id}`);
+    });
     await onDeleted();
   });
 

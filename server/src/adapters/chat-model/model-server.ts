@@ -1,6 +1,3 @@
-import { createInterface } from 'node:readline';
-import { Readable } from 'node:stream';
-import type { ReadableStream } from 'node:stream/web';
 import * as z from 'zod';
 import type { Config } from '../../config';
 import type { ChatModel, ModelRequest, Turn } from '../../ports/ai';
@@ -14,6 +11,15 @@ const Chunk = z.object({
 function estimateTokens(texts: string[]): number {
   const beyondAscii = (text: string): number => Buffer.byteLength(text) - text.length;
   return texts.reduce((sum, text) => sum + text.length / 3 + beyondAscii(text) / 2 + 12, 100);
+}
+
+async function* linesOf({ body }: Response): AsyncGenerator<string> {
+  let rest = '';
+  for await (const text of body?.pipeThrough(new TextDecoderStream()) ?? []) {
+    const lines = (rest + text).split(/\r?\n/);
+    rest = lines.pop() ?? '';
+    yield* lines;
+  }
 }
 
 /** A llama.cpp, vLLM or Ollama server, through the chat completions API that all three speak. */
@@ -43,7 +49,7 @@ export function modelServer(url: string, config: Config): ChatModel {
     });
     if (!response.ok) throw Object.assign(new Error('The model server refused'), { code: response.status });
 
-    for await (const line of createInterface(Readable.fromWeb(response.body as ReadableStream))) {
+    for await (const line of linesOf(response)) {
       const data = line.match(/^data: ?(.+)/s)?.[1];
       if (data === '[DONE]') return;
       if (data) yield Chunk.parse(JSON.parse(data)).choices[0]?.delta.content ?? '';
