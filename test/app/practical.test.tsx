@@ -46,3 +46,23 @@ test('a hard date sets reminders once asked for, and pausing clears them', async
   await press('Pause these');
   await waitFor(() => expect(scheduled()).toEqual([]));
 });
+
+test('an obituary is drafted from the answers, and printed', async () => {
+  const user = await server.signUp();
+  const { print } = await openApp(user, '/tributes');
+  await press(/^Write an obituary/);
+  await type('Their name', 'Tom <b>');
+  for (const part of [1, 2, 3]) {
+    await screen.findByText(`Part ${part} of 4`);
+    await press('Continue');
+  }
+  await press('Make a draft from my words alone');
+  await press('Print or save as PDF');
+  await waitFor(() => expect(print).toHaveBeenCalledWith(expect.stringContaining('Tom &#60;b&#62; has died.')));
+});
+
+test('an item of the care plan can be ticked', async () => {
+  await openApp(await server.signUp(), '/care-plan');
+  await press(/^Make a warm drink/, 'checkbox');
+  expect(await screen.findByRole('checkbox', { name: /^Make a warm drink/, checked: true })).toBeOnTheScreen();
+});

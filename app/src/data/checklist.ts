@@ -1,6 +1,6 @@
 import { derivedId } from '@grief/shared/ids';
 import type { Checklist } from '@grief/shared/records/checklist';
-import { usePeople } from './people';
+import { mostRecentLoss, usePeople } from './people';
 import { useRecords } from './records/hooks';
 import type { Saved } from './records/shelf';
 import { useProfile, useUserData } from './user-data';
@@ -21,8 +21,7 @@ export function useChecklist(personId?: string): ChecklistFor | undefined {
   const checklists = useRecords('checklist');
   if (!people || !checklists) return undefined;
 
-  const [latest] = [...people].sort((a, b) => (b.data.deathDate ?? '').localeCompare(a.data.deathDate ?? ''));
-  const person = people.find(({ id }) => id === personId) ?? latest;
+  const person = people.find(({ id }) => id === personId) ?? mostRecentLoss(people);
   const [ownId, unnamedId] = [derivedId(person?.id ?? user.id, 'checklist'), derivedId(user.id, 'checklist')];
   const find = (id: string): Saved<'checklist'> | undefined =>
     checklists.find((checklist) => checklist.id === id);

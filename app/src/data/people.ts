@@ -43,3 +43,7 @@ export function datesOf({
   if (deathDate) return `Died ${formatDay(deathDate)}`;
   return birthDate ? `Born ${formatDay(birthDate)}` : undefined;
 }
+
+export function mostRecentLoss(people: Saved<'person'>[]): Saved<'person'> | undefined {
+  return [...people].sort((a, b) => (b.data.deathDate ?? '').localeCompare(a.data.deathDate ?? ''))[0];
+}

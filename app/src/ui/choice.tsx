@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { Labelled, type Labels } from './field';
 import { Icon } from './icon';
 import { Inline, Stack } from './layout';
@@ -26,12 +26,19 @@ interface OptionProps extends Omit<Option<unknown>, 'value'> {
   role: 'radio' | 'checkbox';
   checked: boolean;
   chip?: boolean;
+  /** Inside a frame that something else draws. */
+  bare?: boolean;
   onPress: () => void;
 }
 
-function OptionButton({ role, label, hint, serif, checked, chip, onPress }: OptionProps): ReactNode {
+function useFrame(checked: boolean): ViewStyle {
   const { colors } = useTheme();
-  const edge = { borderWidth: 1, borderColor: checked ? colors.primary : colors.outline };
+  return { borderWidth: 1, borderColor: checked ? colors.primary : colors.outline, backgroundColor: checked ? colors.primarySoft : colors.surface };
+}
+
+function OptionButton({ bare, role, label, hint, serif, checked, chip, onPress }: OptionProps): ReactNode {
+  const { colors } = useTheme();
+  const edge = useFrame(checked);
   const box = { width: 28, height: 28, borderRadius: role === 'radio' ? RADIUS.round : 8 };
   return (
     <Tappable
@@ -41,7 +48,7 @@ function OptionButton({ role, label, hint, serif, checked, chip, onPress }: Opti
       style={[
         edge,
         { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 16, maxWidth: '100%' },
-        { backgroundColor: checked ? colors.primarySoft : colors.surface },
+        bare && { borderWidth: 0, flexGrow: 1, flexBasis: 200 },
         chip
           ? { minHeight: TARGET.least, borderRadius: 24, gap: 4, paddingVertical: 8 }
           : { minHeight: TARGET.main, borderRadius: RADIUS.control, gap: 12, paddingVertical: 12 },
@@ -135,10 +142,20 @@ export function MultiChoice<Value>({
   return <Group {...group} role="checkbox" chosen={value} onPress={toggle} />;
 }
 
-export function Checkbox({
-  value,
-  onChange,
-  ...option
-}: Option<boolean> & { onChange: (value: boolean) => void }): ReactNode {
-  return <OptionButton {...option} role="checkbox" checked={value} onPress={() => onChange(!value)} />;
+interface CheckboxProps extends Option<boolean> {
+  onChange: (value: boolean) => void;
+  /** Buttons that share its frame. */
+  children?: ReactNode;
+}
+
+export function Checkbox({ value, onChange, children, ...option }: CheckboxProps): ReactNode {
+  const frame = useFrame(value);
+  const tick = <OptionButton {...option} role="checkbox" bare={Boolean(children)} checked={value} onPress={() => onChange(!value)} />;
+  if (!children) return tick;
+  return (
+    <Inline gap={0} style={[frame, { borderRadius: RADIUS.control, justifyContent: 'flex-end', overflow: 'hidden' }]}>
+      {tick}
+      <View style={{ paddingRight: 16 }}>{children}</View>
+    </Inline>
+  );
 }

@@ -11,8 +11,8 @@ import { PlainError } from '../api';
 import { useAction } from '../use-action';
 import type { OpenDraft } from './hooks';
 
-/** What a journal entry and a letter have in common. */
-type PageDraft = OpenDraft<'journalEntry'> | OpenDraft<'letter'>;
+/** What journal entries, letters and tributes have in common. */
+type PageDraft = OpenDraft<'journalEntry'> | OpenDraft<'letter'> | OpenDraft<'tributeDraft'>;
 type PageScreen = ScreenProps<'JournalEntry' | 'Letter'>;
 
 /** It has no `maxLength`, which would cut a pasted title short without a word. */
@@ -38,9 +38,9 @@ export function TitleField({
 
 interface Props {
   draft: PageDraft;
-  noun: 'entry' | 'letter';
+  noun: 'entry' | 'letter' | 'draft';
   /** Where it can be found afterwards. */
-  list: 'Journal' | 'Letters';
+  list: 'Journal' | 'Letters' | 'Tributes';
   /** More that can be done with it, once it has been stored. */
   children?: ReactNode;
 }

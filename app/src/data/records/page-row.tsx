@@ -10,7 +10,7 @@ import { RecordLabels } from './record-labels';
 import type { Saved } from './shelf';
 
 interface Props {
-  record: Saved<'journalEntry' | 'letter'>;
+  record: Saved<'journalEntry' | 'letter' | 'tributeDraft'>;
   eyebrow: string;
   heading: string | undefined;
   to: Destination;
@@ -18,7 +18,7 @@ interface Props {
   tags?: ReactNode[];
 }
 
-/** A journal entry or a letter in its list. */
+/** A journal entry, a letter or a tribute in its list. */
 export function PageRow({ record, eyebrow, heading, to, tone, tags = [] }: Props): ReactNode {
   const excerpt = excerptOf(record.data.body);
   return (

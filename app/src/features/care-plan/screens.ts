@@ -6,4 +6,6 @@ declare module '../../routes' {
   }
 }
 
-export const carePlanScreens: Screens = {};
+export const carePlanScreens: Screens = {
+  CarePlan: { path: 'care-plan', title: 'Your care plan', load: async () => (await import('./care-plan-screen')).CarePlanScreen },
+};

@@ -1,7 +1,7 @@
 import { formatDay } from '@grief/shared/dates';
 import { derivedId } from '@grief/shared/ids';
 import type { Checklist, StartingEvent } from '@grief/shared/records/checklist';
-import { useState, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import type { ChecklistFor } from '../../data/checklist';
 import { useToday } from '../../data/locale';
 import { useRecords } from '../../data/records/hooks';
@@ -13,6 +13,7 @@ import { Checkbox } from '../../ui/choice';
 import { Dialog } from '../../ui/dialog';
 import { Section } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
+import { PageScrollContext } from '../../ui/page-scroll';
 import { Text } from '../../ui/text';
 import { AddToTasks } from './add-to-tasks';
 import { planSteps, type PlannedStep } from './plan';
@@ -28,6 +29,7 @@ export function StepList({
   answers: Checklist;
 }): ReactNode {
   const { records } = useUserData();
+  const page = use(PageScrollContext);
   const today = useToday();
   const ticks = useRecords('checklistTick');
   const [openId, setOpenId] = useState<string>();
@@ -65,6 +67,11 @@ export function StepList({
   function keep(saving: () => Promise<unknown>): void {
     setHeld(next.map((step) => step.id));
     void change.run(saving);
+  }
+
+  function moveOn(): void {
+    setHeld(undefined);
+    page?.current?.scrollTo({ y: 0, animated: false });
   }
 
   function body(step: PlannedStep): ReactNode {
@@ -108,7 +115,7 @@ export function StepList({
           </Card>
         ))}
         {next.some(isDone) && (
-          <Button kind="main" label="Show what comes next" onPress={() => setHeld(undefined)} />
+          <Button kind="main" label="Show what comes next" onPress={moveOn} />
         )}
       </Section>
       {Object.entries(groups).map(

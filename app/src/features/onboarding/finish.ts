@@ -1,5 +1,7 @@
+import { localDay } from '@grief/shared/dates';
 import { derivedId } from '@grief/shared/ids';
 import { Person } from '@grief/shared/records/person';
+import { weekOf } from '../../data/care-plan';
 import { deviceTimeZone } from '../../data/locale';
 import { blankPerson } from '../../data/people';
 import type { RecordStore } from '../../data/records/store';
@@ -26,5 +28,7 @@ export async function finishOnboarding(
   if (person.name || relationship || deathDate) {
     await records.save('person', { id: derivedId(profile.id, 'first person'), revs: [] }, person);
   }
+  const { suggest, situation } = weekOf(profile, person, localDay());
+  for (const item of suggest(situation)) await records.save('carePlanItem', item, item.data);
   session.setProfile(profile);
 }

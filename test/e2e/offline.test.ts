@@ -1,0 +1,42 @@
+import { cpSync } from 'node:fs';
+import { addServiceWorker } from '../../app/service-worker';
+import { newDevice, WEB_DIR } from '../support/browser';
+import { spawnServer } from '../support/server';
+import { expect, test } from './fixtures';
+
+test('the web app can be installed, and reloads offline with the editor, breathing and help', async ({
+  browser,
+}, { outputDir }) => {
+  cpSync(WEB_DIR, outputDir, { recursive: true });
+  await addServiceWorker(outputDir);
+  const server = await spawnServer({ WEB_DIR: outputDir });
+  const context = await newDevice(browser, server, await server.signUp(), { serviceWorkers: 'allow' });
+  const page = await context.newPage();
+  try {
+    const answer = await page.goto('/');
+    expect(answer.headers()['content-security-policy']).toContain("script-src 'self'");
+    await expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state)).toBe('activated');
+    const { installabilityErrors } = await (
+      await context.newCDPSession(page)
+    ).send('Page.getInstallabilityErrors');
+    expect(installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito')).toEqual([]);
+  } finally {
+    await server.close();
+  }
+
+  await context.setOffline(true);
+  await page.goto('/journal');
+  await page.getByRole('link', { name: /^Write/ }).click();
+  await page.locator('[contenteditable=true]').fill('Written with no signal');
+  await expect(
+    page.getByText(/saved on your device/).filter({ visible: true }),
+  ).toBeVisible();
+  await page.reload();
+  await expect(page.locator('[contenteditable=true]')).toHaveText('Written with no signal');
+
+  await page.getByRole('link', { name: 'Get help now' }).click();
+  await expect(page.getByRole('button', { name: 'Call 116 123' })).toBeVisible();
+  await page.getByRole('link', { name: /^Breathe/ }).click();
+  await expect(page.getByRole('button', { name: /^Begin/ })).toBeVisible();
+  await context.close();
+});
