@@ -10,7 +10,9 @@ const APP_PORT = process.env.APP_PORT || '8081';
 function startExpo(serverUrl: string): void {
   const expo = runExpo(
     ['start', '--localhost', '--port', APP_PORT],
-    { EXPO_PUBLIC_SERVER_URL: serverUrl },
+
+    // One bundle, so that every screen opens offline as it does in a real build.
+    { EXPO_PUBLIC_SERVER_URL: serverUrl, EXPO_NO_METRO_LAZY: '1' },
     'inherit',
   );
   expo.on('exit', () => process.kill(process.pid, 'SIGTERM'));

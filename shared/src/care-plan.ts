@@ -15,7 +15,24 @@ const Suggestion = z.strictObject({
   side: Side,
   /** NAME stands for the person who died. */
   text: z.string().max(120),
-  tool: z.enum(['Breathing', 'AudioLibrary', 'CheckIn', 'Journal', 'Letters', 'Reflect', 'Thoughts', 'MemoryBoard', 'Checklist', 'Funeral', 'Finder', 'Family', 'Tributes', 'Vault']).optional(),
+  tool: z
+    .enum([
+      'Breathing',
+      'AudioLibrary',
+      'CheckIn',
+      'Journal',
+      'Letters',
+      'Reflect',
+      'Thoughts',
+      'MemoryBoard',
+      'Checklist',
+      'Funeral',
+      'Finder',
+      'Family',
+      'Tributes',
+      'Vault',
+    ])
+    .optional(),
   guide: z.string().optional(),
   /** Days since the death. */
   fromDay: z.int().default(0),
@@ -46,7 +63,14 @@ const ASSUMED_DAYS = 40;
 
 function sidesOfWeek({ focus }: Situation): Side[] {
   if (!focus.includes('practical')) return ['rest', 'loss', 'life', 'rest', 'loss', 'life'];
-  return ['rest', 'practical', 'loss', 'life', 'practical', focus.includes('emotional') ? 'loss' : 'practical'];
+  return [
+    'rest',
+    'practical',
+    'loss',
+    'life',
+    'practical',
+    focus.includes('emotional') ? 'loss' : 'practical',
+  ];
 }
 
 /** For each place in a week, the suggestions that could fill it. */
@@ -55,10 +79,16 @@ export function optionsForWeek(suggestions: Suggestion[], situation: Situation):
   const days = daysSince ?? ASSUMED_DAYS;
   const heavy = moods.filter((mood) => mood <= 2).length > moods.length / 2;
   const fitting = suggestions.filter(
-    ({ fromDay, untilDay, takesEffort, after }) => days >= fromDay && days <= untilDay && !(heavy && takesEffort) && (!after || after.some((each) => each === relationship)),
+    ({ fromDay, untilDay, takesEffort, after }) =>
+      days >= fromDay &&
+      days <= untilDay &&
+      !(heavy && takesEffort) &&
+      (!after || after.some((each) => each === relationship)),
   );
   return sidesOfWeek(situation).map((side) => {
-    const all = fitting.filter((suggestion) => suggestion.side === side).sort((a, b) => Number(!a.after) - Number(!b.after));
+    const all = fitting
+      .filter((suggestion) => suggestion.side === side)
+      .sort((a, b) => Number(!a.after) - Number(!b.after));
     const fresh = all.filter(({ id }) => !had.includes(id));
     return fresh.length > 0 ? fresh : all;
   });

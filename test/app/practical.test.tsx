@@ -58,11 +58,15 @@ test('an obituary is drafted from the answers, and printed', async () => {
   }
   await press('Make a draft from my words alone');
   await press('Print or save as PDF');
-  await waitFor(() => expect(print).toHaveBeenCalledWith(expect.stringContaining('Tom &#60;b&#62; has died.')));
+  await waitFor(() =>
+    expect(print).toHaveBeenCalledWith(expect.stringContaining('Tom &#60;b&#62; has died.')),
+  );
 });
 
 test('an item of the care plan can be ticked', async () => {
   await openApp(await server.signUp(), '/care-plan');
   await press(/^Make a warm drink/, 'checkbox');
-  expect(await screen.findByRole('checkbox', { name: /^Make a warm drink/, checked: true })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('checkbox', { name: /^Make a warm drink/, checked: true }),
+  ).toBeOnTheScreen();
 });

@@ -55,10 +55,11 @@ test("acceptance 13: from the day after a death in England to a memorial with a 
   await margaret.getByRole('link', { name: /^Memories from visitors/ }).click();
   await margaret.getByRole('checkbox', { name: /^Let visitors leave a memory/ }).click();
 
-  const friend = await open(null, (await owner.api.memorial.get({ spaceId })).url, {
+  const { url } = await owner.api.memorial.get({ spaceId });
+  const friend = await open(null, url, {
     javaScriptEnabled: false,
   });
-  const onPage = (words) => () => friend.reload().then(() => friend.getByText(words).count());
+  const onPage = (words) => () => friend.goto(url).then(() => friend.getByText(words).count());
   const message = 'He lent me his ladder in 1989 and never asked for it back.';
   await expect.poll(onPage('Send to the family')).toBe(1);
   await friend.getByLabel('Your name').fill('Brian');

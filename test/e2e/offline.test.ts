@@ -29,7 +29,7 @@ test('the web app can be installed, and reloads offline with the editor, breathi
   await page.getByRole('link', { name: /^Write/ }).click();
   await page.locator('[contenteditable=true]').fill('Written with no signal');
   await expect(
-    page.getByText(/saved on your device/).filter({ visible: true }),
+    page.getByText(/^Saved$|This is saved on your device/).filter({ visible: true }),
   ).toBeVisible();
   await page.reload();
   await expect(page.locator('[contenteditable=true]')).toHaveText('Written with no signal');
@@ -37,6 +37,6 @@ test('the web app can be installed, and reloads offline with the editor, breathi
   await page.getByRole('link', { name: 'Get help now' }).click();
   await expect(page.getByRole('button', { name: 'Call 116 123' })).toBeVisible();
   await page.getByRole('link', { name: /^Breathe/ }).click();
-  await expect(page.getByRole('button', { name: /^Begin/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^(Begin|Start)/ })).toBeVisible();
   await context.close();
 });

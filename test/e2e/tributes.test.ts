@@ -1,7 +1,10 @@
 import { addPerson } from '../support/clients';
 import { checkScreen, expect, test } from './fixtures';
 
-test('a eulogy is drafted from answers, and drafting again offline keeps the edits', async ({ server, open }) => {
+test('a eulogy is drafted from answers, and drafting again offline keeps the edits', async ({
+  server,
+  open,
+}) => {
   const user = await server.signUp();
   await addPerson(user);
   const page = await open(user, '/tributes', { permissions: ['clipboard-read', 'clipboard-write'] });
@@ -14,7 +17,9 @@ test('a eulogy is drafted from answers, and drafting again offline keeps the edi
   await page.reload();
   await expect(page.getByRole('textbox', { name: 'Who you are to them' })).toHaveValue('his wife, Margaret');
   await press('Continue');
-  await page.getByRole('textbox', { name: 'What did they do' }).fill('[say For 31 years he drove buses in Leeds, and knew all of his regulars by name.]');
+  await page
+    .getByRole('textbox', { name: 'What did they do' })
+    .fill('[say For 31 years he drove buses in Leeds, and knew all of his regulars by name.]');
   await checkScreen(page, 'tribute-questions');
   await press('Continue');
   await press('Continue');
@@ -37,6 +42,7 @@ test('a eulogy is drafted from answers, and drafting again offline keeps the edi
   await expect(editor).not.toContainText('Goodnight, love.');
   await press('Go back to this version');
   await expect(editor).toContainText('Goodnight, love.');
+  await page.context().setOffline(false);
   await press('Done');
   await expect(page.getByRole('link', { name: /Eulogy for Tom/ })).toBeVisible();
   await checkScreen(page, 'tributes');

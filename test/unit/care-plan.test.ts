@@ -7,7 +7,19 @@ import { expect, test } from 'vitest';
 
 const { suggestions } = CarePlanContent.parse(content);
 const week = (situation, number = 1, preferred) =>
-  chooseWeek(optionsForWeek(suggestions, { focus: [], relationship: null, daysSince: null, moods: [], emotions: [], had: [], ...situation }), number, preferred);
+  chooseWeek(
+    optionsForWeek(suggestions, {
+      focus: [],
+      relationship: null,
+      daysSince: null,
+      moods: [],
+      emotions: [],
+      had: [],
+      ...situation,
+    }),
+    number,
+    preferred,
+  );
 
 test('every week has six different things, with some rest, some grief and some everyday life', () => {
   const situations = fc.record({
@@ -34,5 +46,7 @@ test('a plan follows who died, how long ago, and how heavy the days have been', 
 });
 
 test('every guide that a suggestion opens exists', () => {
-  expect(suggestions.filter(({ guide }) => guide && !existsSync(`content/articles/guides/${guide}.md`))).toEqual([]);
+  expect(
+    suggestions.filter(({ guide }) => guide && !existsSync(`content/articles/guides/${guide}.md`)),
+  ).toEqual([]);
 });

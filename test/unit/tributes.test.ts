@@ -2,7 +2,10 @@ import { invents } from '@grief/server/features/tributes/inventions';
 import { plainDraft } from '@grief/shared/tributes/plain-draft';
 import { expect, test } from 'vitest';
 
-const draft = (answers, more) => plainDraft({ type: 'obituary', forBaby: false, tone: 'warm', targetWords: 200, answers, ...more }).map(({ text }) => text);
+const draft = (answers, more) =>
+  plainDraft({ type: 'obituary', forBaby: false, tone: 'warm', targetWords: 200, answers, ...more }).map(
+    ({ text }) => text,
+  );
 
 test('a few words in each box make whole sentences', () => {
   const answers = {
@@ -27,16 +30,25 @@ test('a few words in each box make whole sentences', () => {
 });
 
 test('whole sentences stand as they were written, and nothing is said of what was left out', () => {
-  expect(draft({ name: 'Ann', died: 'Peacefully at home', traits: 'She never sat down.' })).toEqual(['Ann died peacefully at home.', 'She never sat down.']);
+  expect(draft({ name: 'Ann', died: 'Peacefully at home', traits: 'She never sat down.' })).toEqual([
+    'Ann died peacefully at home.',
+    'She never sat down.',
+  ]);
 });
 
 test("a baby's notice has no age and no career", () => {
-  expect(draft({ age: '0', life: 'Unasked', died: '2 March 2026', parents: 'Priya and Sam' }, { forBaby: true })).toEqual(['Our baby, child of Priya and Sam, died on 2 March 2026.']);
+  expect(
+    draft({ age: '0', life: 'Unasked', died: '2 March 2026', parents: 'Priya and Sam' }, { forBaby: true }),
+  ).toEqual(['Our baby, child of Priya and Sam, died on 2 March 2026.']);
 });
 
 const NOTES = 'Tom Nguyễn drove buses in Leeds for 31 years. He had two allotments.';
 
-test.each(["For thirty-one years, Tom drove Leeds's buses.", 'He kept 2 allotments.', 'Tom Nguyen drove buses.'])('%j is in the notes', (sentence) => {
+test.each([
+  "For thirty-one years, Tom drove Leeds's buses.",
+  'He kept 2 allotments.',
+  'Tom Nguyen drove buses.',
+])('%j is in the notes', (sentence) => {
   expect(invents(sentence, NOTES)).toBe(false);
 });
 

@@ -1,5 +1,11 @@
 import content from '@grief/content/care-plan.json';
-import { CarePlanContent, chooseWeek, optionsForWeek, type Situation, type Suggestion } from '@grief/shared/care-plan';
+import {
+  CarePlanContent,
+  chooseWeek,
+  optionsForWeek,
+  type Situation,
+  type Suggestion,
+} from '@grief/shared/care-plan';
 import type { Profile } from '@grief/shared/contract/profile';
 import { addDays, daysBetween, localDay } from '@grief/shared/dates';
 import { derivedId } from '@grief/shared/ids';
@@ -41,13 +47,28 @@ export function weekOf(profile: Profile, person: Person | undefined, today: stri
   const toItem = ({ id, text }: Suggestion, order: number): Item => ({
     id: derivedId(profile.id, `care plan ${week} ${id}`),
     revs: [],
-    data: { week, order, text: text.replace('NAME', () => person?.name || 'them'), source: 'generated', suggestionId: id, done: false },
+    data: {
+      week,
+      order,
+      text: text.replace('NAME', () => person?.name || 'them'),
+      source: 'generated',
+      suggestionId: id,
+      done: false,
+    },
   });
   return {
     week,
     starts,
-    situation: { focus: profile.focus, relationship: person?.relationship ?? null, daysSince, moods: [], emotions: [], had: [] },
-    suggest: (situation, preferred) => chooseWeek(optionsForWeek(suggestions, situation), week, preferred).map(toItem),
+    situation: {
+      focus: profile.focus,
+      relationship: person?.relationship ?? null,
+      daysSince,
+      moods: [],
+      emotions: [],
+      had: [],
+    },
+    suggest: (situation, preferred) =>
+      chooseWeek(optionsForWeek(suggestions, situation), week, preferred).map(toItem),
   };
 }
 
@@ -69,7 +90,9 @@ export function useCarePlan(): CarePlan | undefined {
   const inOrder = [...stored].sort((a, b) => a.data.order - b.data.order);
   const generated = inOrder.filter(({ data }) => data.source === 'generated' && data.week === current.week);
   // What the user added stays until they have done it.
-  const manual = inOrder.filter(({ data }) => data.source === 'manual' && (data.week === current.week || !data.done));
+  const manual = inOrder.filter(
+    ({ data }) => data.source === 'manual' && (data.week === current.week || !data.done),
+  );
   const unstored = generated.length > 0 ? [] : current.suggest(current.situation);
   return {
     ...current,

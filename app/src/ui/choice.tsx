@@ -33,7 +33,11 @@ interface OptionProps extends Omit<Option<unknown>, 'value'> {
 
 function useFrame(checked: boolean): ViewStyle {
   const { colors } = useTheme();
-  return { borderWidth: 1, borderColor: checked ? colors.primary : colors.outline, backgroundColor: checked ? colors.primarySoft : colors.surface };
+  return {
+    borderWidth: 1,
+    borderColor: checked ? colors.primary : colors.outline,
+    backgroundColor: checked ? colors.primarySoft : colors.surface,
+  };
 }
 
 function OptionButton({ bare, role, label, hint, serif, checked, chip, onPress }: OptionProps): ReactNode {
@@ -150,10 +154,21 @@ interface CheckboxProps extends Option<boolean> {
 
 export function Checkbox({ value, onChange, children, ...option }: CheckboxProps): ReactNode {
   const frame = useFrame(value);
-  const tick = <OptionButton {...option} role="checkbox" bare={Boolean(children)} checked={value} onPress={() => onChange(!value)} />;
+  const tick = (
+    <OptionButton
+      {...option}
+      role="checkbox"
+      bare={Boolean(children)}
+      checked={value}
+      onPress={() => onChange(!value)}
+    />
+  );
   if (!children) return tick;
   return (
-    <Inline gap={0} style={[frame, { borderRadius: RADIUS.control, justifyContent: 'flex-end', overflow: 'hidden' }]}>
+    <Inline
+      gap={0}
+      style={[frame, { borderRadius: RADIUS.control, justifyContent: 'flex-end', overflow: 'hidden' }]}
+    >
       {tick}
       <View style={{ paddingRight: 16 }}>{children}</View>
     </Inline>

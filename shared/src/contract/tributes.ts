@@ -16,5 +16,8 @@ const TributeEvent = z.discriminatedUnion('type', [
 export type TributeEvent = z.infer<typeof TributeEvent>;
 
 export const tributes = {
-  draft: oc.meta(openapi({ method: 'POST', path: '/ai/tribute' })).input(TributeBrief.extend({ id: Id })).output(asyncIteratorObject(TributeEvent)),
+  draft: oc
+    .meta(openapi({ method: 'POST', path: '/ai/tribute' }))
+    .input(TributeBrief.extend({ id: Id }))
+    .output(asyncIteratorObject(TributeEvent)),
 };

@@ -5,7 +5,28 @@ import { Id, text } from '../text';
 
 export const ANSWER_LENGTH = 3000;
 
-const AnswerId = z.enum(['name', 'age', 'home', 'died', 'speaker', 'parents', 'life', 'traits', 'loves', 'story', 'secondStory', 'thirdStory', 'together', 'hopes', 'leaves', 'goodbye', 'family', 'before', 'service', 'donations']);
+const AnswerId = z.enum([
+  'name',
+  'age',
+  'home',
+  'died',
+  'speaker',
+  'parents',
+  'life',
+  'traits',
+  'loves',
+  'story',
+  'secondStory',
+  'thirdStory',
+  'together',
+  'hopes',
+  'leaves',
+  'goodbye',
+  'family',
+  'before',
+  'service',
+  'donations',
+]);
 export type AnswerId = z.infer<typeof AnswerId>;
 
 /** What a draft is made from. */

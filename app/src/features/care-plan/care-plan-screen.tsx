@@ -17,7 +17,12 @@ import { Screen } from '../../ui/screen';
 import { LoadingScreen } from '../../ui/screen-boundary';
 import { Regenerate } from './regenerate';
 
-const SIDES = { rest: 'Some rest', loss: 'Time for your grief', life: 'Everyday life', practical: 'Something practical' };
+const SIDES = {
+  rest: 'Some rest',
+  loss: 'Time for your grief',
+  life: 'Everyday life',
+  practical: 'Something practical',
+};
 const DAY_AND_MONTH = { day: 'numeric', month: 'long' } as const;
 
 export function CarePlanScreen(): ReactNode {
@@ -30,7 +35,11 @@ export function CarePlanScreen(): ReactNode {
       intro="A few small things for this week. Take any that help, and leave the rest."
     >
       <HardDateCard />
-      <Stack>{plan.items.map((item) => <PlanItem key={item.id} plan={plan} item={item} />)}</Stack>
+      <Stack>
+        {plan.items.map((item) => (
+          <PlanItem key={item.id} plan={plan} item={item} />
+        ))}
+      </Stack>
       <AddItem plan={plan} />
       <Stack gap={8}>
         <Regenerate plan={plan} />
@@ -47,9 +56,22 @@ function PlanItem({ plan, item }: { plan: CarePlan; item: Item }): ReactNode {
   const save = useAction((data: CarePlanItem | null) => plan.change([[item, data]]));
   return (
     <>
-      <Checkbox serif label={text} hint={side ? SIDES[side] : 'Your own'} value={done} onChange={(ticked) => save.run({ ...item.data, week: plan.week, done: ticked })}>
+      <Checkbox
+        serif
+        label={text}
+        hint={side ? SIDES[side] : 'Your own'}
+        value={done}
+        onChange={(ticked) => save.run({ ...item.data, week: plan.week, done: ticked })}
+      >
         {to && <Button kind="quiet" label="Open" spokenLabel={`Open: ${text}`} to={to} />}
-        {source === 'manual' && <Button kind="quiet" label="Remove" spokenLabel={`Remove: ${text}`} onPress={() => save.run(null)} />}
+        {source === 'manual' && (
+          <Button
+            kind="quiet"
+            label="Remove"
+            spokenLabel={`Remove: ${text}`}
+            onPress={() => save.run(null)}
+          />
+        )}
       </Checkbox>
       <Notice tone="danger" text={save.error} />
     </>
@@ -60,13 +82,27 @@ function AddItem({ plan }: { plan: CarePlan }): ReactNode {
   const [typed = '', keep] = useKept<string>('care-plan');
   const add = useAction(async () => {
     const order = Math.max(0, ...plan.items.map((item) => item.data.order + 1));
-    const data = checked(CarePlanItem, { week: plan.week, order, text: typed, source: 'manual', suggestionId: null, done: false });
+    const data = checked(CarePlanItem, {
+      week: plan.week,
+      order,
+      text: typed,
+      source: 'manual',
+      suggestionId: null,
+      done: false,
+    });
     await plan.change([[{ id: newId(), revs: [], data }, data]]);
     keep(undefined);
   });
   return (
     <Stack>
-      <Field serif label="Something of your own" value={typed} onChangeText={keep} onSubmitEditing={() => add.run()} error={add.error} />
+      <Field
+        serif
+        label="Something of your own"
+        value={typed}
+        onChangeText={keep}
+        onSubmitEditing={() => add.run()}
+        error={add.error}
+      />
       <Button icon={Plus} label="Add it" onPress={add.run} />
     </Stack>
   );

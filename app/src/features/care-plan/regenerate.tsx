@@ -16,12 +16,23 @@ import { Notice } from '../../ui/notice';
 
 async function recentFeelings(records: RecordStore): Promise<Pick<Situation, 'moods' | 'emotions'>> {
   const since = addDays(localDay(), -7);
-  const recent = (await records.list('checkIn')).map(({ data }) => data).filter(({ date }) => date > since).sort((a, b) => (a.date < b.date ? -1 : 1)).slice(-7);
-  return { moods: recent.map(({ mood }) => mood), emotions: EMOTIONS.filter((emotion) => recent.some(({ emotions }) => emotions.includes(emotion))) };
+  const recent = (await records.list('checkIn'))
+    .map(({ data }) => data)
+    .filter(({ date }) => date > since)
+    .sort((a, b) => (a.date < b.date ? -1 : 1))
+    .slice(-7);
+  return {
+    moods: recent.map(({ mood }) => mood),
+    emotions: EMOTIONS.filter((emotion) => recent.some(({ emotions }) => emotions.includes(emotion))),
+  };
 }
 
 /** Swaps the suggestions that are still open. What the user added or finished stays. */
-function swap({ items, suggest, change }: CarePlan, situation: Situation, preferred: string[]): Promise<void> {
+function swap(
+  { items, suggest, change }: CarePlan,
+  situation: Situation,
+  preferred: string[],
+): Promise<void> {
   const open = items.filter(({ data }) => data.source === 'generated' && !data.done);
   const suggested = suggest(situation, preferred);
   const isIn = (list: Item[], item: Item): boolean => list.some(({ id }) => id === item.id);
@@ -44,23 +55,41 @@ export function Regenerate({ plan }: { plan: CarePlan }): ReactNode {
   });
 
   const regenerate = useAction(async () => {
-    const situation = { ...plan.situation, ...(await recentFeelings(records)), had: plan.items.flatMap(({ data }) => data.suggestionId ?? []) };
+    const situation = {
+      ...plan.situation,
+      ...(await recentFeelings(records)),
+      had: plan.items.flatMap(({ data }) => data.suggestionId ?? []),
+    };
     let preferred: string[] = [];
     if (aiAllowed) {
-      await followAi(new AbortController(), (options) => api.carePlan.suggest({ id: newId(), ...situation }, options), (event) => {
-        if (event.type === 'chosen') preferred = event.suggestionIds;
-        else setStatus(describeProgress(event));
-        // Offline, over the limit or without a model, the rules that made the first week choose instead.
-      }).catch(() => undefined);
+      await followAi(
+        new AbortController(),
+        (options) => api.carePlan.suggest({ id: newId(), ...situation }, options),
+        (event) => {
+          if (event.type === 'chosen') preferred = event.suggestionIds;
+          else setStatus(describeProgress(event));
+          // Offline, over the limit or without a model, the rules that made the first week choose instead.
+        },
+      ).catch(() => undefined);
     }
     if (latest.current) await swap(latest.current, situation, preferred);
-    setStatus(preferred.length > 0 ? 'The AI chose these new suggestions, with your recent check-ins in mind.' : 'Here are some new suggestions, chosen without the AI.');
+    setStatus(
+      preferred.length > 0
+        ? 'The AI chose these new suggestions, with your recent check-ins in mind.'
+        : 'Here are some new suggestions, chosen without the AI.',
+    );
   });
 
   return (
     <>
       <Notice tone={regenerate.error ? 'danger' : undefined} text={regenerate.error ?? status} />
-      <Button kind="quiet" icon={RefreshCw} label="Suggest different things" busy={regenerate.busy} onPress={regenerate.run} />
+      <Button
+        kind="quiet"
+        icon={RefreshCw}
+        label="Suggest different things"
+        busy={regenerate.busy}
+        onPress={regenerate.run}
+      />
     </>
   );
 }

@@ -7,5 +7,9 @@ declare module '../../routes' {
 }
 
 export const carePlanScreens: Screens = {
-  CarePlan: { path: 'care-plan', title: 'Your care plan', load: async () => (await import('./care-plan-screen')).CarePlanScreen },
+  CarePlan: {
+    path: 'care-plan',
+    title: 'Your care plan',
+    load: async () => (await import('./care-plan-screen')).CarePlanScreen,
+  },
 };

@@ -114,9 +114,7 @@ export function StepList({
             {body(step)}
           </Card>
         ))}
-        {next.some(isDone) && (
-          <Button kind="main" label="Show what comes next" onPress={moveOn} />
-        )}
+        {next.some(isDone) && <Button kind="main" label="Show what comes next" onPress={moveOn} />}
       </Section>
       {Object.entries(groups).map(
         ([title, group]) =>

@@ -8,5 +8,13 @@ export function CarePlanStep(): ReactNode {
   const plan = useCarePlan();
   if (!plan) return null;
   const next = plan.items.find(({ data }) => !data.done);
-  return <Row eyebrow="From your care plan" title={next?.data.text ?? 'That is plenty for this week'} titleVariant="excerpt" leading={<IconBadge glyph={Leaf} />} to={{ screen: 'CarePlan' }} />;
+  return (
+    <Row
+      eyebrow="From your care plan"
+      title={next?.data.text ?? 'That is plenty for this week'}
+      titleVariant="excerpt"
+      leading={<IconBadge glyph={Leaf} />}
+      to={{ screen: 'CarePlan' }}
+    />
+  );
 }

@@ -31,7 +31,9 @@ export function DraftPage({ draft, drafting, onChangeAnswers }: Props): ReactNod
   const { RichTextEditor, copy, share, print, toast } = useDevice();
   const { live, risk, excuse, edition } = drafting;
   const tribute = draft.value;
-  const send = useAction((how: (words: string) => Promise<void>) => how(toPlainText(tribute.body).replace(/\n+/g, '\n\n')));
+  const send = useAction((how: (words: string) => Promise<void>) =>
+    how(toPlainText(tribute.body).replace(/\n+/g, '\n\n')),
+  );
 
   if (live) {
     return (
@@ -40,25 +42,56 @@ export function DraftPage({ draft, drafting, onChangeAnswers }: Props): ReactNod
         <Notice text={describeProgress(live.progress)}>
           <Button kind="quiet" label="Stop, and use my own words" onPress={drafting.stop} />
         </Notice>
-        <Card>{live.text.split('\n').map((paragraph, index) => <Text key={index} variant="reading">{paragraph}</Text>)}</Card>
+        <Card>
+          {live.text.split('\n').map((paragraph, index) => (
+            <Text key={index} variant="reading">
+              {paragraph}
+            </Text>
+          ))}
+        </Card>
       </Screen>
     );
   }
   return (
     <Screen key={edition} title={titleOf(tribute)}>
       <CrisisCard risk={risk} />
-      <Notice icon={Info} text={excuse ?? (tribute.byAi && 'An AI drafted this from your answers. Please read every line, and change whatever is not right.')} />
+      <Notice
+        icon={Info}
+        text={
+          excuse ??
+          (tribute.byAi &&
+            'An AI drafted this from your answers. Please read every line, and change whatever is not right.')
+        }
+      />
       <Stack gap={8}>
-        <RichTextEditor label="Your draft" initial={tribute.body} onChange={(body) => draft.change({ body })} />
-        <Text variant="small" color="textSoft">{describeLength(tribute)}</Text>
+        <RichTextEditor
+          label="Your draft"
+          initial={tribute.body}
+          onChange={(body) => draft.change({ body })}
+        />
+        <Text variant="small" color="textSoft">
+          {describeLength(tribute)}
+        </Text>
         <SaveStatus draft={draft} />
       </Stack>
       <PageActions draft={draft} noun="draft" list="Tributes">
         <Notice tone="danger" text={send.error} />
         <Inline>
-          <Button icon={Copy} label="Copy" onPress={() => send.run((words) => copy(words).then(() => toast('Copied.')))} style={{ flexGrow: 1 }} />
-          {share && <Button icon={Share} label="Share" onPress={() => send.run(share)} style={{ flexGrow: 1 }} />}
-          <Button icon={Printer} label={tribute.type === 'eulogy' ? 'Print in large type' : 'Print or save as PDF'} onPress={() => send.run(() => print(tributeOnPaper(tribute)))} style={{ flexGrow: 1 }} />
+          <Button
+            icon={Copy}
+            label="Copy"
+            onPress={() => send.run((words) => copy(words).then(() => toast('Copied.')))}
+            style={{ flexGrow: 1 }}
+          />
+          {share && (
+            <Button icon={Share} label="Share" onPress={() => send.run(share)} style={{ flexGrow: 1 }} />
+          )}
+          <Button
+            icon={Printer}
+            label={tribute.type === 'eulogy' ? 'Print in large type' : 'Print or save as PDF'}
+            onPress={() => send.run(() => print(tributeOnPaper(tribute)))}
+            style={{ flexGrow: 1 }}
+          />
         </Inline>
         <Button label="Change my answers, or draft again" onPress={onChangeAnswers} />
       </PageActions>

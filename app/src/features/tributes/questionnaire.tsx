@@ -42,22 +42,45 @@ export function Questionnaire(props: Props): ReactNode {
     const { short, ...labels } = QUESTIONS[id];
     const value = tribute.answers[id] ?? '';
     return (
-      <Field key={id} {...labels} serif multiline={!short} value={value} onChangeText={(words) => draft.change({ answers: { ...tribute.answers, [id]: words } })} error={Answer.safeParse(value).error?.issues[0]?.message} />
+      <Field
+        key={id}
+        {...labels}
+        serif
+        multiline={!short}
+        value={value}
+        onChangeText={(words) => draft.change({ answers: { ...tribute.answers, [id]: words } })}
+        error={Answer.safeParse(value).error?.issues[0]?.message}
+      />
     );
   }
 
   return (
-    <Screen key={step} eyebrow={titleOf(tribute)} title={page?.title ?? 'How should it sound?'} intro={step === 0 ? 'Leave out anything you like. You can stop and come back.' : undefined}>
+    <Screen
+      key={step}
+      eyebrow={titleOf(tribute)}
+      title={page?.title ?? 'How should it sound?'}
+      intro={step === 0 ? 'Leave out anything you like. You can stop and come back.' : undefined}
+    >
       <ProgressBar label={`Part ${step + 1} of ${pages.length + 1}`} done={(step + 1) / (pages.length + 1)} />
       {step === 0 && people.length > 1 && (
-        <Choice chips label="Who is it for?" options={people.map(({ id, data }) => ({ value: id, label: nameOf(data), serif: true }))} value={tribute.personId} onChange={choosePerson} />
+        <Choice
+          chips
+          label="Who is it for?"
+          options={people.map(({ id, data }) => ({ value: id, label: nameOf(data), serif: true }))}
+          value={tribute.personId}
+          onChange={choosePerson}
+        />
       )}
       {page ? page.ids.map(field) : <LastPage {...props} />}
       <Stack gap={8}>
         {page && <Button kind="main" label="Continue" onPress={() => setStep(step + 1)} />}
         <SaveStatus draft={draft} />
         {step > 0 && <Button kind="quiet" label="The part before" onPress={() => setStep(step - 1)} />}
-        <Button kind="quiet" label={hasWords(tribute) ? 'Return to my draft' : 'Skip the questions, and write it myself'} onPress={onDone} />
+        <Button
+          kind="quiet"
+          label={hasWords(tribute) ? 'Return to my draft' : 'Skip the questions, and write it myself'}
+          onPress={onDone}
+        />
       </Stack>
     </Screen>
   );
@@ -73,12 +96,31 @@ function LastPage({ draft: { value: tribute, change }, drafting, onDone }: Props
 
   return (
     <>
-      <Choice label="Length" options={LENGTHS[tribute.type]} value={tribute.targetWords} onChange={(targetWords) => change({ targetWords })} />
-      {aiAllowed && <Choice chips label="Tone" options={optionsOf(TONES)} value={tribute.tone} onChange={(tone) => change({ tone })} />}
+      <Choice
+        label="Length"
+        options={LENGTHS[tribute.type]}
+        value={tribute.targetWords}
+        onChange={(targetWords) => change({ targetWords })}
+      />
+      {aiAllowed && (
+        <Choice
+          chips
+          label="Tone"
+          options={optionsOf(TONES)}
+          value={tribute.tone}
+          onChange={(tone) => change({ tone })}
+        />
+      )}
       <Stack>
-        {hasWords(tribute) && <Text color="textSoft">What you have now will be kept as an earlier version.</Text>}
+        {hasWords(tribute) && (
+          <Text color="textSoft">What you have now will be kept as an earlier version.</Text>
+        )}
         {aiAllowed && <Button kind="main" label="Make a draft with the AI" onPress={() => make(true)} />}
-        <Button kind={aiAllowed ? 'outline' : 'main'} label="Make a draft from my words alone" onPress={() => make(false)} />
+        <Button
+          kind={aiAllowed ? 'outline' : 'main'}
+          label="Make a draft from my words alone"
+          onPress={() => make(false)}
+        />
       </Stack>
     </>
   );

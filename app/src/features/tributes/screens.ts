@@ -9,6 +9,14 @@ declare module '../../routes' {
 }
 
 export const tributesScreens: Screens = {
-  Tributes: { path: 'tributes', title: 'Obituary and eulogy', load: async () => (await import('./tributes-screen')).TributesScreen },
-  Tribute: { path: 'tribute/:id?', title: 'A tribute', load: async () => (await import('./tribute-screen')).TributeScreen },
+  Tributes: {
+    path: 'tributes',
+    title: 'Obituary and eulogy',
+    load: async () => (await import('./tributes-screen')).TributesScreen,
+  },
+  Tribute: {
+    path: 'tribute/:id?',
+    title: 'A tribute',
+    load: async () => (await import('./tribute-screen')).TributeScreen,
+  },
 };

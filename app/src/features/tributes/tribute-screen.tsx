@@ -13,7 +13,14 @@ export function TributeScreen({ route: { params } }: ScreenProps<'Tribute'>): Re
   const people = usePeople();
   if (!people) return <LoadingScreen />;
   const type = params?.type === 'eulogy' ? 'eulogy' : 'obituary';
-  return <Opened kind="tributeDraft" id={params?.id} blank={() => blankTribute(type, people.at(-1))} Editor={TributeEditor} />;
+  return (
+    <Opened
+      kind="tributeDraft"
+      id={params?.id}
+      blank={() => blankTribute(type, people.at(-1))}
+      Editor={TributeEditor}
+    />
+  );
 }
 
 function TributeEditor({ draft }: { draft: OpenDraft<'tributeDraft'> }): ReactNode {

@@ -16,11 +16,17 @@ export const LENGTHS: Record<TributeDraft['type'], Option<number>[]> = {
     { value: 400, label: 'A fuller account', hint: 'About 400 words' },
     { value: 700, label: 'A long one, for online', hint: 'About 700 words' },
   ],
-  eulogy: [3, 5, 8].map((minutes) => ({ value: minutes * WORDS_A_MINUTE, label: `${minutes} minutes`, hint: `About ${minutes * WORDS_A_MINUTE} words` })),
+  eulogy: [3, 5, 8].map((minutes) => ({
+    value: minutes * WORDS_A_MINUTE,
+    label: `${minutes} minutes`,
+    hint: `About ${minutes * WORDS_A_MINUTE} words`,
+  })),
 };
 
 /** What a Person's details already answer. */
-export function aboutPerson(person: Saved<'person'> | undefined): Pick<TributeDraft, 'personId' | 'forBaby' | 'answers'> {
+export function aboutPerson(
+  person: Saved<'person'> | undefined,
+): Pick<TributeDraft, 'personId' | 'forBaby' | 'answers'> {
   const { name = '', birthDate, deathDate, relationship } = person?.data ?? {};
   const years = birthDate && deathDate ? parseInt(deathDate) - parseInt(birthDate) : 0;
   const age = birthDate && deathDate && addMonths(birthDate, 12 * years) > deathDate ? years - 1 : years;
@@ -33,7 +39,16 @@ export function aboutPerson(person: Saved<'person'> | undefined): Pick<TributeDr
 
 export function blankTribute(type: TributeDraft['type'], person: Saved<'person'> | undefined): TributeDraft {
   const targetWords = type === 'eulogy' ? 3 * WORDS_A_MINUTE : 200;
-  return { ...aboutPerson(person), type, tone: 'warm', targetWords, body: fromPlainText(''), byAi: false, earlier: [], createdAt: new Date().toISOString() };
+  return {
+    ...aboutPerson(person),
+    type,
+    tone: 'warm',
+    targetWords,
+    body: fromPlainText(''),
+    byAi: false,
+    earlier: [],
+    createdAt: new Date().toISOString(),
+  };
 }
 
 export function titleOf({ type, answers }: TributeDraft): string {
@@ -49,19 +64,46 @@ export function hasWords({ body }: Wording): boolean {
 export function replacing({ body, byAi, earlier }: TributeDraft, next: Wording): Partial<TributeDraft> {
   const versions = [{ body, byAi, keptAt: new Date().toISOString() }, ...earlier];
   const differs = (version: Wording): boolean => JSON.stringify(version.body) !== JSON.stringify(next.body);
-  return { body: next.body, byAi: next.byAi, earlier: versions.filter((version) => hasWords(version) && differs(version)) };
+  return {
+    body: next.body,
+    byAi: next.byAi,
+    earlier: versions.filter((version) => hasWords(version) && differs(version)),
+  };
 }
 
 export function describeLength({ type, body, targetWords }: TributeDraft): string {
   const words = countWords(toPlainText(body));
   const minutes = Math.max(1, Math.round(words / WORDS_A_MINUTE));
-  const aloud = type === 'eulogy' ? ` About ${minutes === 1 ? 'a minute' : `${minutes} minutes`} to read aloud.` : '';
+  const aloud =
+    type === 'eulogy' ? ` About ${minutes === 1 ? 'a minute' : `${minutes} minutes`} to read aloud.` : '';
   return `${words} words, of the ${targetWords} you are aiming for.${aloud}`;
 }
 
 /** A eulogy is set large, with no paragraph split between pages, to be read through tears. */
 export function tributeOnPaper(tribute: TributeDraft): string {
-  const large = html`<style>body { font-size: 20pt; line-height: 1.7; } p { margin: 1em 0; break-inside: avoid; } @page { @bottom-right { content: counter(page); font: 14pt Georgia, serif; } }</style>`;
+  const large = html`<style>
+    body {
+      font-size: 20pt;
+      line-height: 1.7;
+    }
+    p {
+      margin: 1em 0;
+      break-inside: avoid;
+    }
+    @page {
+      @bottom-right {
+        content: counter(page);
+        font:
+          14pt Georgia,
+          serif;
+      }
+    }
+  </style>`;
   const title = titleOf(tribute);
-  return paper(title, html`<h1>${title}</h1>${richTextHtml(tribute.body)}`, tribute.type === 'eulogy' ? large : undefined);
+  return paper(
+    title,
+    html`<h1>${title}</h1>
+      ${richTextHtml(tribute.body)}`,
+    tribute.type === 'eulogy' ? large : undefined,
+  );
 }

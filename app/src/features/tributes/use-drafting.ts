@@ -53,18 +53,29 @@ export function useDrafting(draft: OpenDraft<'tributeDraft'>): Drafting {
     if (withAi) {
       const stop = (running.current = new AbortController());
       const brief = { id: newId(), type, forBaby, answers, tone, targetWords };
-      await followAi(stop, (options) => api.tributes.draft(brief, options), (event) => {
-        if (event.type === 'done') made = event;
-        else if (event.type === 'screened') risk = highestRisk([risk, event.risk]);
-        else if (event.type === 'draft') live = { text: event.text, progress: { type: 'writing' } };
-        else live = { text: live?.text ?? '', progress: event };
-        setState(({ edition }) => ({ edition, risk, live }));
-      }).catch((error: Error) => {
-        excuse = refusalOf(error) ? error.message : network.isOnline() ? "The AI didn't finish." : "You're offline.";
+      await followAi(
+        stop,
+        (options) => api.tributes.draft(brief, options),
+        (event) => {
+          if (event.type === 'done') made = event;
+          else if (event.type === 'screened') risk = highestRisk([risk, event.risk]);
+          else if (event.type === 'draft') live = { text: event.text, progress: { type: 'writing' } };
+          else live = { text: live?.text ?? '', progress: event };
+          setState(({ edition }) => ({ edition, risk, live }));
+        },
+      ).catch((error: Error) => {
+        excuse = refusalOf(error)
+          ? error.message
+          : network.isOnline()
+            ? "The AI didn't finish."
+            : "You're offline.";
       });
       if (stop.signal.reason === 'left') return;
     }
-    const why = withAi && !made.byAi ? `${excuse} This draft is made from your own words, without the AI.`.trim() : undefined;
+    const why =
+      withAi && !made.byAi
+        ? `${excuse} This draft is made from your own words, without the AI.`.trim()
+        : undefined;
     show({ body: fromPlainText(made.text), byAi: made.byAi }, why);
   }
 

@@ -1,6 +1,12 @@
-const NUMBER_WORDS = 'zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen'.split(' ');
+const NUMBER_WORDS =
+  'zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen'.split(
+    ' ',
+  );
 const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
-const SPELT_NUMBER = new RegExp(`\\b(?:(${TENS.join('|')})(?:[- ](${NUMBER_WORDS.slice(1, 10).join('|')}))?|(${NUMBER_WORDS.slice(2).join('|')}))\\b`, 'gi');
+const SPELT_NUMBER = new RegExp(
+  `\\b(?:(${TENS.join('|')})(?:[- ](${NUMBER_WORDS.slice(1, 10).join('|')}))?|(${NUMBER_WORDS.slice(2).join('|')}))\\b`,
+  'gi',
+);
 
 /** Words that state a fact without a capital or a digit: relatives, times, amounts, causes of death and faith. */
 const FACT =
@@ -24,17 +30,29 @@ const PRONOUNS = [/\b(he|him|his|himself)\b/i, /\b(she|her|hers|herself)\b/i];
 /** Words without their accents and endings such as 's, and with numbers in figures however they were written. */
 function wordsOf(text: string): string[] {
   const inFigures = text.replace(SPELT_NUMBER, (_, tens = '', units = 'zero', alone = units) =>
-    String((tens ? 20 + 10 * TENS.indexOf(tens.toLowerCase()) : 0) + NUMBER_WORDS.indexOf(alone.toLowerCase())),
+    String(
+      (tens ? 20 + 10 * TENS.indexOf(tens.toLowerCase()) : 0) + NUMBER_WORDS.indexOf(alone.toLowerCase()),
+    ),
   );
-  return inFigures.normalize('NFD').replace(/[\u0300-\u036f]|(?:n['’]t|['’](?:s|ll|d|ve|re|m)|(?<=\d)(?:st|nd|rd|th))\b/g, '').match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+  return (
+    inFigures
+      .normalize('NFD')
+      .replace(/[\u0300-\u036f]|(?:n['’]t|['’](?:s|ll|d|ve|re|m)|(?<=\d)(?:st|nd|rd|th))\b/g, '')
+      .match(/[\p{L}\p{M}\p{N}]+/gu) ?? []
+  );
 }
 
 function stem(word: string): string {
-  return word.toLowerCase().replace(/(?<=..)(ing|ed|es|s|e)$/, '').slice(0, 5);
+  return word
+    .toLowerCase()
+    .replace(/(?<=..)(ing|ed|es|s|e)$/, '')
+    .slice(0, 5);
 }
 
 function substance(text: string): string[] {
-  return wordsOf(text).filter((word) => !EVERYDAY.has(word.toLowerCase())).map(stem);
+  return wordsOf(text)
+    .filter((word) => !EVERYDAY.has(word.toLowerCase()))
+    .map(stem);
 }
 
 /** How much of what `text` says is also in `source`, from 0 to 1. */
@@ -45,11 +63,17 @@ export function overlap(text: string, source: string): number {
 
 /** Whether a sentence has a name, place, date, number or relative that the answers do not, or is mostly new. */
 export function invents(sentence: string, answers: string): boolean {
-  const given = new Set(wordsOf(answers.toLowerCase()).flatMap((word) => [word, `${word}s`, word.replace(/s$/, '')]));
+  const given = new Set(
+    wordsOf(answers.toLowerCase()).flatMap((word) => [word, `${word}s`, word.replace(/s$/, '')]),
+  );
   const isNewFact = (word: string, index: number): boolean => {
     const lower = word.toLowerCase();
     if (given.has(lower) || word === 'I' || (index === 0 && EVERYDAY.has(lower))) return false;
     return word !== lower || /\p{N}/u.test(word) || FACT.test(word);
   };
-  return wordsOf(sentence).some(isNewFact) || PRONOUNS.some((pronoun) => pronoun.test(sentence) && !pronoun.test(answers)) || overlap(sentence, answers) < 0.5;
+  return (
+    wordsOf(sentence).some(isNewFact) ||
+    PRONOUNS.some((pronoun) => pronoun.test(sentence) && !pronoun.test(answers)) ||
+    overlap(sentence, answers) < 0.5
+  );
 }
