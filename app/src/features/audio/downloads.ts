@@ -8,7 +8,7 @@ type Bytes = Uint8Array<ArrayBuffer>;
 
 const keyOf = (id: string): string => `downloads/${id}`;
 
-export interface Downloads {
+interface Downloads {
   /** Each as it was when downloaded, so that its length and words match the copy. Undefined until read. */
   tracks: AudioTrack[] | undefined;
   keep(track: AudioTrack, bytes: Bytes): Promise<void>;

@@ -13,8 +13,8 @@ export const audioScreens: Screens = {
     title: 'Listen',
     // The player comes with the list, so that a download opens even if the connection drops.
     async load() {
-      const [library] = await Promise.all([import('./library-screen'), import('./player-screen')]);
-      return library.LibraryScreen;
+      const [{ LibraryScreen }] = await Promise.all([import('./library-screen'), import('./player-screen')]);
+      return LibraryScreen;
     },
   },
   AudioPlayer: {

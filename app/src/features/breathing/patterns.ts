@@ -2,7 +2,7 @@ import type { BreathingSession } from '@grief/shared/records/breathing-session';
 
 export type Plan = Pick<BreathingSession, 'pattern' | 'minutes'>;
 
-export interface Step {
+interface Step {
   words: string;
   seconds: number;
   /** How full the lungs are at its start and its end, from 0 to 1. */

@@ -8,19 +8,24 @@ declare module '../../routes' {
   }
 }
 
-/** The reading screen comes with the lists, so that whatever is listed opens even if the connection drops. */
-async function loadLists(): Promise<typeof import('./list-screens')> {
-  const [lists] = await Promise.all([import('./list-screens'), import('./article-screen')]);
-  return lists;
-}
-
+// The reading screen comes with each list, so that whatever is listed opens even if the connection drops.
 export const readingScreens: Screens = {
   Thoughts: {
     path: 'thoughts',
     title: 'Grief thoughts',
-    load: async () => (await loadLists()).ThoughtsScreen,
+    async load() {
+      const [{ ThoughtsScreen }] = await Promise.all([import('./list-screens'), import('./article-screen')]);
+      return ThoughtsScreen;
+    },
   },
-  Guides: { path: 'guides', title: 'Guides', load: async () => (await loadLists()).GuidesScreen },
+  Guides: {
+    path: 'guides',
+    title: 'Guides',
+    async load() {
+      const [{ GuidesScreen }] = await Promise.all([import('./list-screens'), import('./article-screen')]);
+      return GuidesScreen;
+    },
+  },
   Article: {
     path: 'read/:id',
     title: 'Reading',
