@@ -16,7 +16,7 @@ test('the care plan leads on from Home, opens its tools, and keeps what was adde
   await checkScreen(page, 'care-plan');
 
   await page.getByRole('link', { name: 'Open: Breathe slowly' }).click();
-  await expect(page.getByRole('button', { name: /^(Begin|Start)/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Start' })).toBeVisible();
   await page.goBack();
   await page.getByRole('button', { name: 'Suggest different things' }).click();
   await expect(page.getByText('Here are some new suggestions')).toBeVisible();

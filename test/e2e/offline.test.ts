@@ -37,6 +37,6 @@ test('the web app can be installed, and reloads offline with the editor, breathi
   await page.getByRole('link', { name: 'Get help now' }).click();
   await expect(page.getByRole('button', { name: 'Call 116 123' })).toBeVisible();
   await page.getByRole('link', { name: /^Breathe/ }).click();
-  await expect(page.getByRole('button', { name: /^(Begin|Start)/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Start' })).toBeVisible();
   await context.close();
 });

@@ -7,10 +7,12 @@ test('a eulogy is drafted from answers, and drafting again offline keeps the edi
 }) => {
   const user = await server.signUp();
   await addPerson(user);
-  const page = await open(user, '/tributes', { permissions: ['clipboard-read', 'clipboard-write'] });
+  const page = await open(user, '/', { permissions: ['clipboard-read', 'clipboard-write'] });
   const press = (name) => page.getByRole('button', { name, exact: true }).click();
   const editor = page.getByRole('textbox', { name: 'Your draft' });
 
+  await expect(page.getByRole('link', { name: 'Write to Tom' })).toBeVisible();
+  await page.getByRole('link', { name: 'Obituary and eulogy' }).click();
   await page.getByRole('link', { name: 'Write a eulogy' }).click();
   await page.getByRole('textbox', { name: 'Who you are to them' }).fill('his wife, Margaret');
   await expect(page).toHaveURL(/tribute\/[\w-]{36}/);

@@ -46,7 +46,7 @@ export function Button({
   // A button without an edge lines its words up with the text around it.
   const shape: ViewStyle = edge
     ? { borderWidth: 1, borderColor: colors[edge], paddingHorizontal: 20 }
-    : { alignSelf: 'flex-start', paddingHorizontal: 4, marginHorizontal: -4 };
+    : { alignSelf: 'flex-start' };
   return (
     <Tappable
       to={to}

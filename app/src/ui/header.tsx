@@ -23,7 +23,7 @@ export function Header({ start }: { start?: ReactNode }): ReactNode {
           icon={ChevronLeft}
           label="Back"
           onPress={navigation.goBack}
-          style={{ gap: 2, marginLeft: -10 }}
+          style={{ gap: 2, marginLeft: -6 }}
         />
       )}
       {route.name !== 'Help' && (

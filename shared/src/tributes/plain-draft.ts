@@ -107,7 +107,9 @@ export function plainDraft(brief: TributeBrief): Paragraph[] {
     brief.type === 'eulogy'
       ? [
           facts(
-            `Thank you all for coming to remember ${uncapitalised(name, /^(Our|The|My)\b/)}.`,
+            answer('name')
+              ? `Thank you all for coming to remember ${uncapitalised(name, LITTLE_WORD)}.`
+              : 'Thank you all for coming.',
             said('speaker', 'I am'),
           ),
           ...middle,
