@@ -1,4 +1,3 @@
-import prompts from '@grief/content/prompts.json';
 import { addDays } from '@grief/shared/dates';
 import { checkInId, type Mood } from '@grief/shared/records/writing';
 import { fromPlainText } from '@grief/shared/rich-text';
@@ -48,11 +47,10 @@ const CHECK_INS: [day: number, mood: Mood, emotions: string, promptId?: string, 
 export async function seedWriting({ margaret, tom }: SampleFamily): Promise<void> {
   const dateOf = (day: number): string => addDays(tom.deathDate, day);
   const noonOf = (day: number): string => new Date(`${dateOf(day)}T12:00`).toISOString();
-  const asked = prompts.filter(({ kind }) => kind === 'checkin').map(({ id }) => id);
 
   await margaret.save(
     'checkIn',
-    CHECK_INS.map(([day, mood, emotions, promptId = asked[day % asked.length] as string, note = '']) => ({
+    CHECK_INS.map(([day, mood, emotions, promptId = 'so-far', note = '']) => ({
       id: checkInId(margaret.id, dateOf(day)),
       data: { date: dateOf(day), mood, emotions: emotions.split(' '), note, promptId },
     })),

@@ -47,7 +47,7 @@ export function fromPlainText(plain: string): RichText {
   return { type: 'doc', content };
 }
 
-const EXCERPT_LENGTH = 110;
+const EXCERPT_LENGTH = 100;
 
 /** The first few words, on one line. It ends between words where the script has spaces. */
 export function excerptOf(body: RichText): string {

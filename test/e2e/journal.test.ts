@@ -137,3 +137,18 @@ test('with storage full nothing says Saved, and leaving asks first', async ({ se
     'Not backed up. Please keep the title',
   );
 });
+
+test('writing is still saved after the browser has closed the database under the page', async ({
+  server,
+  open,
+}) => {
+  const user = await server.signUp();
+  const page = await open(user, '/journal/entry');
+  await body(page).fill('I miss');
+  await expect(saved(page)).toBeVisible();
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send('Storage.clearDataForOrigin', { origin: server.url, storageTypes: 'indexeddb' });
+  await body(page).fill('I miss you');
+  await press(page, 'Done');
+  await expect.poll(() => wordsOnServer(user, 'journalEntry')).toEqual(['I miss you']);
+});

@@ -17,7 +17,7 @@ export type Send = (request: Omit<SyncRequest, 'userId'>) => Promise<SyncReply>;
 
 const START: Position = { cursor: 0, seen: null };
 
-export interface Exchanged {
+interface Exchanged {
   /** Whether another exchange has work to do straight away. */
   more: boolean;
   pulled: number;

@@ -51,7 +51,7 @@ export function PatternsTab({ checkIns, entries }: Props): ReactNode {
           </Text>
           <MoodChart days={days} label={`Mood chart, with ${noted.length} of the last ${span} days marked`} />
           <Text variant="small" color="textSoft">
-            Grief comes and goes, so this is not a score. Days you skipped are left blank.
+            Grief comes and goes, so this is not a score. Days with no mood are left blank.
           </Text>
           <Button
             kind="quiet"
