@@ -17,22 +17,27 @@ function readerOf(transaction: IDBPTransaction<unknown, typeof TABLES, IDBTransa
 
 export function openDatabase(userId: string): LocalDatabase {
   const name = `user-${userId}`;
-  const open = (): Promise<IDBPDatabase> =>
-    openDB(name, 1, {
+  let connection: Promise<IDBPDatabase> | undefined;
+  // A browser may drop the connection, as Safari does to a tab in the background. The next use then makes another.
+  const forget = (): void => void (connection = undefined);
+
+  function connect(): Promise<IDBPDatabase> {
+    connection ??= openDB(name, 1, {
       upgrade: (database) => TABLES.forEach((table) => database.createObjectStore(table)),
-      // This or another tab is erasing it.
+      // This or another tab is erasing it. The closed connection is kept, and refuses whatever comes after.
       blocking: (_from, _to, event) => (event.target as IDBDatabase).close(),
-      // Safari drops the connection of a tab that was in the background, after which every save would fail.
-      terminated: () => void (opening = open()),
+      terminated: forget,
     });
-  let opening = open();
+    connection.catch(forget);
+    return connection;
+  }
   // Asks the browser not to clear unsynced writing when the disk runs low.
   void navigator.storage.persist();
 
   return {
-    read: async (work) => work(readerOf((await opening).transaction(TABLES))),
+    read: async (work) => work(readerOf((await connect()).transaction(TABLES))),
     async write(work) {
-      const transaction = (await opening).transaction(TABLES, 'readwrite', { durability: 'strict' });
+      const transaction = (await connect()).transaction(TABLES, 'readwrite', { durability: 'strict' });
       const working = work({
         ...readerOf(transaction),
         put: async (table, key, value) => void (await transaction.objectStore(table).put(encode(value), key)),
@@ -44,6 +49,6 @@ export function openDatabase(userId: string): LocalDatabase {
       const [result] = await Promise.all([working, transaction.done]);
       return result;
     },
-    destroy: () => deleteDB(name),
+    destroy: () => connect().then(() => deleteDB(name)),
   };
 }
