@@ -49,6 +49,19 @@ test('the export holds everything of the user, and says what it had to leave out
       updatedAt: now,
     },
   ]);
+  const brief = {
+    type: 'eulogy',
+    forBaby: false,
+    answers: { loves: 'His shed' },
+    tone: 'warm',
+    targetWords: 300,
+  };
+  await saveRecords(user, 'tributeDraft', [
+    { ...brief, body, byAi: false, personId: null, earlier: [], createdAt: now },
+  ]);
+  await saveRecords(user, 'carePlanItem', [
+    { week: 1, order: 0, text: 'Ring Anna', source: 'manual', suggestionId: null, done: true },
+  ]);
   const phone = vaultDevice(user);
   await phone.tend();
   const recoveryCode = await phone.makeSheet();
@@ -86,6 +99,8 @@ test('the export holds everything of the user, and says what it had to leave out
   const pages = {
     'Journal 2026': WORDS,
     'People you remember': 'Unsynced Ada',
+    'Obituaries and eulogies': 'His shed',
+    'Care plan': 'Ring Anna · Done',
     Conversations: 'A quiet house',
     Memories: 'His roses',
     'Family spaces': 'Order flowers',

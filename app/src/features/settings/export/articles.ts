@@ -63,6 +63,22 @@ export function letter({ title, createdAt, body }: DataOf<'letter'>, to: string 
   );
 }
 
+export function tribute({ type, createdAt, body, answers, earlier }: DataOf<'tributeDraft'>): Html {
+  return all(
+    heading(joined(type === 'eulogy' ? 'Eulogy' : 'Obituary', answers.name)),
+    aside(dayOf(createdAt)),
+    richTextHtml(body),
+    subheading('Your answers'),
+    ...Object.values(answers).map(words),
+    ...earlier.map((draft) => all(subheading('An earlier draft'), richTextHtml(draft.body))),
+  );
+}
+
+export function carePlanWeek(week: number, items: DataOf<'carePlanItem'>[]): Html {
+  const steps = items.filter((item) => item.week === week).sort((a, b) => a.order - b.order);
+  return all(heading(`Week ${week}`), list(steps.map(({ text, done }) => joined(text, done && 'Done'))));
+}
+
 export function hardDate({ label, date, yearly }: DataOf<'hardDate'>): Html {
   return all(heading(label), aside(joined(inWords(date), yearly && 'Every year')));
 }

@@ -19,6 +19,7 @@ function oldestFirst<Item extends { date?: string; createdAt?: string }>(items: 
 export function readablePages({ records, conversations, memories, spaces }: Gathered): TextFile[] {
   const journal = oldestFirst(records.journalEntry);
   const years = [...new Set(journal.map(({ date }) => date.slice(0, 4)))];
+  const weeks = [...new Set(records.carePlanItem.map(({ week }) => week))].sort((a, b) => a - b);
   const nameOf = (personId: string | null): string | undefined =>
     records.person.find(({ id }) => id === personId)?.name;
   return [
@@ -34,6 +35,8 @@ export function readablePages({ records, conversations, memories, spaces }: Gath
     pageOf('Letters', oldestFirst(records.letter), (letter) =>
       article.letter(letter, nameOf(letter.personId)),
     ),
+    pageOf('Obituaries and eulogies', oldestFirst(records.tributeDraft), article.tribute),
+    pageOf('Care plan', weeks, (week) => article.carePlanWeek(week, records.carePlanItem)),
     pageOf('Hard dates', oldestFirst(records.hardDate), article.hardDate),
     pageOf('Conversations', conversations, article.conversation),
     pageOf('Memories', memories, article.memory),
