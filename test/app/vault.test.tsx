@@ -1,8 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
 import { createSpace } from '../support/family';
 import { pdfOf } from '../support/pdf';
 import { chosenFile, vaultDevice } from '../support/vault';
 import { openApp, press, server, type } from './phone';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('react-native-pdf-renderer', () => jest.requireActual('react-native-pdf-renderer/dist/mock'));
 
 test('a sheet is printed, then a file and a photo are added, opened, shared, renamed and deleted', async () => {
   const user = await server.signUp();
@@ -73,4 +78,41 @@ test('signing out of a borrowed phone warns before it wipes a key that has no re
   await press('Sign out anyway');
   await screen.findByText('Email me a code');
   expect(await phone.isLocked()).toBe(true);
+});
+
+test("the phone's own picker and PDF viewer leave no copy behind, even after a crash", async () => {
+  const copies = (folder = Paths.cache) =>
+    folder.list().flatMap((each) => (each instanceof Directory ? copies(each) : each));
+  const will = new Uint8Array(pdfOf(['Last will']));
+  function copyInto(folder) {
+    const file = new File(Paths.cache, folder, 'copy.pdf');
+    file.create({ intermediates: true });
+    file.write(will);
+    return file;
+  }
+  ['previews', 'DocumentPicker'].forEach(copyInto);
+  expect(copies()).toHaveLength(2);
+  const { chooseFiles, loadViewer } = (await import('../../app/src/device/phone/vault')).vaultAbilities;
+  expect(copies()).toEqual([]);
+
+  getDocumentAsync.mockImplementation(async () => ({
+    assets: [{ name: 'Will.pdf', uri: copyInto('DocumentPicker').uri }],
+  }));
+  await openApp(await server.signUp(), '/vault/add', { chooseFiles, loadViewer });
+  await press('I have written the code down');
+  await press('Choose files');
+  await screen.findByText('Only you can see it');
+  expect(copies()).toEqual([]);
+
+  await press(/Only you can see it/);
+  await waitFor(() => expect(copies()).toHaveLength(1));
+  expect(await copies()[0].bytes()).toEqual(will);
+  await press('Back');
+  await waitFor(() => expect(copies()).toEqual([]));
+
+  await press('Add a document');
+  await press('Take a photo');
+  await press(/Photo, /);
+  await press('Make it larger');
+  expect(copies()).toEqual([]);
 });

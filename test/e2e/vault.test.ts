@@ -249,6 +249,7 @@ test('a new device is unlocked by another device, by a relative, or after starti
 }) => {
   const { margaret, anna } = await familyWithVault(server);
   await margaret.add('Pension letter', undefined, 'Money and insurance');
+  for (const number of [1, 2, 3, 4, 5, 6, 7]) await margaret.add(`Café receipt ${number}`, undefined, 'Wake');
   const oldSheet = await margaret.makeSheet();
   const [phone, annasPhone] = [await open(margaret.user, '/vault'), await open(anna.user, '/vault')];
   await unlockWithSheet(phone, oldSheet);
@@ -270,6 +271,10 @@ test('a new device is unlocked by another device, by a relative, or after starti
   await checkScreen(laptop, 'vault-waiting');
   await press(phone, 'Yes, the numbers match');
   await expect(row(laptop, 'Pension letter')).toBeVisible();
+  await laptop.getByRole('textbox', { name: 'Find a document' }).fill(' 3 CAFE');
+  await expect(row(laptop, '(Café|Pension|The will)')).toHaveText([/receipt 3/]);
+  await phone.getByRole('radio', { name: 'Papers' }).click();
+  await expect(row(phone, '(Café|Pension|The will)')).toHaveText([/The will/]);
   await Promise.all([phone.close(), laptop.close()]);
 
   const tablet = await open(margaret.user, '/vault/unlock');

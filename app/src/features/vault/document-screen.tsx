@@ -118,7 +118,7 @@ function Heading({ document, state, bytes, onDeleted }: Props & { bytes: Bytes |
   return (
     <>
       <Title eyebrow={folder} title={name} intro={`${readersOf(document, state)}.\n${facts}.`} />
-      <Inline style={{ rowGap: 4 }}>
+      <Inline gap={24} style={{ rowGap: 4 }}>
         <Inline style={{ maxWidth: '100%' }}>
           {own && (
             <Button kind="main" icon={Users} label="Share" to={{ screen: 'VaultShare', params: { id } }} />

@@ -6,7 +6,7 @@ import { folded, foldersOf } from './labels';
 export const USUAL_FOLDER = 'Other papers';
 const SUGGESTED = ['Certificates', 'Will and estate', 'Money and insurance', 'Funeral'];
 
-export interface FolderChoice {
+interface FolderChoice {
   name: string;
   isNew: boolean;
 }

@@ -5,7 +5,7 @@ import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import { useEffect, type ReactNode } from 'react';
 import useSWRImmutable from 'swr/immutable';
-import { useVault, useVaultAction } from '../../data/vault/hooks';
+import { useVault, useVaultAction, useVaultState } from '../../data/vault/hooks';
 import { isLocked } from '../../data/vault/standing';
 import { countOf, type VaultView } from '../../data/vault/view';
 import type { ScreenProps } from '../../routes';
@@ -36,7 +36,8 @@ function Steps({
     if (finished) navigation.popTo('Vault');
   }, [finished, navigation]);
 
-  const asked = state.requests.find(({ id }) => id === kept.request?.id);
+  // The view follows the state a moment later, in which a new request would look like a refused one.
+  const asked = useVaultState().data?.requests.find(({ id }) => id === kept.request?.id);
   if (!asked || !kept.request) return <Ways view={view} />;
   return (
     <Waiting publicKey={kept.request.publicKey} contact={asked.toContact ? state.contact?.name : undefined} />

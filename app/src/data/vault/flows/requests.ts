@@ -29,7 +29,7 @@ export async function collectAnswer(client: VaultClient, state: VaultState): Pro
   await withdrawRequest(client);
 }
 
-export interface Review {
+interface Review {
   fingerprint: string;
   /** Seals to the very key whose fingerprint was shown, whatever the server has said since. */
   approve(): Promise<void>;
