@@ -3,11 +3,6 @@ import { memoryKeyStore } from './memory-key-store';
 
 /** A keychain in memory, a file picker that the user closes, and a viewer that says what it was given. */
 export function vaultAbilities() {
-  const Viewer = ({ bytes, type, children }) => (
-    <>
-      {children}
-      <Text>{`Showing ${bytes.length} bytes as ${type}`}</Text>
-    </>
-  );
-  return { keyStore: memoryKeyStore(), chooseFiles: (take) => take([]), loadViewer: async () => Viewer };
+  const Pages = ({ bytes, type }) => <Text>{`Showing ${bytes.length} bytes as ${type}`}</Text>;
+  return { keyStore: memoryKeyStore(), chooseFiles: (take) => take([]), loadViewer: async () => ({ Pages }) };
 }

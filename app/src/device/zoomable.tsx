@@ -7,15 +7,14 @@ import { usePageMargins } from '../ui/screen';
 
 const ENLARGED = 1000;
 
-/** Pages under a heading, with a button for small print, since nothing may depend on pinching. */
-export function Zoomable({ heading, children }: { heading: ReactNode; children: ReactNode }): ReactNode {
+/** Pages with a button for small print, since nothing may depend on pinching. */
+export function Zoomable({ children }: { children: ReactNode }): ReactNode {
   const [enlarged, setEnlarged] = useState(false);
   const margins = usePageMargins();
   const pageMargins = usePageMargins(enlarged);
   const { width } = useWindowDimensions();
   return (
-    <ScrollView contentContainerStyle={{ paddingBottom: 48 }}>
-      {heading}
+    <View style={{ paddingBottom: 48 }}>
       <View style={margins}>
         <Button
           kind="quiet"
@@ -31,6 +30,6 @@ export function Zoomable({ heading, children }: { heading: ReactNode; children: 
       >
         <View style={{ flex: 1, gap: 16, paddingTop: 4 }}>{children}</View>
       </ScrollView>
-    </ScrollView>
+    </View>
   );
 }

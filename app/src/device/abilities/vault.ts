@@ -1,6 +1,6 @@
 import type { Bytes } from '@grief/shared/vault/crypto';
 import type { DocumentType } from '@grief/shared/vault/details';
-import type { ComponentType, ReactNode } from 'react';
+import type { ComponentType } from 'react';
 
 export interface ChosenFile {
   name: string;
@@ -15,8 +15,13 @@ export interface ViewerProps {
   /** The document's name, for screen readers. */
   label: string;
   onError(): void;
-  /** What goes above the document. */
-  children: ReactNode;
+}
+
+/** Shows a document, and leaves no copy behind. */
+export interface Viewer {
+  Pages: ComponentType<ViewerProps>;
+  /** It fills the room that it is given, and cannot go inside a page that scrolls. */
+  scrollsItself?: boolean;
 }
 
 export interface KeyStore {
@@ -29,6 +34,5 @@ export interface VaultAbilities {
   keyStore: KeyStore;
   /** Lets the user choose files, or none. Any copy that had to be made is erased once `take` has finished. */
   chooseFiles(take: (files: ChosenFile[]) => Promise<void>): Promise<void>;
-  /** A viewer fills the screen and does its own scrolling. It leaves no copy behind. */
-  loadViewer(type: DocumentType): Promise<ComponentType<ViewerProps>>;
+  loadViewer(type: DocumentType): Promise<Viewer>;
 }

@@ -25,7 +25,7 @@ export async function loadPdfViewer(): Promise<ComponentType<ViewerProps>> {
 }
 
 /** Pages are only ever drawn, so a document's scripts, forms and links do nothing. */
-function PdfViewer({ pdfJs, bytes, onError, children }: ViewerProps & { pdfJs: typeof PdfJs }): ReactNode {
+function PdfViewer({ pdfJs, bytes, onError }: ViewerProps & { pdfJs: typeof PdfJs }): ReactNode {
   const [pdf, setPdf] = useState<PdfJs.PDFDocumentProxy>();
   const onFailure = useEffectEvent(onError);
 
@@ -37,7 +37,7 @@ function PdfViewer({ pdfJs, bytes, onError, children }: ViewerProps & { pdfJs: t
   }, [pdfJs, bytes]);
 
   return (
-    <Zoomable heading={children}>
+    <Zoomable>
       {pdf ? (
         Array.from({ length: pdf.numPages }, (_, index) => (
           <PdfPage key={index} pdf={pdf} number={index + 1} />

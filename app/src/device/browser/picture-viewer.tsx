@@ -7,7 +7,7 @@ import { toJpeg } from './pictures';
 
 const LONGEST_SIDE = 4096;
 
-export function PictureViewer({ bytes, type, label, onError, children }: ViewerProps): ReactNode {
+export function PictureViewer({ bytes, type, label, onError }: ViewerProps): ReactNode {
   const [address, setAddress] = useState<string>();
   const onFailure = useEffectEvent(onError);
 
@@ -20,7 +20,7 @@ export function PictureViewer({ bytes, type, label, onError, children }: ViewerP
   }, [bytes, type]);
 
   return (
-    <Zoomable heading={children}>
+    <Zoomable>
       {address ? (
         <img src={address} alt={label} onError={onError} style={{ width: '100%', borderRadius: 4 }} />
       ) : (

@@ -14,8 +14,8 @@ export const vaultAbilities: VaultAbilities = {
       })),
     );
   },
-  loadViewer: async (type) =>
-    type === 'pdf'
-      ? (await import('./pdf-viewer')).loadPdfViewer()
-      : (await import('./picture-viewer')).PictureViewer,
+  async loadViewer(type) {
+    if (type === 'pdf') return { Pages: await (await import('./pdf-viewer')).loadPdfViewer() };
+    return { Pages: (await import('./picture-viewer')).PictureViewer };
+  },
 };

@@ -26,5 +26,6 @@ export const vaultAbilities: VaultAbilities = {
       erase(picked);
     }
   },
-  loadViewer: async (type) => (type === 'pdf' ? PdfViewer : PictureViewer),
+  loadViewer: async (type) =>
+    type === 'pdf' ? { Pages: PdfViewer, scrollsItself: true } : { Pages: PictureViewer },
 };

@@ -3,7 +3,6 @@ import { MIME_TYPES } from '@grief/shared/vault/details';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { useEffect, useEffectEvent, useMemo, useState, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 import PdfRendererView from 'react-native-pdf-renderer';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
@@ -14,7 +13,7 @@ import { Zoomable } from '../zoomable';
 /** The system's PDF renderers read only files. One is here while it is on the screen, and never backed up. */
 export const previews = new Directory(Paths.cache, 'previews');
 
-export function PdfViewer({ bytes, onError, children }: ViewerProps): ReactNode {
+export function PdfViewer({ bytes, onError }: ViewerProps): ReactNode {
   const { colors } = useTheme();
   const [source, setSource] = useState<string>();
   const [place, setPlace] = useState('');
@@ -34,7 +33,6 @@ export function PdfViewer({ bytes, onError, children }: ViewerProps): ReactNode 
 
   return (
     <>
-      <ScrollView style={{ flexGrow: 0, maxHeight: '40%' }}>{children}</ScrollView>
       {source && (
         <PdfRendererView
           source={source}
@@ -50,13 +48,13 @@ export function PdfViewer({ bytes, onError, children }: ViewerProps): ReactNode 
   );
 }
 
-export function PictureViewer({ bytes, type, label, onError, children }: ViewerProps): ReactNode {
+export function PictureViewer({ bytes, type, label, onError }: ViewerProps): ReactNode {
   const { pictureUri } = useDevice();
   const { uri, release } = useMemo(() => pictureUri(bytes, MIME_TYPES[type]), [pictureUri, bytes, type]);
   const [aspectRatio, setAspectRatio] = useState(3 / 4);
   useEffect(() => release, [release]);
   return (
-    <Zoomable heading={children}>
+    <Zoomable>
       <Image
         accessible
         alt={label}

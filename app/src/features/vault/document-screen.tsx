@@ -5,13 +5,13 @@ import { formatSize } from '@grief/shared/vault/limits';
 import { isPrivate, type VaultState } from '@grief/shared/vault/stored';
 import Download from 'lucide-react-native/icons/download';
 import Users from 'lucide-react-native/icons/users';
-import { useEffect, useEffectEvent, useState, type ComponentType, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { useApi } from '../../data/app-services';
 import { useAction } from '../../data/use-action';
 import type { VaultDocument } from '../../data/vault/flows/documents';
 import { useVaultAction, useVault } from '../../data/vault/hooks';
-import type { ViewerProps } from '../../device/abilities/vault';
+import type { Viewer } from '../../device/abilities/vault';
 import { useDevice } from '../../device/context';
 import type { ScreenProps } from '../../routes';
 import { Button } from '../../ui/button';
@@ -22,6 +22,9 @@ import { Loading } from '../../ui/progress';
 import { Frame, Title, usePageMargins } from '../../ui/screen';
 import { readersOf } from './labels';
 import { WithDocument } from './with-vault';
+
+const CANNOT_SHOW =
+  'Cannot open this document here. It may have a password, or be damaged. You can download it and try another app.';
 
 interface Props {
   document: VaultDocument;
@@ -50,44 +53,38 @@ function Preview(props: Props): ReactNode {
   const { load } = useVault();
   const margins = usePageMargins();
   // In no cache, so that the decrypted bytes go when the screen does.
-  const [opened, setOpened] = useState<{ bytes: Bytes; Viewer: ComponentType<ViewerProps> | null }>();
+  const [opened, setOpened] = useState<{ bytes: Bytes; viewer: Viewer | null }>();
 
   const open = useAction(async () => {
     const loading = loadViewer(document.type).catch(() => null);
-    setOpened({ bytes: await (await load()).download(document), Viewer: await loading });
+    setOpened({ bytes: await (await load()).download(document), viewer: await loading });
   });
   const onShown = useEffectEvent(open.run);
   useEffect(() => void onShown(), []);
 
-  const top = (
-    <Stack gap={16} style={[margins, { paddingVertical: 16 }]}>
-      <Heading {...props} bytes={opened?.bytes} />
-      <Notice tone="danger" text={open.error}>
-        <Button label="Try again" onPress={open.run} />
-      </Notice>
-      <Notice
-        text={
-          opened?.Viewer === null &&
-          'Cannot open this document here. It may have a password, or be damaged. You can download it and try another app.'
-        }
-      />
-      {!opened && !open.error && <Loading />}
-    </Stack>
+  const scrollsItself = opened?.viewer?.scrollsItself;
+  const pages = opened?.viewer && (
+    <opened.viewer.Pages
+      bytes={opened.bytes}
+      type={document.type}
+      label={document.name}
+      onError={() => setOpened({ ...opened, viewer: null })}
+    />
   );
   return (
     <Frame>
-      {opened?.Viewer ? (
-        <opened.Viewer
-          bytes={opened.bytes}
-          type={document.type}
-          label={document.name}
-          onError={() => setOpened({ ...opened, Viewer: null })}
-        >
-          {top}
-        </opened.Viewer>
-      ) : (
-        <ScrollView>{top}</ScrollView>
-      )}
+      <ScrollView style={scrollsItself && { flexGrow: 0, maxHeight: '40%' }}>
+        <Stack gap={16} style={[margins, { paddingVertical: 16 }]}>
+          <Heading {...props} bytes={opened?.bytes} />
+          <Notice tone="danger" text={open.error}>
+            <Button label="Try again" onPress={open.run} />
+          </Notice>
+          <Notice text={opened?.viewer === null && CANNOT_SHOW} />
+          {!opened && !open.error && <Loading />}
+        </Stack>
+        {!scrollsItself && pages}
+      </ScrollView>
+      {scrollsItself && pages}
     </Frame>
   );
 }

@@ -34,7 +34,7 @@ export function KeyGranter(): ReactNode {
       ? 'Another device is asking to open your vault.'
       : `${asking.name} needs your help to unlock their vault.`);
   useEffect(() => {
-    if (words) toast(`${words} Open the Document vault to answer.`);
+    if (words) toast(`${words} You can answer at the top of the Document vault.`);
   }, [toast, words, asking?.id]);
 
   return null;
