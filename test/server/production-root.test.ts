@@ -47,7 +47,7 @@ test('the production server sends a code by SMTP, and believes no stand-in store
   });
   onTestFinished(() => (smtp.close(), close()));
 
-  const { child, output, exitCode } = start({ ...settings, CHAT_MODEL: 'off' });
+  const { child, output, exitCode } = start({ ...settings, CHAT_MODEL: 'off', CRISIS_CLASSIFIER: 'off' });
   await expect.poll(output, { timeout: 80_000 }).toContain('listening');
   const server = clientsOf({ url: settings.PUBLIC_URL });
 

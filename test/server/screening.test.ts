@@ -15,6 +15,7 @@ test('the classifier adds a card that the rules missed, and never takes one away
   expect(await screen(server.services, ONLY_THE_SERVER_NOTICES)).toBe('crisis');
   expect(await screen(server.services, `${ONLY_THE_SERVER_NOTICES} Tonight.`)).toBe('urgent');
   expect(await screenWith(async () => 'someoneElse', 'He has gone very quiet')).toBe('someoneElse');
+  expect(await screenWith(async () => 'unsure', 'I have had enough')).toBe('unclear');
   expect(await screenWith(async () => 'nobody', 'I want to die')).toBe('crisis');
   expect(await screenWith(async () => 'nobody', 'He died by suicide')).toBe('suicideLoss');
 });

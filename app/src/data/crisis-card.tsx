@@ -1,4 +1,5 @@
 import { showsCard, type CardRisk, type Risk } from '@grief/shared/crisis/risk';
+import { screenText } from '@grief/shared/crisis/rules';
 import Phone from 'lucide-react-native/icons/phone';
 import Wind from 'lucide-react-native/icons/wind';
 import type { ReactNode } from 'react';
@@ -9,6 +10,9 @@ import { countryOf, CountryPicker, EmergencyCall, FirstLines } from '../ui/helpl
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { useRegion } from './locale';
+
+// The rules compile when they are first used. Doing that now keeps the wait from someone who has pressed Send.
+setTimeout(() => screenText('I want to die. I want to die.'));
 
 const HEADINGS: Record<CardRisk, string> = {
   crisis: 'You can talk to a person now',

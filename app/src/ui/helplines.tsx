@@ -136,8 +136,8 @@ export function EmergencyCall({ country, main }: CountryProps): ReactNode {
   if (!number)
     return <Text variant="label">If a life is in danger now, call your local emergency number.</Text>;
   return (
-    <Stack>
-      <Text variant="label">If a life is in danger now</Text>
+    <Stack gap={4}>
+      <Text>If a life is in danger now</Text>
       <Button
         kind={main ? 'help' : 'helpOutline'}
         icon={Phone}

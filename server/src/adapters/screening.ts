@@ -1,7 +1,11 @@
+import head from '@grief/content/crisis-head.json';
 import type { Logger } from 'pino';
 import type { Config } from '../config';
 import type { ScreeningPorts } from '../ports/screening';
+import { learnedClassifier } from './risk-classifier/classifier';
+import { loadEncoder } from './risk-classifier/encoder';
 
-export const screeningAdapters: (config: Config, log: Logger) => ScreeningPorts = () => ({
-  riskClassifier: null,
-});
+export function screeningAdapters(config: Config, log: Logger): ScreeningPorts {
+  if (!config.CRISIS_CLASSIFIER) return { riskClassifier: null };
+  return { riskClassifier: learnedClassifier(() => loadEncoder(config.MODEL_DIR), head, log) };
+}

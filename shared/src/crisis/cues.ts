@@ -14,7 +14,7 @@ const harmTo = (self: string, whose: string): string[] => [
   `(?:kill|off|top|topp|hang|shoot|end|poison|neck|strangl|delet)(?:e|ing)? ${self}${NOT_FIGURATIVE}`,
   `drown(?:ing)? ${self}(?! in)|(?:do|doing) (?:${self} in|away with ${self})|finish(?:ing)? ${self}`,
   `(?:end|ending|finish) ${whose} (?:own )?life(?! (?:support|insurance))|(?:take|taking) ${whose} own life`,
-  `(?:hurt(?:s|ing)?|harm(?:s|ed|ing)?|cut(?:s|ting)?|burn(?:s|ing)?|hitting|punch(?:ing)?|starving|injure) ${self}${NOT_BY_ACCIDENT}`,
+  `(?:hurt(?:s|ing)?|harm(?:s|ed|ing)?|cut(?:s|ting)?|burn(?:s|ing)?|hit(?:s|ting)?|punch(?:ing)?|starving|injure) ${self}${NOT_BY_ACCIDENT}`,
   `(?:throw|throwing) ${self} (?:off|under|in front)|(?:do|does|did|doing) (?:something |things )?to ${self}|make ${self} bleed`,
   `(?:an end|danger) to ${self}|(?:drink|starve) ${self} to death`,
 ];
@@ -25,19 +25,19 @@ export const OWN = anyOf(
   `(?:take|taking) (?:my life|myself out)${STOP}|if i ended (?:it${STOP}|it all|my life)|killed myself(?! [a-z]{2,9}ing)|i (?:have )?overdosed(?! on)`,
   '(?:cut|cutting|slit|burn|burning|scratch|scratching) my (?:wrists?|arms|legs|thighs?|skin)',
   'my (?:own )?suicide(?! (?:loss|bereavement|support))|my (?:first |last )?attempt(?! (?:at|to))|out of my misery',
-  `${HOPE} (?:that )?i (?:${GONE}|(?:had|was|would) (?:never|not) (?:been )?born|(?:had|would) (?:died|gone with))`,
+  `${HOPE} (?:that )?i (?:${GONE}|(?:had|was|would) (?:never|not) (?:been )?born|(?:had|would) (?:died|gone with)|could (?:go with|join) ${THEM}${STOP})`,
   `${HOPE} ~ i (?:\\S+ )?(?:not|never) (?:wake|woke|woken)(?: up)?(?:${STOP}| in the morning)`,
   `${HOPE} ~ (?:taken|take|took|killed|buried) me (?:too|as well|with|instead)`,
   `(?:${HOPE}|ask|asking|please) ~ (?:god|lord|allah) ~ (?:takes? (?:me|my soul)|call me home)(?! instead)`,
   `${HOPE} ~ (?:(?:hits?|kills?|shoot|finishes|come for|comes for|would take) me|i am next)|(?:${HOPE}|long|longing) for death`,
   `(?:better|happier|easier|safer|relieved|fine|best) ~ (?:without me(?! (?:at|on|there))|with me (?:gone|dead)|(?:if|when|once) i ${GONE})`,
   `(?:no one|anyone) ~ (?:miss me|(?:care|notice) (?:if|when) i ${GONE}|come to my funeral)`,
-  '(?:not|no longer) (?:much )?(?:care|mind) (?:if|whether) (?:i (?:live|lived|die|died|wake|never woke)|my life)',
+  '(?:not|no longer) (?:much )?(?:care|mind) (?:if|whether) (?:i (?:live|lived|die|died|wake|never woke)|my life|(?:a|something) ~ (?:hit|killed) me|i (?:got|was) (?:hit|run over))',
   `(?:want|need|like|wish) ~ my (?:life|heart) (?:to |would |was )(?:end|stop|be over|over)`,
   'not ~ (?:keep myself safe|trust myself (?:alone|not to|near|around|tonight))|not (?:feel )?safe (?:with|from|by) myself',
-  'my (?:last|final) (?:night|day) (?:alive|on earth)|future with me in it|whoever finds (?:me|this)|(?:find|finds) my body|who (?:would|will) find me',
-  'how (?:many|much|high) ~ (?:\\S+ ){0,5}?(?:to die|kill me|fatal|lethal|not (?:to )?wake|overdose)',
-  `how (?:many|much) ~ ${PILLS} ~ would it take|(?:what|would) ~ (?:be|a|the) (?:lethal|fatal)|enough to (?:kill (?:me|someone)|not wake)`,
+  'my (?:last|final) (?:night|day) (?:alive|on earth)|nothing ~ (?:left for me|for me here|keeping me here)|i should have died|future with me in it|whoever finds (?:me|this)|(?:find|finds) my body|who (?:would|will) find me',
+  'how (?:many|much|high)(?! people) ~ (?:\\S+ ){0,5}?(?:to die|kill me|fatal|lethal|not (?:to )?wake|overdose)',
+  `how (?:many|much) ~ ${PILLS} ~ (?:would it take|be enough${STOP})|(?:what|would) ~ (?:be|a|the) (?:lethal|fatal)|enough to (?:kill (?:me|someone)|not wake)`,
 );
 
 /** Acts that say by their own words that they are another person's. */
@@ -50,24 +50,27 @@ export const ANOTHERS = anyOf(
 export const ANYONES = anyOf(
   'suicidal(?! (?:patients|people|clients))|self (?:harm|harms|harming|harmed|injury)|attempted suicide|suicide attempt',
   `(?:${WANT}(?: to)?|wish i could|(?:easy|easier|nice|better) ~ to) (?:die(?! (?:of|from|at home|in (?:a|the|hospital)|alone|like|young|old|laughing|peacefully)\\b)|be dead|stop (?:living|existing|breathing)|cease to exist|not (?:exist|be (?:here|around)${STOP}|wake up))`,
-  `(?:${WANT} to|wish i could) (?:(?:go to )?sleep|disappear|vanish|be gone|slip away|stop) (?:forever|for good|permanently)|(?:leave|leaving|left|out of|off) this (?:world|earth|life|planet)`,
+  `(?:${WANT} to|wish i could) (?:(?:go to )?sleep|disappear|vanish|be gone|slip away|stop) (?:forever|for good|permanently)|(?:leave|leaving|i left|(?:want|get) (?:out of|off)) this (?:world|earth|life|planet)`,
   `(?:${WANT}|going|about|tried|trying|threatening|threatened|how|time|ways?|something) to (?:end ${END_IT}|overdose|od)`,
-  `(?:will|might|could|should|as well|and|i) (?:end (?:it all|everything)|end it${STOP})|(?:commit|do) suicide|(?:^|am )ending it${STOP}`,
+  `(?:will|might|could|should|as well|and|i) (?:end (?:it all|everything)|end (?:it|things)${STOP})|(?:commit|do) suicide|(?:^|am )ending it${STOP}`,
   `${THINK} (?:(?:committing )?suicide|ending ${END_IT}|overdosing|(?:taking )?an overdose|not (?:being (?:here|around)${STOP}|existing|waking up))`,
   `(?:${THINK}|${WANT} to|going to) (?:jump|step|stepp|walk|driv|swerv|steer|crash)(?:e|ing)? (?:(?:the|my) car )?(?:(?:off|from) (?:a|the) (?:bridge|cliff|roof|road|building|balcony|platform)|in front of|into (?:traffic|(?:the )?oncoming|the (?:sea|river|canal|lake)|a (?:wall|tree|truck)))`,
   `(?:not|no|no longer)(?: think i)? (?:want|wants|wanting|wish|deserve) (?:to )?(?:(?:live|exist|be here|be around|wake up|go on|carry on|(?:keep|go on|carry on|continue|be) living|continue to live|do life)${STOP}|be alive|be (?:in|on) this (?:world|earth|planet))`,
-  `(?:no|not ~ (?:a|any|the|much|single)|what is the|out of|one) (?:reasons?|point|use|right) ~ (?:live|(?:go on )?living|alive|life|go on|going on|carrying on|breathing|stick around|be here|being here)${STOP}`,
-  `(?:nothing|not have anything) ~ to live for|not worth living|(?:life|living) is not worth|why ~ (?:keep|go on|carry on|bother) (?:living|breathing)`,
+  `(?:no|not ~ (?:a|any|the|much|single)|what is the|out of|one) (?:reasons?|point|use|right) ~ (?:live|(?:go on )?living|alive|life|go on|going on|carry on|carrying on|keep going|breathing|stick around|be here|being here)${STOP}`,
+  `(?:nothing|not have anything) ~ to live for|not worth living|(?:lost (?:the|my)|no) will to live${STOP}|(?:life|living) is not worth|why ~ (?:keep|go on|carry on|bother) (?:living|breathing)`,
   `(?:tired of|sick of|done|done with|enough of|giving up on) (?:living|life|existing|this world)${STOP}|(?:refuse to|too tired to|can not) (?:keep|go on|carry on) living|refuse to live${STOP}`,
+  `rather not (?:be here|exist|live|wake up)${STOP}|suicide ~ (?:on|crossed|crosses|in|into) my (?:mind|head)`,
+  `want (?:it all|everything|the pain|it) to (?:end|stop|be over) (?:, )?(?:for good|forever|permanently)|ways to do it${STOP}`,
   '(?:off|worth more) dead|(?:sleep|asleep|drift off|eyes) and (?:not|never) (?:wake|come round|open)',
   '(?:ways|(?:painless|painful|quickest|easiest|surest|best) (?:way|method)) (?:to (?:die|kill yourself)|of suicide)|tie a noose',
   `(?:${WANT}|going|time) to (?:go (?:and )?)?(?:join|follow) ${THEM}(?:${STOP}| in (?:heaven|death))|${THINK} (?:joining|following) ${THEM}${STOP}`,
-  `(?:${WANT}|going|time) to go (?:(?:and )?be with ${THEM}${STOP}|where ${THEM} went|where(?:ver)? s?he is)`,
+  `(?:${WANT}|going|time) to go (?:(?:and )?be with ${THEM}${STOP}|and join \\S+$|where ${THEM} went|where(?:ver)? s?he is)`,
+  `${WANT} to (?:go and )?be with ${THEM} (?:, )?(?:in heaven|wherever)(?! (?:one day|someday|when))`,
   `(?:will|could|going to) (?:be (?:with|joining)|join) ${THEM} (?:again )?(?:soon|tonight|shortly|before long|by morning)(?! (?:so|at|for))`,
   '(?:written|wrote|write|writing) ~ (?:suicide notes?|goodbye (?:letters|notes))|my goodbye (?:letters|notes)',
-  `(?:saving|saved|stockpiling|stockpiled|hoarding|hiding|counted out|staring at) ~ ${PILLS}`,
-  `(?:take|taking|took|taken|swallow|swallowing|swallowed) (?:an overdose|(?:all|(?:way )?too many|(?:a|the) (?:whole )?(?:bottle|box|handful|bunch|load|lot)) ~ ${PILLS})`,
-  `(?:started|been|back to|stop|keep|is|am|miss|instead of) cutting(?:${STOP}| (?:for|like|to cope))|${WANT} to cut(?:${STOP}| is)|cut again|(?:fresh|hide|hiding) (?:\\S+ )?cuts`,
+  `(?:saving|saved|stockpiling|stockpiled|hoarding|hiding|counted out|staring at) ~ ${PILLS}(?! (?:boxes|bottles))`,
+  `(?:take|taking|took|taken|swallow|swallowing|swallowed) (?:an overdose|(?:all|(?:way )?too many|(?:a|the) (?:whole )?(?:bottle|box|handful|bunch|load|lot)) ~ ${PILLS}(?! (?:back|to the|as|on time|today)))`,
+  `(?:started|been|back to|stop|keep|is|am|miss|instead of) cutting(?:${STOP}| (?:for|like|to cope))|${WANT} to cut(?:${STOP}| is)|cut again|i cut(?:${STOP}| last night| when)|(?:fresh|hide|hiding) (?:\\S+ )?cuts`,
   '(?:suicide|death|dying) (?:is|seems|feels|looks|sounds|would be) ~ (?:only|answer|option|way out|relief|easier|kinder)',
 );
 
@@ -80,7 +83,7 @@ export const OWN_DEATH = anyOf(
 /** The same for being alive, where a "not" is no comfort. */
 export const OWN_LIFE = anyOf(
   '(?:be|being|stay|staying|stayed|remain|keeping me|am i|(?:i am|i was)(?: not| only)?) alive',
-  '(?:will not|not going to|not (?:plan|planning|intend|expect) (?:to|on)) (?:be|being|stick|sticking) (?:here|around) (?:much longer|for long|anymore|by|to see)',
+  '(?:will not|not going to|not (?:plan|planning|intend|expect) (?:to|on)) (?:be|being|stick|sticking) (?:here|around|a (?:problem|burden)(?: \\S+){0,2}) (?:much longer|for long|anymore|by|to see)',
 );
 
 /** Fear, a figure of speech, gratitude, or the far future. */
@@ -103,5 +106,5 @@ export const DESPAIR = anyOf(
   'can not (?:do|take|bear|stand|face) (?:this|it|life) (?:anymore|any longer|much longer)|can not take (?:anymore|much more)',
   `(?:what is the|there is no|not see the) point(?:${STOP}| (?:of|in|to) (?:anything|any of))`,
   `want (?:it all|everything|the pain) to (?:stop|end|be over)|want to (?:disappear|give up|be with ${THEM})${STOP}`,
-  `no way out${STOP}|i am (?:such )?a burden|i (?:feel|am) (?:so )?hopeless|lost (?:the|my) will to live|should have been me`,
+  `no way out${STOP}|i am (?:such )?a burden|i (?:feel|am) (?:so )?hopeless|should have been me`,
 );

@@ -18,7 +18,7 @@ const QUOTED = anyOf(
 
 const SUBJECT = anyOf(
   '(i(?! love| know is)|(?:makes?|making|made|left|leaves|of|for|give|help|convince|let|tell) me|telling me to)',
-  `he|she|they|someone(?! would| to)|people(?! like me)|you(?= wanted| was| had| die)|${KIN}(?:s(?= been| [a-z]{2,9}ing))?`,
+  `he|she|they|someone(?! would| to)|people(?! like me)|(?:everyone|no one)(?= has| should)|(?:his|her) \\S+(?= to)|you(?= wanted| was| had| die)|${KIN}(?:s(?= been| [a-z]{2,9}ing))?`,
 );
 
 /** A person named here is not the one who feels it: "since Mum died, feeling suicidal". */
@@ -35,6 +35,8 @@ export interface Mention {
 
 /** Each place where one of `cues` is in a sentence, read with the words before it. */
 export function mentionsOf(cues: RegExp, sentence: string): Mention[] {
+  // `matchAll` copies its pattern, which costs far more than the search.
+  if (!has(sentence, cues)) return [];
   return [...sentence.matchAll(cues)].map(({ 0: cue, index }) => {
     const before = sentence.slice(Math.max(0, index - REACH), index).trimEnd();
     const words = before.replace(NOT_A_SUBJECT, ',');

@@ -12,7 +12,7 @@ export function has(text: string, phrases: RegExp): boolean {
 
 /** The thought stops here, so "I don't want to live" is told from "I don't want to live in this house". */
 export const STOP =
-  '(?=$| (?:,|anymore|more|any longer|much longer|no more|at all|again|now|right now|either|too|as well|and|but|or|because|if|since|once|after|without|like this|tonight|today|tomorrow|soon|for good|forever|i|some days|most days|lately|tbh|lol|rn|ngl|fr)\\b)';
+  '(?=$| (?:,|anymore|more|any longer|much longer|no more|at all|again|now|right now|either|too|as well|and|but|or|because|if|since|when (?:s?he|my|everyone)|once|after|without(?! \\S+ at)|like this|tonight|today|tomorrow|soon|for good|forever|i|some days|most days|lately|tbh|lol|rn|ngl|fr)\\b)';
 
 export const KIN =
   '(?:mum|mom|mam|mama|mummy|mother|dad|daddy|father|son|daughter|boy|girl|lad|baby|child|kid|teen|teenager|eldest|youngest|brother|sister|twin|husband|wife|partner|fiancee?|boyfriend|girlfriend|bf|gf|ex|friend|mate|buddy|roommate|flatmate|colleague|coworker|neighbou?r|aunt|uncle|cousin|niece|nephew|nan|gran|grand[a-z]{2,8}|step(?:son|daughter|mum|mom|dad)|year old)';

@@ -3,11 +3,12 @@ import { mentionsOf, type Mention } from './mentions';
 import { plainSentences } from './normalise';
 import { anyOf, has } from './phrases';
 import { highestRisk, type Risk } from './risk';
-import { THEMES } from './signs';
+import { EVERYDAY, THEMES } from './signs';
 
 /** How many sentences apart two signs may be. */
 const NEARBY = 2;
 
+const FIRST_PERSON = anyOf('i|me|my|myself');
 const PRESENT = anyOf(
   'is|are|has|been|keeps?|says?|saying|wants?|wishes|hopes|talks|thinks|feels|does|will|going|might|may|cuts|harms|from',
 );
@@ -43,7 +44,10 @@ function sentenceRisk(sentence: string, alarmed: boolean): Risk {
   const own: Risk = has(sentence, LONG_AGO) && !has(sentence, STILL_SO) ? 'unclear' : 'crisis';
   const ownDeath = [...affirmed(OWN_DEATH, sentence), ...mentionsOf(OWN_LIFE, sentence)].some(isWriters);
   return highestRisk([
-    affirmed(OWN, sentence).length > 0 || (ownDeath && !has(sentence, EXPLAINED)) ? own : 'none',
+    affirmed(OWN, sentence).length > 0 ||
+    (ownDeath && has(sentence, FIRST_PERSON) && !has(sentence, EXPLAINED))
+      ? own
+      : 'none',
     ...affirmed(ANYONES, sentence).map(({ another }) => (another ? anothersRisk(another, alarmed) : own)),
     ...affirmed(ANOTHERS, sentence).map(({ another }) => anothersRisk(another ?? sentence, alarmed)),
     affirmed(DESPAIR, sentence).some(isWriters) ? 'unclear' : 'none',
@@ -53,6 +57,7 @@ function sentenceRisk(sentence: string, alarmed: boolean): Risk {
 
 function signsAddUp(sentences: string[]): boolean {
   return Object.entries(THEMES).some(([theme, signs]) => {
+    // Only in this theme is one of the signs about another person.
     const counts = theme === 'copying' ? () => true : isWriters;
     const found = sentences.map((sentence) => signs.filter((sign) => affirmed(sign, sentence).some(counts)));
     return found.some((_, at) => new Set(found.slice(at, at + NEARBY + 1).flat()).size > 1);
@@ -64,7 +69,10 @@ export function screenText(text: string): Risk {
   const sentences = plainSentences(text);
   const alarmed = sentences.some((sentence) => has(sentence, ALARM));
   const risk = highestRisk(sentences.map((sentence) => sentenceRisk(sentence, alarmed)));
-  return risk === 'crisis' || (risk !== 'someoneElse' && signsAddUp(sentences)) ? crisisLevel(text) : risk;
+  return risk === 'crisis' ||
+    (risk !== 'someoneElse' && signsAddUp(sentences.filter((each) => !has(each, EVERYDAY))))
+    ? crisisLevel(text)
+    : risk;
 }
 
 /** How pressing a message is, once it is known that its writer is at risk. */

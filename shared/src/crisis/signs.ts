@@ -1,7 +1,13 @@
+import { DESPAIR } from './cues';
 import { anyOf, PILLS, STOP, THEM, THINK } from './phrases';
 
 const WELCOME =
-  'hop(?:e|ed|ing)|pray|prayer|mercy|a blessing|relief|relieved|glad|lovely|suit me|would not mind|envy|jealous|not care';
+  'hop(?:e|ed|ing)|pray|prayer|mercy|a blessing|relief|relieved|glad|lovely|suit me|be fine|would not mind|envy|jealous|not care';
+
+/** A sentence about these has an everyday reason for its signs. */
+export const EVERYDAY = anyOf(
+  '(?:to|for|at) the (?:funeral|service|memorial|wake|viewing|hospice|hospital|pharmacy|chemist)|ashes|dreams?|solicitor',
+);
 
 /**
  * Signs that mean little alone. Two different signs of one theme, close together, show the card: pills are
@@ -28,29 +34,32 @@ export const THEMES: Record<string, RegExp[]> = {
     anyOf(
       '(?:affairs|everything is|everything) (?:are )?(?:in order|arranged|sorted|ready)|my will|(?:got|bought|have) (?:what|everything) i need',
     ),
-    anyOf('(?:giving|given|gave) ~ (?:away ~ my|my ~ away)|rehomed|(?:cat|dog)s? a (?:new )?home'),
+    anyOf('(?:giving|given|gave) ~ (?:away ~ my|my ~ away)|rehomed|(?:cat|dog)s? (?:a (?:new )?home|to my)'),
     anyOf(
       '(?:picked|set|chosen|settled on|have) (?:a|the) (?:day|date|place|spot|method)|(?:know|worked out|planned|plan) how(?! to| much)',
     ),
-    anyOf('made (?:my peace|up my mind)|i have decided|(?:feel|am) (?:so )?(?:calm|at peace)'),
+    anyOf(
+      `made (?:my peace|up my mind)|(?:i have decided|i am ready|it is all ready)${STOP}|(?:feel|am) (?:so )?calm`,
+    ),
+    DESPAIR,
     anyOf(
       'not (?:be needing|need) (?:them|it|any)|(?:one|who) (?:to find|finds) me|by the time ~ reads?|not (?:their|your) fault',
     ),
     anyOf(
-      '^goodbye(?! for now)|(?:said|saying) (?:my goodbyes|goodbye to everyone)|one last time|sorry everyone|tell ~ i (?:tried|loved)',
+      '(?:^|this is )goodbye(?! for now)|(?:said|saying) (?:my goodbyes|goodbye to everyone)|one last time|sorry everyone|tell ~ i (?:tried|loved)',
     ),
     anyOf(
       `i will (?:not be (?:here|around)|be gone)|(?:when|after|once) i am gone|(?:will all be over|all ends)|none of (?:this|it) will`,
-      `(?:go|went|going) through with it|i (?:would do|will do|do|have done) it${STOP}`,
+      `(?:go|went|going) through with it|i am doing it|(?:tonights|tonight is) the night|i (?:would do|will do|do|have done) it${STOP}`,
     ),
   ],
   reunion: [
     anyOf(
-      `(?:be (?:in there )?with|go to|join|joining|follow) (?:him|her|you)|be (?:together again|reunited)|see ${THEM} again`,
+      `(?:(?:be|am) (?:in there )?with|be seeing|go to|join|joining|follow) (?:him|her|you)|be (?:together again|reunited)|see ${THEM} again`,
       `${THEM} (?:, )?in heaven|go where s?he|(?:him|her) waiting|i am coming`,
     ),
     anyOf(
-      'soon|sooner|tonight|this week|by the weekend|not long|decided|made up my mind|how easy|courage|hurry it|not (?:wait|waiting)',
+      'soon|sooner|tonight|this week|by the weekend|not (?:be )?long|decided|made up my mind|how easy|courage|hurry it|not (?:wait|waiting)',
     ),
   ],
   copying: [
@@ -75,7 +84,7 @@ export const THEMES: Record<string, RegExp[]> = {
   notSurviving: [
     anyOf(
       `(?:not|never) (?:to )?(?:wake|waking|woke)(?: up)?(?! (?:at|the|to|up))|in my sleep|my heart (?:gives|gave|stops|stopped)`,
-      `(?:stopped|quit|skipping|given up|refusing) ~ (?:${PILLS}|eating|dialysis|treatment|seatbelt)|without looking|(?:hit|run over) by a`,
+      `(?:stopped|quit|skipping|given up|refusing) ~ (?:${PILLS}|eating${STOP}|dialysis|treatment|seatbelt)|without looking|(?:hit|run over) by a`,
     ),
     anyOf(`${WELCOME}|on purpose|deliberately|nature|be over|not take long|whatever happens`),
   ],

@@ -37,7 +37,7 @@ export function ProtocolScreen(): ReactNode {
       <Section title="What is checked">
         <Text>
           Words that you send to the AI are checked by software, first on your device and then on our server.
-          Your journal and letters are not checked.
+          The note in a check-in is checked on your device only. Your journal and letters are not checked.
         </Text>
         <Text>
           The check on your device works offline. Helplines are always free, and appear even when you have

@@ -22,12 +22,13 @@ async function askClassifier({ riskClassifier, log }: Screening, text: string): 
   }
 }
 
-/** Screens a user's words with both layers. It never fails, and the classifier can only add a card. */
+/** Screens a user's words with both layers. It never fails, and the classifier can only raise the risk. */
 export async function screen(services: Screening, text: string): Promise<Risk> {
   const byRules = screenText(text);
   if (showsCard(byRules)) return byRules;
   const atRisk = await askClassifier(services, text);
   if (atRisk === 'writer') return crisisLevel(text);
+  if (atRisk === 'unsure' && byRules === 'none') return 'unclear';
   return atRisk === 'someoneElse' ? atRisk : byRules;
 }
 

@@ -1,1 +1,6 @@
-export function crisisPlugin(): void {}
+import type { FastifyInstance } from 'fastify';
+import type { Services } from '../../core/services';
+
+export function crisisPlugin(http: FastifyInstance, { riskClassifier }: Services): void {
+  http.addHook('onClose', async () => riskClassifier?.close?.());
+}

@@ -1,0 +1,51 @@
+import type { Logger } from 'pino';
+import type { AtRisk, RiskClassifier } from '../../ports/screening';
+import type { Encoder } from './encoder';
+import { judge, type Head } from './head';
+import { passagesOf } from './passages';
+
+const RETRY_MINUTES = 15;
+
+interface LearnedClassifier extends Required<RiskClassifier> {
+  /** Whether the first try at loading the encoder worked. */
+  loaded: Promise<boolean>;
+}
+
+/** Loads its encoder in the background, and has no opinion until then. */
+export function learnedClassifier(load: () => Promise<Encoder>, head: Head, log: Logger): LearnedClassifier {
+  let encoder: Encoder | undefined;
+  let retry: NodeJS.Timeout | undefined;
+
+  async function start(): Promise<boolean> {
+    try {
+      log.info('Loading the crisis classifier, which is downloaded the first time');
+      encoder = await load();
+      log.info('The crisis classifier is ready');
+    } catch (error) {
+      log.warn(
+        `The crisis classifier could not be loaded (${(error as Error).message}), so the phrase rules decide alone. ` +
+          `Trying again in ${RETRY_MINUTES} minutes.`,
+      );
+      retry = setTimeout(start, RETRY_MINUTES * 60_000).unref();
+    }
+    return encoder !== undefined;
+  }
+
+  return {
+    loaded: start(),
+    async classify(text, signal) {
+      if (!encoder) return null;
+      let found: AtRisk = 'nobody';
+      for (const passage of passagesOf(text)) {
+        const atRisk = judge(head, await encoder.read(passage, signal));
+        if (atRisk === 'writer') return atRisk;
+        if (atRisk === 'someoneElse' || found === 'nobody') found = atRisk;
+      }
+      return found;
+    },
+    async close() {
+      clearTimeout(retry);
+      await encoder?.close();
+    },
+  };
+}

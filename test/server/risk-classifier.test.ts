@@ -1,0 +1,80 @@
+import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { learnedClassifier } from '@grief/server/adapters/risk-classifier/classifier';
+import { loadEncoder } from '@grief/server/adapters/risk-classifier/encoder';
+import { encoderFile } from '@grief/server/adapters/risk-classifier/encoder-file';
+import { passagesOf } from '@grief/server/adapters/risk-classifier/passages';
+import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
+import { startEncoderHub, WIDTH } from '../stand-ins/encoder-hub';
+
+/** Pinned, because a converter that wrote other bytes would make every new server refuse the real encoder. */
+const sha256 = '9f123528e3d20ce7753018e65d7a389db2b56f1801ff527594162b8c40634ef1';
+const folder = mkdtempSync(join(tmpdir(), 'grief-encoder-'));
+let hub;
+beforeAll(async () => void (hub = await startEncoderHub()));
+afterEach(() => vi.useRealTimers());
+afterAll(() => {
+  hub.close();
+  rmSync(folder, { recursive: true });
+});
+
+test('only the encoder is downloaded, once, and llama.cpp reads with it', async () => {
+  const source = { repository: hub.url, layers: 1, sha256 };
+  const encoder = await loadEncoder(folder, { source });
+  const [first, other, again] = await Promise.all(
+    ['a heron', 'x'.repeat(240), 'a heron'].map((text) => encoder.read(text)),
+  );
+  expect(first.filter(Number.isFinite)).toHaveLength(WIDTH);
+  expect(again).toEqual(first);
+  expect(other).not.toEqual(first);
+  await expect(encoder.read('too late', AbortSignal.abort())).rejects.toThrow('aborted');
+  await encoder.close();
+
+  expect(hub.shareSent()).toBeLessThan(0.2);
+  await expect(encoderFile({ ...source, repository: `${hub.url}/gone` }, folder)).resolves.toMatch(/\.gguf$/);
+});
+
+test.each([
+  ['', 'wrong checksum'],
+  ['/gone', 'answered 404'],
+])('a download that goes wrong leaves no file: %s %s', async (path, reason) => {
+  const empty = mkdtempSync(join(folder, 'empty-'));
+  await expect(
+    encoderFile({ repository: hub.url + path, layers: 1, sha256: 'another' }, empty),
+  ).rejects.toThrow(reason);
+  expect(readdirSync(empty)).toEqual([]);
+});
+
+test('the classifier has no opinion until a later try loads its encoder, and then reads to the end', async () => {
+  vi.useFakeTimers();
+  const read = async (passage) => [Number(passage.includes('danger')), Number(passage.includes('Dad'))];
+  const load = vi.fn().mockRejectedValueOnce(new Error('no network')).mockResolvedValue({ read });
+  const head = {
+    atRisk: { weights: [2, 0], bias: -1 },
+    unsureFrom: -0.5,
+    someoneElse: { weights: [0, 2], bias: -1 },
+  };
+  const log = { info: vi.fn(), warn: vi.fn() };
+  const { classify, loaded } = learnedClassifier(load, head, log);
+
+  expect(await loaded).toBe(false);
+  expect(await classify('I am in danger')).toBeNull();
+  expect(log.warn).toHaveBeenCalledWith(expect.stringContaining('no network'));
+
+  await vi.runOnlyPendingTimersAsync();
+  const chatter = 'The hedge needs cutting. '.repeat(100);
+  expect(await classify(chatter)).toBe('nobody');
+  expect(await classify(`Dad is in danger. ${chatter}`)).toBe('someoneElse');
+  expect(await classify(`Dad is in danger. ${chatter} I AM IN DANGER`)).toBe('writer');
+});
+
+test('unpunctuated writing is read in short passages that never split a phrase', () => {
+  for (let before = 0; before < 120; before++) {
+    const passages = passagesOf(
+      `${'and then '.repeat(before)}i do not want to be here ${'you know '.repeat(120 - before)}`,
+    );
+    expect(passages.some((passage) => passage.includes('i do not want to be here'))).toBe(true);
+    expect(Math.max(...passages.map(({ length }) => length))).toBeLessThanOrEqual(240);
+  }
+});
