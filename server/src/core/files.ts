@@ -2,13 +2,11 @@ import { cp, open } from 'node:fs/promises';
 import { join } from 'node:path';
 import { PHOTO_SIZES, type FileOffer, type PhotoSize } from '@grief/shared/contract/files';
 import { newId } from '@grief/shared/ids';
-import { COMMON_ERROR_STATUSES, ORPCError } from '@orpc/server';
-import type { FastifyError, FastifyInstance, FastifyReply } from 'fastify';
-import type { Logger } from 'pino';
+import { ORPCError } from '@orpc/server';
+import type { FastifyReply } from 'fastify';
 import type { Db } from '../db/connect';
 import type { BaseServices } from './base-services';
 import { folderOf, store } from './files-volume';
-import { describeError } from './logging';
 
 export function missingFile(): Error {
   return new ORPCError('NOT_FOUND', { message: 'That file is no longer here.' });
@@ -72,20 +70,4 @@ export async function copyPortrait(
     .values({ ...copy, purpose: 'photo' })
     .execute();
   return copy.id;
-}
-
-/** Makes a plugin's plain routes refuse and fail in the same shape as the contract's. */
-export function refuseAsApi(http: FastifyInstance, log: Logger): void {
-  const statuses: Record<string, number> = COMMON_ERROR_STATUSES;
-  http.setErrorHandler((error: FastifyError, request, reply) => {
-    const clientsFault = request.raw.readableAborted || (error.statusCode ?? 500) < 500;
-    const refusal =
-      error instanceof ORPCError
-        ? error
-        : new ORPCError(clientsFault ? 'BAD_REQUEST' : 'INTERNAL_SERVER_ERROR');
-    const status = statuses[refusal.code] ?? 500;
-    if (status === 500)
-      log.error({ route: request.routeOptions.url, ...describeError(error) }, 'a request failed');
-    return reply.code(status).send(refusal.toJSON());
-  });
 }

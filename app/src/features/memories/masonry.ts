@@ -1,7 +1,7 @@
 import type { Memory } from '@grief/shared/contract/memories';
 
 /** Columns of cards that start and end level. Bands stack like rows, so a plain list can draw just those in view. */
-export type Band = Memory[][];
+type Band = Memory[][];
 
 const CARDS_DEEP = 4;
 

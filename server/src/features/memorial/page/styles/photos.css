@@ -3,7 +3,6 @@
   --row: 7rem;
   display: flex;
   flex-wrap: wrap;
-  align-items: baseline;
   justify-content: center;
   gap: 28px clamp(12px, 2vw, 24px);
 }

@@ -42,6 +42,9 @@
   .album {
     --row: 36mm;
   }
+  .album:has(+ details) {
+    --row: 25mm;
+  }
   .album.few {
     --row: 54mm;
   }
