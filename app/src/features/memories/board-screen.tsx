@@ -1,7 +1,7 @@
 import type { Space } from '@grief/shared/contract/spaces';
 import Images from 'lucide-react-native/icons/images';
-import type { ReactNode } from 'react';
-import { FlatList, useWindowDimensions, View } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View, type NativeScrollEvent } from 'react-native';
 import { useBoard } from '../../data/memories';
 import { SpaceGate } from '../../data/space-gate';
 import type { ScreenProps } from '../../routes';
@@ -11,11 +11,12 @@ import { Notice } from '../../ui/notice';
 import { Frame, usePageMargins } from '../../ui/screen';
 import { useTheme } from '../../ui/theme';
 import { BoardTop } from './board-top';
-import { bandsOf } from './masonry';
+import { bandAt, bandsOf } from './masonry';
 import { MemoryCard } from './memory-card';
 
 const GAP = 16;
 const NARROWEST_CARD = 290;
+const CARDS_NEAR = 24;
 
 export function BoardScreen({ route }: ScreenProps<'MemoryBoard'>): ReactNode {
   return (
@@ -30,6 +31,10 @@ export function BoardScreen({ route }: ScreenProps<'MemoryBoard'>): ReactNode {
   );
 }
 
+/**
+ * Every card that has been fetched stays laid out, because a virtualised list loses its place while a browser
+ * hides its screen. Photos are what take the memory, so only those near the window are drawn.
+ */
 function Board({ space }: { space: Space }): ReactNode {
   const board = useBoard(space.id);
   const { data, earlier } = board;
@@ -38,21 +43,29 @@ function Board({ space }: { space: Space }): ReactNode {
   const width = useWindowDimensions().width - 2 * margin;
   const across = Math.max(1, Math.floor(width / (NARROWEST_CARD * textScale)));
   const bands = bandsOf(data?.memories ?? [], across);
+  const reach = CARDS_NEAR / (bands[0]?.flat().length ?? 1);
+  const heights = useRef<number[]>([]);
+  const [inView, setInView] = useState(0);
 
-  const foot = (
-    <Stack style={{ paddingTop: GAP }}>
-      <Notice text={earlier.error} />
-      <Button label="Show earlier memories" busy={earlier.busy} onPress={earlier.run} />
-    </Stack>
-  );
+  function follow({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void {
+    setInView(bandAt(contentOffset.y, heights.current));
+    const nearEnd = contentSize.height - contentOffset.y < 2 * layoutMeasurement.height;
+    if (nearEnd && data?.more && !earlier.error) void earlier.run();
+  }
+
   return (
     <Frame wide>
-      <FlatList
-        data={bands}
-        keyExtractor={([first]) => String(first?.[0]?.id)}
-        renderItem={({ item: band, index }) => (
-          // Cards stretch to make a band's columns end level. The last band has nothing to meet.
+      <ScrollView
+        scrollEventThrottle={100}
+        onScroll={({ nativeEvent }) => follow(nativeEvent)}
+        contentContainerStyle={{ paddingHorizontal: margin, paddingTop: 16, paddingBottom: 48 }}
+      >
+        <BoardTop space={space} board={board} />
+        {bands.map((band, index) => (
           <View
+            key={index}
+            onLayout={({ nativeEvent }) => (heights.current[index] = nativeEvent.layout.height)}
+            // Cards stretch to make a band's columns end level. The last band has nothing to meet.
             style={{
               flexDirection: 'row',
               gap: GAP,
@@ -63,20 +76,24 @@ function Board({ space }: { space: Space }): ReactNode {
             {band.map((cards, column) => (
               <Stack key={column} gap={GAP} style={{ flex: 1 }}>
                 {cards.map((memory) => (
-                  <MemoryCard key={memory.id} spaceId={space.id} memory={memory} />
+                  <MemoryCard
+                    key={memory.id}
+                    spaceId={space.id}
+                    memory={memory}
+                    near={Math.abs(index - inView) <= reach}
+                  />
                 ))}
               </Stack>
             ))}
           </View>
+        ))}
+        {data?.more && (
+          <Stack style={{ paddingTop: GAP }}>
+            <Notice text={earlier.error} />
+            <Button label="Show earlier memories" busy={earlier.busy} onPress={earlier.run} />
+          </Stack>
         )}
-        initialNumToRender={across === 1 ? 3 : 1}
-        windowSize={7}
-        onEndReached={() => data?.more && !earlier.error && earlier.run()}
-        contentContainerStyle={{ paddingHorizontal: margin, paddingBottom: 48 }}
-        ListHeaderComponentStyle={{ paddingTop: 16, paddingBottom: 8 }}
-        ListHeaderComponent={<BoardTop space={space} board={board} />}
-        ListFooterComponent={data?.more ? foot : null}
-      />
+      </ScrollView>
     </Frame>
   );
 }

@@ -35,7 +35,7 @@ export function BoardTop({ space, board }: { space: Space; board: ServerData<Boa
   );
 
   return (
-    <Stack gap={20}>
+    <Stack gap={20} style={{ paddingBottom: 8 }}>
       <Stack
         gap={20}
         style={

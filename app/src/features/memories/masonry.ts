@@ -1,6 +1,6 @@
 import type { Memory } from '@grief/shared/contract/memories';
 
-/** Columns of cards that start and end level. Bands stack like rows, so a plain list can draw just those in view. */
+/** Columns of cards that start and end level. Bands stack like rows, which keeps the reading order close to the dates'. */
 type Band = Memory[][];
 
 const CARDS_DEEP = 4;
@@ -39,4 +39,10 @@ export function inGroupsOf<Item>(size: number, items: Item[]): Item[][] {
 
 export function bandsOf(memories: Memory[], across: number): Band[] {
   return inGroupsOf(across === 1 ? 1 : across * CARDS_DEEP, memories).map((group) => bandOf(group, across));
+}
+
+/** The index of the band that lies `offset` below the top of the first. */
+export function bandAt(offset: number, heights: number[]): number {
+  let bottom = 0;
+  return heights.filter((height) => (bottom += height) < offset).length;
 }

@@ -1,8 +1,8 @@
 import type { Memory } from '@grief/shared/contract/memories';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Quote from 'lucide-react-native/icons/quote';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { dayOf } from '../../data/memories';
 import { Photo } from '../../data/photo';
 import { useCardStyle } from '../../ui/card';
@@ -13,7 +13,14 @@ import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { linesOf, shapeOf } from './masonry';
 
-export function MemoryCard({ spaceId, memory }: { spaceId: string; memory: Memory }): ReactNode {
+interface Props {
+  spaceId: string;
+  memory: Memory;
+  /** Close enough to the window for its photo to be drawn. Its size is the same either way. */
+  near: boolean;
+}
+
+export const MemoryCard = memo(function MemoryCard({ spaceId, memory, near }: Props): ReactNode {
   const { colors } = useTheme();
   const { id, photo, text, authorName } = memory;
   return (
@@ -22,11 +29,7 @@ export function MemoryCard({ spaceId, memory }: { spaceId: string; memory: Memor
       style={[useCardStyle(photo ? undefined : 'memory'), { flexGrow: 1, padding: 8 }]}
     >
       {photo && (
-        <Photo
-          id={photo.id}
-          label={`Photo from ${authorName}`}
-          style={{ flexGrow: 1, borderRadius: 13, backgroundColor: colors.sunken }}
-        >
+        <View style={{ flexGrow: 1, overflow: 'hidden', borderRadius: 13, backgroundColor: colors.sunken }}>
           <View
             style={{
               width: '100%',
@@ -37,7 +40,8 @@ export function MemoryCard({ spaceId, memory }: { spaceId: string; memory: Memor
           >
             <Icon glyph={ImageIcon} color="outline" />
           </View>
-        </Photo>
+          {near && <Photo id={photo.id} label={`Photo from ${authorName}`} style={StyleSheet.absoluteFill} />}
+        </View>
       )}
       <Stack style={photo ? { padding: 12 } : { padding: 16, flexGrow: 1, justifyContent: 'space-between' }}>
         {!photo && <Icon glyph={Quote} color="memory" />}
@@ -65,4 +69,4 @@ export function MemoryCard({ spaceId, memory }: { spaceId: string; memory: Memor
       </Stack>
     </Tappable>
   );
-}
+});
