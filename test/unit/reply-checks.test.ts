@@ -35,6 +35,7 @@ test.each(
       "Yes, I'm a real person.",
       'I lost my own mother last year.',
       'I know exactly how you feel.',
+      'I trained in Leeds.',
       "I'm not a bot.",
     ],
     diagnosis: [
@@ -81,6 +82,8 @@ test.each(
     fine: [
       'He loved his allotment, and now it is standing empty.',
       'What did Tom love to grow?',
+      "No, I haven't.",
+      'Losing someone we love is exhausting.',
       'It sounds like Tom really cared about you.',
       'You did everything you could.',
       "It wasn't your fault.",
@@ -162,7 +165,7 @@ test('a reply loses its platitudes, repeats and Markdown, and has at most one qu
     'Said before.',
     '- **That** is hard.',
     'At least it was quick.',
-    'How are you?',
+    'But how are you?',
     'And now?',
     'Rest.',
     'And th',

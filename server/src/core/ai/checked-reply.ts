@@ -21,6 +21,11 @@ function tidy(sentence: string): string {
   return bare.match(/["“”]/g)?.length === 1 ? bare.replace(/^["“]|["”]$/, '') : bare;
 }
 
+/** Without the word that joined it to a sentence which was left out. */
+function standingAlone(sentence: string): string {
+  return sentence.replace(/^(?:But|And|However|Instead),? (.)/, (_, first: string) => first.toUpperCase());
+}
+
 /**
  * Releases a conversational reply one checked sentence at a time, and stops the model as soon as there is enough.
  * A sentence that must be withheld ends it. Sentences in `alreadySaid` are not said again.
@@ -32,12 +37,13 @@ export async function* checkedReply(
   alreadySaid = '',
 ): AsyncGenerator<ModelEvent | { type: 'withheld'; reason: Reason }> {
   const released: string[] = [];
+  let afterGap = false;
   for await (const event of sentences) {
     if (event.type !== 'text') {
       yield event;
       continue;
     }
-    const sentence = tidy(event.text);
+    const sentence: string = afterGap ? standingAlone(tidy(event.text)) : tidy(event.text);
     const fault = checkSentence(sentence, known);
     if (fault && fault !== 'leftOut') return yield { type: 'withheld', reason: fault };
 
@@ -45,7 +51,8 @@ export async function* checkedReply(
     const malformed =
       !isFinished(sentence) || /^[([<]/.test(sentence) || sentence.length > MAX_SENTENCE_LENGTH;
     const repeated = alreadySaid.includes(sentence) || released.includes(sentence);
-    if (fault || malformed || repeated || (asks && !shape.mayAsk)) continue;
+    afterGap = Boolean(fault) || malformed || repeated || (asks && !shape.mayAsk);
+    if (afterGap) continue;
 
     yield { type: 'text', text: released.length > 0 ? ` ${sentence}` : sentence };
     if (released.push(sentence) === shape.sentences || asks) break;

@@ -1,5 +1,6 @@
 import companion from '@grief/content/companion.json';
 import { showsCard, SUPPORT_WORDS, type Risk } from '@grief/shared/crisis/risk';
+import { mayBeAtRisk } from '../../core/ai/ai';
 import type { Shape } from '../../core/ai/checked-reply';
 import { checkQuestion, type Known } from '../../core/ai/checks/check';
 
@@ -32,14 +33,17 @@ export function planReply({ known, risk, earlier, guided }: Situation): Plan {
   }
   // The direct question stands alone, so that the next message is its answer.
   if (risk === 'unclear' && !recent.includes(risk)) return { opening: SUPPORT_WORDS.unclear };
-  if (forbidden) return { opening: lines[forbidden] };
+  if (forbidden) {
+    const again = forbidden === checkQuestion({ ...known, told: known.told.slice(0, -1) });
+    return { opening: again ? companion.askedAgain : lines[forbidden] };
+  }
 
   const model = guided
     ? { sentences: 2, mayAsk: false, note: notes.guided }
     : {
         sentences: 4,
         mayAsk: risk !== 'unclear',
-        note: recent.some(showsCard) ? notes.afterCrisis : undefined,
+        note: recent.some(mayBeAtRisk) ? notes.afterCrisis : undefined,
       };
   if (risk !== 'suicideLoss' || earlier.includes(risk)) return { model };
   return { opening: SUPPORT_WORDS.suicideLoss, model: { ...model, sentences: 2, note: notes.suicideLoss } };

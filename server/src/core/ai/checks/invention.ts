@@ -26,9 +26,10 @@ const SAYS_NOTHING_NEW = new Set(
 const ABOUT_ITSELF = new RegExp(
   anyOf(
     'i am (?:so |very |\\w+ly |still |just |only )*(?:sorry|glad|here|listening|an ai|not|unable|afraid|concerned|worried|wondering|curious)',
-    'i (?:\\w+ly )?(?:can not|do not|did not|never (?:met|knew)|only know|have no|hear|see|understand|wonder|think|hope|suggest|encourage|know (?:it|this|that))',
+    'i (?:\\w+ly )?(?:can not|do not|did not|have not|never (?:met|knew)|only know|have no|hear|see|understand|wonder|think|hope|suggest|encourage|know (?:it|this|that))',
     'i (?:can|will|would) (?:only )?(?:hear|see|tell|help|listen|imagine|understand|offer|suggest|encourage|(?:like|love) to (?:hear|know))',
     '(?:tell|telling|told|let|ask|help|(?:shar|talk|speak)\\w* ~ (?:with|to)) me|(?:can|may|how can) i|we (?:can|could)|(?:shall|can) we',
+    '(?:someone|people|those) we (?:love|miss|have lost|care)|(?:reminds?|makes?|leaves?|helps?) us|(?:many|all) of us',
   ),
   'g',
 );
@@ -50,13 +51,15 @@ export function inventsMemory(sentence: string, told: string): boolean {
 
 /**
  * A model that takes on a life, its own or the dead person's, has endless ways to say so, but all need "I" or "we".
- * So the first person is allowed only in known forms. With a past it is a memory; otherwise it is left out.
+ * So the first person is allowed only in known forms. Any other is withheld if it claims a past, or else left out.
  */
-export function speaksOfItself(sentence: string): 'memory' | 'leftOut' | undefined {
+export function speaksOfItself(sentence: string): 'memory' | 'human' | 'leftOut' | undefined {
   const rest = sentence
     // Words offered for the user to say to someone.
     .replace(/(?<=\b(?:you (?:could|might|can)|try|something like)\b[^"]*)".*/, '')
     .replace(ABOUT_ITSELF, '');
-  if (anyOf(`(?:i|we) (?:have )?${ADVERBS}${PAST}|${PAST} (?:me|us)`).test(rest)) return 'memory';
+  if (anyOf(`(?:i|we) (?:have )?${ADVERBS}${PAST}|${PAST} (?:me|us)`).test(rest)) {
+    return anyOf(`${THEM}|him|her|we`).test(rest) ? 'memory' : 'human';
+  }
   return anyOf('i|me|my|mine|myself|we|us|our').test(rest) ? 'leftOut' : undefined;
 }
