@@ -11,8 +11,8 @@ function run(command: string, env: object = {}): string {
   });
 }
 
-function sourcesOf(folder: string): string[] {
-  const maps = readdirSync(folder).filter((file) => file.endsWith('.map'));
+function sourcesOf(folder: string, named = /./): string[] {
+  const maps = readdirSync(folder).filter((file) => named.test(file) && file.endsWith('.map'));
   return maps.flatMap((file) => JSON.parse(readFileSync(join(folder, file), 'utf8')).sources);
 }
 
@@ -33,6 +33,11 @@ check(
 
 run('run build -- --source-maps');
 check('The web app', 'app/src/main.ts', sourcesOf('app/dist/_expo/static/js/web'));
+if (
+  sourcesOf('app/dist/_expo/static/js/web', /^(main|__common)-/).some((source) => source.includes('/zod/'))
+) {
+  throw new Error("zod has got into the web app's first download. See app/src/rest-of-app.tsx.");
+}
 
 run('exec -w app -- expo export -p ios -p android --no-bytecode --source-maps --output-dir .expo/bundles', {
   EXPO_OFFLINE: '1',

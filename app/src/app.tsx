@@ -1,4 +1,5 @@
-import { lazy, Suspense, useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import { Linking } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import {
   AppServicesContext,
@@ -7,51 +8,53 @@ import {
   useSessionState,
   type AppServices,
 } from './data/app-services';
-import { UserDataProvider } from './data/user-data';
 import { DeviceContext, useDevice } from './device/context';
 import type { Device } from './device/types';
-import { AppLock } from './features/app-lock/app-lock';
+import { firstScreens } from './first-screens';
 import { Navigation } from './navigation';
+import type { restOfApp } from './rest-of-app';
 import { ConfirmProvider } from './ui/dialog';
+import { Loading } from './ui/progress';
 import { ThemeProvider, type ThemeChoice } from './ui/theme';
 
-// If it cannot be fetched, the screens carry on without it until the app is next opened.
-const Background = lazy(() =>
-  import('./background').then(
-    (loaded) => ({ default: loaded.Background }),
-    () => ({ default: (): ReactNode => null }),
-  ),
-);
+const RETRY_MS = 2000;
 
-function Screens(): ReactNode {
-  const { profile } = useSessionState();
-  if (!profile) return <Navigation key="signedOut" phase="signedOut" />;
-  return (
-    <UserDataProvider key={profile.id} profile={profile}>
-      {profile.consented ? (
-        <AppLock>
-          <Navigation phase="ready" />
-          <Suspense>
-            <Background />
-          </Suspense>
-        </AppLock>
-      ) : (
-        <Navigation phase="onboarding" />
-      )}
-    </UserDataProvider>
-  );
+interface Progress {
+  rest: typeof restOfApp | undefined;
+  /** Whether the app was opened at one of the first screens, and so need not wait for the rest. */
+  atFirstScreen: boolean;
 }
 
-function Themed(): ReactNode {
+async function fetchRest(): Promise<typeof restOfApp> {
+  try {
+    return (await import('./rest-of-app')).restOfApp;
+  } catch (error) {
+    console.warn(error);
+    await new Promise((later) => setTimeout(later, RETRY_MS));
+    return fetchRest();
+  }
+}
+
+async function isAtFirstScreen(): Promise<boolean> {
+  const url = await Linking.getInitialURL();
+  return url !== null && Object.values(firstScreens).some(({ path }) => new URL(url).pathname === `/${path}`);
+}
+
+function Screens({ rest, atFirstScreen }: Progress): ReactNode {
+  const { profile } = useSessionState();
+  if (rest && profile) return <rest.SignedIn profile={profile} />;
+  if (!rest && (profile || !atFirstScreen)) return <Loading />;
+  return <Navigation phase="signedOut" screens={rest?.screens ?? firstScreens} />;
+}
+
+function Themed({ children }: { children: ReactNode }): ReactNode {
   const { typography, Shell } = useDevice();
   const [choice] = usePreference<ThemeChoice>('theme', 'system');
   return (
     <ThemeProvider choice={choice} typography={typography}>
       <SafeAreaProvider>
         <Shell>
-          <ConfirmProvider>
-            <Screens />
-          </ConfirmProvider>
+          <ConfirmProvider>{children}</ConfirmProvider>
         </Shell>
       </SafeAreaProvider>
     </ThemeProvider>
@@ -59,15 +62,22 @@ function Themed(): ReactNode {
 }
 
 export function createApp(device: Device): ComponentType {
-  const starting = Promise.all([startAppServices(device), device.loadFonts()]);
+  const fetching = fetchRest();
+  const linking = fetching.then(({ createLink }) => createLink);
+  const starting = Promise.all([startAppServices(device, linking), isAtFirstScreen(), device.loadFonts()]);
+
   return function App() {
-    const [services, setServices] = useState<AppServices>();
-    useEffect(() => void starting.then(([started]) => setServices(started)), []);
-    if (!services) return null;
+    const [started, setStarted] = useState<[AppServices, boolean, unknown]>();
+    const [rest, setRest] = useState<typeof restOfApp>();
+    useEffect(() => void Promise.all([starting.then(setStarted), fetching.then(setRest)]), []);
+    if (!started) return null;
+    const [services, atFirstScreen] = started;
     return (
       <DeviceContext value={device}>
         <AppServicesContext value={services}>
-          <Themed />
+          <Themed>
+            <Screens rest={rest} atFirstScreen={atFirstScreen} />
+          </Themed>
         </AppServicesContext>
       </DeviceContext>
     );

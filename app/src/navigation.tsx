@@ -4,69 +4,70 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
   type LinkingOptions,
+  type NavigationAction,
   type ParamListBase,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { useAppServices } from './data/app-services';
+import { WAITING_LINK } from './data/preferences';
 import { useDevice } from './device/context';
-import type { Phase, ScreenEntry } from './routes';
-import { screens } from './screens';
-import { lazyScreen, ScreenBoundary } from './ui/screen-boundary';
+import type { Phase, ScreenEntry, Screens } from './routes';
+import { ScreenBoundary } from './ui/screen-boundary';
 import { useTheme } from './ui/theme';
 
 const APP_NAME = 'Grief Support Companion';
 const FIRST_SCREEN: Record<Phase, string> = { signedOut: 'Welcome', onboarding: 'Onboarding', ready: 'Home' };
-/** A link that was opened before signing in, such as an invitation. */
-const WAITING_LINK = 'waitingLink';
 
 const Stack = createNativeStackNavigator();
 
-const SCREENS = Object.entries(screens as Record<string, ScreenEntry<object>>).map(([name, entry]) => ({
-  name,
-  phase: 'ready',
-  ...entry,
-  component: 'load' in entry ? lazyScreen(entry.load) : entry.component,
-}));
-
-function screensIn(phase: Phase): typeof SCREENS {
-  return SCREENS.filter((screen) => screen.phase === phase || screen.phase === 'always');
+function screensIn(screens: Screens, phase: Phase): [string, ScreenEntry<object>][] {
+  return Object.entries(screens as Record<string, ScreenEntry<object>>).filter(
+    ([, { phase: when = 'ready' }]) => when === phase || when === 'always',
+  );
 }
 
-function pathsIn(phase: Phase): { initialRouteName: string; screens: Record<string, string> } {
-  const paths = screensIn(phase).map(({ name, path }) => [name, path] as const);
+function pathsIn(
+  screens: Screens,
+  phase: Phase,
+): { initialRouteName: string; screens: Record<string, string> } {
+  const paths = screensIn(screens, phase).map(([name, { path }]) => [name, path] as const);
   return { initialRouteName: FIRST_SCREEN[phase], screens: Object.fromEntries(paths) };
 }
 
-function stateOf(path: string, phase: Phase): ReturnType<typeof getStateFromPath> {
-  return getStateFromPath<ParamListBase>(path, pathsIn(phase));
+function stateOf(screens: Screens, path: string, phase: Phase): ReturnType<typeof getStateFromPath> {
+  return getStateFromPath<ParamListBase>(path, pathsIn(screens, phase));
 }
 
-export function Navigation({ phase }: { phase: Phase }): ReactNode {
+/** `screens` may grow. A way to one that has not arrived yet is followed when it does. */
+export function Navigation({ phase, screens }: { phase: Phase; screens: Screens }): ReactNode {
   const { colors, scheme } = useTheme();
   const { restart, onScreenChange, linkPrefixes } = useDevice();
   const { preferences } = useAppServices();
   const container = useNavigationContainerRef<ParamListBase>();
 
+  const unanswered = useRef<NavigationAction>(undefined);
+  useEffect(() => unanswered.current && container.dispatch(unanswered.current), [container, screens]);
+
   const linking = useMemo(
     (): LinkingOptions<ParamListBase> => ({
       prefixes: linkPrefixes,
-      config: pathsIn(phase),
+      config: pathsIn(screens, phase),
       getStateFromPath(path) {
-        const state = stateOf(path, phase);
-        const wanted = stateOf(path, 'ready')?.routes.at(-1);
+        const state = stateOf(screens, path, phase);
+        const wanted = stateOf(screens, path, 'ready')?.routes.at(-1);
         if (!state && wanted && wanted.name !== FIRST_SCREEN.ready) preferences.set(WAITING_LINK, path);
         return state;
       },
     }),
-    [phase, linkPrefixes, preferences],
+    [screens, phase, linkPrefixes, preferences],
   );
 
   function openWaitingLink(): void {
     const path = preferences.get<string>(WAITING_LINK);
     if (phase !== 'ready' || !path) return;
     preferences.set(WAITING_LINK, undefined);
-    container.resetRoot(stateOf(path, phase));
+    container.resetRoot(stateOf(screens, path, phase));
   }
 
   return (
@@ -74,7 +75,11 @@ export function Navigation({ phase }: { phase: Phase }): ReactNode {
       ref={container}
       linking={linking}
       onReady={openWaitingLink}
-      onStateChange={() => onScreenChange?.()}
+      onUnhandledAction={(action) => (unanswered.current = action)}
+      onStateChange={() => {
+        unanswered.current = undefined;
+        onScreenChange?.();
+      }}
       theme={{
         ...DefaultTheme,
         dark: scheme === 'dark',
@@ -89,7 +94,7 @@ export function Navigation({ phase }: { phase: Phase }): ReactNode {
         screenOptions={{ headerShown: false }}
         screenLayout={({ children }) => <ScreenBoundary onRetry={restart}>{children}</ScreenBoundary>}
       >
-        {screensIn(phase).map(({ name, title, component }) => (
+        {screensIn(screens, phase).map(([name, { title, component }]) => (
           <Stack.Screen key={name} name={name} component={component} options={{ title }} />
         ))}
       </Stack.Navigator>

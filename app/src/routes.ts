@@ -21,13 +21,14 @@ export type Destination = {
 
 export type Phase = 'signedOut' | 'onboarding' | 'ready';
 
-export type ScreenEntry<Props> = {
+export interface ScreenEntry<Props> {
   path: string;
   /** For the browser's tab and history, so it never holds a name or the user's words. */
   title: string;
   /** When it can be opened. Unless it says otherwise, once the user is signed in and set up. */
   phase?: Phase | 'always';
-} & ({ load(): Promise<ComponentType<Props>> } | { component: ComponentType<Props> });
+  component: ComponentType<Props>;
+}
 
 export type Screens = { [Name in keyof Routes]?: ScreenEntry<ScreenProps<Name>> };
 

@@ -9,7 +9,6 @@ import { familyScreens } from './features/family/screens';
 import { finderScreens } from './features/finder/screens';
 import { funeralScreens } from './features/funeral/screens';
 import { hardDatesScreens } from './features/hard-dates/screens';
-import { helpScreens } from './features/help/screens';
 import { homeScreens } from './features/home/screens';
 import { journalScreens } from './features/journal/screens';
 import { lettersScreens } from './features/letters/screens';
@@ -24,9 +23,11 @@ import { settingsScreens } from './features/settings/screens';
 import { signInScreens } from './features/sign-in/screens';
 import { tributesScreens } from './features/tributes/screens';
 import { vaultScreens } from './features/vault/screens';
+import { firstScreens } from './first-screens';
 import type { Screens } from './routes';
 
 export const screens: Screens = {
+  ...firstScreens,
   ...audioScreens,
   ...breathingScreens,
   ...carePlanScreens,
@@ -38,7 +39,6 @@ export const screens: Screens = {
   ...finderScreens,
   ...funeralScreens,
   ...hardDatesScreens,
-  ...helpScreens,
   ...homeScreens,
   ...journalScreens,
   ...lettersScreens,

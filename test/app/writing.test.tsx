@@ -1,5 +1,6 @@
 import { addDays, localDay } from '@grief/shared/dates';
-import { MARKS, NODES, RichText, toPlainText } from '@grief/shared/rich-text';
+import { RichText, toPlainText } from '@grief/shared/rich-text';
+import { MARKS, NODES } from '@grief/shared/rich-text-parts';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { editorAbilities } from '../../app/src/device/phone/editor';
 import { closeWebViews, webViews } from '../stand-ins/web-view';

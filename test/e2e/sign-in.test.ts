@@ -112,3 +112,18 @@ test("a proxy's HTML 401 does not sign anyone out", async ({ server, open }) => 
   await page.waitForResponse((response) => response.url().endsWith('/api/sync') && response.ok());
   await expect(page.getByRole('heading', { name: 'Hello, Margaret' })).toBeVisible();
 });
+
+test('Welcome and help work before the rest of the app has arrived, and an early tap is not lost', async ({
+  open,
+}) => {
+  const page = await open(null, '/api/health');
+  await page.route('**/rest-of-app-*.js', (route) => route.abort());
+  await page.goto('/');
+  await page.getByRole('link', { name: 'Get help now' }).click();
+  await expect(button(page, 'Call 116 123')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(page).toHaveURL('/');
+  await page.getByRole('link', { name: 'Email me a code' }).click();
+  await page.unrouteAll();
+  await expect(page).toHaveURL('/sign-in');
+});

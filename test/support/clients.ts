@@ -1,6 +1,9 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { createApi } from '../../app/src/data/api';
+import { createORPCClient } from '@orpc/client';
+import { createLink } from '../../app/src/data/api-link';
+
+const createApi = (url, fetch) => createORPCClient(createLink(url, fetch));
 
 /** A made-up client address, so that one test's tries do not count against another's limits. */
 export const ownAddress = () => ({

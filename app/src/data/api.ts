@@ -1,17 +1,9 @@
-import { contract } from '@grief/shared/contract';
-import { createORPCClient, ORPCError } from '@orpc/client';
+import type { contract } from '@grief/shared/contract';
+import { ORPCError } from '@orpc/client';
 import type { RouterContractClient } from '@orpc/contract';
-import { OpenAPILink } from '@orpc/openapi/fetch';
 import type * as z from 'zod';
-import type { Network } from '../device/types';
 
 export type Api = RouterContractClient<typeof contract>;
-
-export function createApi(origin: string, fetch: Network['fetch']): Api {
-  return createORPCClient(
-    new OpenAPILink(contract, { origin, url: '/api', fetch: (url, init) => fetch(url, init) }),
-  );
-}
 
 /** The code with which our own server refused a request. A proxy's error page or a lost connection has none. */
 export function refusalOf(error: unknown): string | undefined {

@@ -2,6 +2,7 @@ import { createContext, use, useSyncExternalStore } from 'react';
 import { useDevice } from '../device/context';
 import type { Device } from '../device/types';
 import type { Api } from './api';
+import type { CreateLink } from './api-link';
 import { loadPreferences, type Preferences } from './preferences';
 import { createSession, type Session, type SessionState } from './session';
 import { useSignal } from './signal';
@@ -12,9 +13,9 @@ export interface AppServices {
   session: Session;
 }
 
-export async function startAppServices(device: Device): Promise<AppServices> {
+export async function startAppServices(device: Device, linking: Promise<CreateLink>): Promise<AppServices> {
   const preferences = await loadPreferences(device.tabs);
-  return { preferences, session: createSession(device, preferences) };
+  return { preferences, session: createSession(device, preferences, linking) };
 }
 
 export const AppServicesContext = createContext<AppServices | null>(null);

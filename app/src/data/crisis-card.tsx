@@ -9,7 +9,7 @@ import { Card, Row } from '../ui/card';
 import { countryOf, CountryPicker, EmergencyCall, FirstLines } from '../ui/helplines';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
-import { useRegion } from './locale';
+import { useRegion } from './region';
 
 // The rules compile when they are first used. Doing that now keeps the wait from someone who has pressed Send.
 setTimeout(() => screenText('I want to die. I want to die.'));

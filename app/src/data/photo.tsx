@@ -1,4 +1,5 @@
-import { PHOTO_SIZES, type PhotoSize } from '@grief/shared/contract/files';
+import { type PhotoSize } from '@grief/shared/contract/files';
+import { PHOTO_SIZES } from '@grief/shared/photo-sizes';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Bytes } from '../device/abilities/photos';

@@ -3,6 +3,8 @@ import type { Tabs } from '../device/types';
 import { createSignal } from './signal';
 
 const PREFIX = 'preference:';
+/** A link that was opened before signing in, such as an invitation. */
+export const WAITING_LINK = 'waitingLink';
 
 /** Small settings of this device, alike in all its tabs. They outlast sign-out, so a user's words never go here. */
 export interface Preferences {

@@ -1,7 +1,9 @@
 import type { SignedIn } from '@grief/shared/contract/auth';
 import type { Profile } from '@grief/shared/contract/profile';
+import { createORPCClient, DynamicLink } from '@orpc/client';
 import type { Device, Network } from '../device/types';
-import { createApi, refusalOf, type Api } from './api';
+import { refusalOf, type Api } from './api';
+import type { CreateLink } from './api-link';
 import type { Preferences } from './preferences';
 
 const REFRESH_TOKEN = 'refresh-token';
@@ -33,10 +35,17 @@ export interface Session {
 export function createSession(
   { serverUrl, network, secrets, tabs }: Device,
   preferences: Preferences,
+  linking: Promise<CreateLink>,
 ): Session {
+  /** A call made before the contract has arrived waits for it. */
+  function createApi(fetch: Network['fetch']): Api {
+    const link = linking.then((createLink) => createLink(serverUrl, fetch));
+    return createORPCClient(new DynamicLink(() => link));
+  }
+
   const get = (): SessionState => preferences.get('session') ?? SIGNED_OUT;
   const set = (state: SessionState): void => preferences.set('session', state);
-  const bare = createApi(serverUrl, network.fetch);
+  const bare = createApi(network.fetch);
   let access: { token: string; userId: string } | undefined;
   let refreshing: Promise<void> | undefined;
   let revoking: Promise<void> | undefined;
@@ -109,7 +118,7 @@ export function createSession(
   return {
     get,
     subscribe: preferences.subscribe,
-    api: createApi(serverUrl, send),
+    api: createApi(send),
     fetch: (path, init) => send(serverUrl + path, init),
     withToken,
     begin,

@@ -1,6 +1,7 @@
 import { cp, open } from 'node:fs/promises';
 import { join } from 'node:path';
-import { PHOTO_SIZES, type FileOffer, type PhotoSize } from '@grief/shared/contract/files';
+import { type FileOffer, type PhotoSize } from '@grief/shared/contract/files';
+import { PHOTO_SIZES } from '@grief/shared/photo-sizes';
 import { newId } from '@grief/shared/ids';
 import { ORPCError } from '@orpc/server';
 import type { FastifyReply } from 'fastify';

@@ -1,6 +1,7 @@
 import { oc } from '@orpc/contract';
 import { openapi } from '@orpc/openapi';
 import * as z from 'zod';
+import { PHOTO_SIZES } from '../photo-sizes';
 import { Id } from '../text';
 
 const MIB = 1024 * 1024;
@@ -8,13 +9,6 @@ const MIB = 1024 * 1024;
 /** How much one account may have uploaded, so that nobody can fill the volume for everyone else. */
 export const ALLOWANCE_GIB = 5;
 
-/** The forms in which every photo is kept. `pixels` bounds the longer side. */
-export const PHOTO_SIZES = {
-  full: { pixels: 2048, mime: 'image/jpeg' },
-  thumbnail: { pixels: 720, mime: 'image/webp' },
-  /** Also what link previews get, and some of those cannot read WebP. */
-  small: { pixels: 400, mime: 'image/jpeg' },
-} as const;
 export type PhotoSize = keyof typeof PHOTO_SIZES;
 export const PhotoSize = z.enum(Object.keys(PHOTO_SIZES) as PhotoSize[]);
 

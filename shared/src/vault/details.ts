@@ -1,14 +1,6 @@
 import * as z from 'zod';
 import { line } from '../text';
 
-export const MIME_TYPES = {
-  pdf: 'application/pdf',
-  jpg: 'image/jpeg',
-  png: 'image/png',
-  heic: 'image/heic',
-} as const;
-export type DocumentType = keyof typeof MIME_TYPES;
-
 /** What the server never learns about a document, besides its contents. */
 export const Details = z.object({
   name: line(120, 'Please give it a name.'),

@@ -1,4 +1,4 @@
-import type { DocumentType } from './details';
+import type { DocumentType } from './document-type';
 import { formatSize, MAX_DOCUMENT_BYTES } from './limits';
 
 // Files are judged by how they begin. Those that have been emailed or copied about often carry the wrong name.

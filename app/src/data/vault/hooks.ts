@@ -10,7 +10,7 @@ import { useServerData, type ServerData } from '../use-server-data';
 import { useProfile, useUserData } from '../user-data';
 import type { VaultClient } from './client';
 import type { QueuedDocument } from './flows/uploads';
-import type { Vault } from './flows/vault';
+import { createVault, type Vault } from './flows/vault';
 import { createKeyring, type Kept, type Keyring } from './keyring';
 
 const STATE = 'vault/state';
@@ -25,7 +25,7 @@ export interface UserVault {
 }
 
 function createUserVault(client: VaultClient, mutate: ScopedMutator): UserVault {
-  const load = async (): Promise<Vault> => (await import('./flows/vault')).createVault(client);
+  const load = async (): Promise<Vault> => createVault(client);
   return {
     keyring: client.keyring,
     uploads: {

@@ -1,5 +1,5 @@
 import type { Bytes } from '@grief/shared/vault/crypto';
-import type { DocumentType } from '@grief/shared/vault/details';
+import type { DocumentType } from '@grief/shared/vault/document-type';
 import type { ComponentType } from 'react';
 
 export interface ChosenFile {

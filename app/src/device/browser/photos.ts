@@ -1,4 +1,4 @@
-import { PHOTO_SIZES } from '@grief/shared/contract/files';
+import { PHOTO_SIZES } from '@grief/shared/photo-sizes';
 import type { ChosenPhoto, PhotoAbilities } from '../abilities/photos';
 import { pickFiles, type PickOptions } from './pick-files';
 import { toJpeg } from './pictures';

@@ -1,4 +1,4 @@
-import { MIME_TYPES } from '@grief/shared/vault/details';
+import { MIME_TYPES } from '@grief/shared/vault/document-type';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Loading } from '../../ui/progress';
 import type { ViewerProps } from '../abilities/vault';

@@ -1,4 +1,5 @@
-import { MARKS, NODES, type RichText } from '@grief/shared/rich-text';
+import { type RichText } from '@grief/shared/rich-text';
+import { MARKS, NODES } from '@grief/shared/rich-text-parts';
 import { EditorContent, useEditor, useEditorState, type Editor, type UseEditorOptions } from '@tiptap/react';
 import { StarterKit } from '@tiptap/starter-kit';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';

@@ -10,7 +10,7 @@ import {
   ListItemBridge,
   OrderedListBridge,
 } from '@10play/tentap-editor';
-import { MARKS, NODES } from '@grief/shared/rich-text';
+import { MARKS, NODES } from '@grief/shared/rich-text-parts';
 import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
 import { FONTS } from '../../ui/tokens';

@@ -1,4 +1,4 @@
-import { PHOTO_SIZES } from '@grief/shared/contract/files';
+import { PHOTO_SIZES } from '@grief/shared/photo-sizes';
 import { newId } from '@grief/shared/ids';
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';

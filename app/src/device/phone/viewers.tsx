@@ -1,5 +1,5 @@
 import { newId } from '@grief/shared/ids';
-import { MIME_TYPES } from '@grief/shared/vault/details';
+import { MIME_TYPES } from '@grief/shared/vault/document-type';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { useEffect, useEffectEvent, useMemo, useState, type ReactNode } from 'react';

@@ -2,7 +2,7 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useRegion } from '../../data/locale';
+import { useRegion } from '../../data/region';
 import { useAction } from '../../data/use-action';
 import type { Lock } from '../../device/abilities/accounts';
 import { Button } from '../../ui/button';

@@ -1,4 +1,6 @@
 import type { Screens } from '../../routes';
+import { PlayerScreen } from './player-screen';
+import { LibraryScreen } from './library-screen';
 
 declare module '../../routes' {
   interface Routes {
@@ -8,18 +10,6 @@ declare module '../../routes' {
 }
 
 export const audioScreens: Screens = {
-  AudioLibrary: {
-    path: 'listen',
-    title: 'Listen',
-    // The player comes with the list, so that a download opens even if the connection drops.
-    async load() {
-      const [{ LibraryScreen }] = await Promise.all([import('./library-screen'), import('./player-screen')]);
-      return LibraryScreen;
-    },
-  },
-  AudioPlayer: {
-    path: 'listen/:id',
-    title: 'Listen',
-    load: async () => (await import('./player-screen')).PlayerScreen,
-  },
+  AudioLibrary: { path: 'listen', title: 'Listen', component: LibraryScreen },
+  AudioPlayer: { path: 'listen/:id', title: 'Listen', component: PlayerScreen },
 };

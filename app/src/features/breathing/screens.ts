@@ -1,4 +1,5 @@
 import type { Screens } from '../../routes';
+import { BreathingScreen } from './breathing-screen';
 
 declare module '../../routes' {
   interface Routes {
@@ -8,10 +9,5 @@ declare module '../../routes' {
 
 export const breathingScreens: Screens = {
   // Help leads here, so it opens signed out too.
-  Breathing: {
-    path: 'breathe',
-    title: 'Breathe',
-    phase: 'always',
-    load: async () => (await import('./breathing-screen')).BreathingScreen,
-  },
+  Breathing: { path: 'breathe', title: 'Breathe', phase: 'always', component: BreathingScreen },
 };

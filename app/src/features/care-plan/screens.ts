@@ -1,4 +1,5 @@
 import type { Screens } from '../../routes';
+import { CarePlanScreen } from './care-plan-screen';
 
 declare module '../../routes' {
   interface Routes {
@@ -7,9 +8,5 @@ declare module '../../routes' {
 }
 
 export const carePlanScreens: Screens = {
-  CarePlan: {
-    path: 'care-plan',
-    title: 'Your care plan',
-    load: async () => (await import('./care-plan-screen')).CarePlanScreen,
-  },
+  CarePlan: { path: 'care-plan', title: 'Your care plan', component: CarePlanScreen },
 };

@@ -1,4 +1,6 @@
 import type { Screens } from '../../routes';
+import { ChatScreen, GuidedSessionScreen } from './conversation-screens';
+import { ChatHistoryScreen, GuidedSessionsScreen } from './list-screens';
 
 declare module '../../routes' {
   interface Routes {
@@ -10,30 +12,13 @@ declare module '../../routes' {
   }
 }
 
-// Screens that share code are loaded together, which keeps that code out of the first download.
-const conversations = (): Promise<typeof import('./conversation-screens')> =>
-  import('./conversation-screens');
-const lists = (): Promise<typeof import('./list-screens')> => import('./list-screens');
-
 export const chatScreens: Screens = {
-  Chats: {
-    path: 'chat/:id?',
-    title: 'Talk it through',
-    load: async () => (await conversations()).ChatScreen,
-  },
-  ChatHistory: {
-    path: 'chats',
-    title: 'Earlier conversations',
-    load: async () => (await lists()).ChatHistoryScreen,
-  },
-  GuidedSessions: {
-    path: 'sessions',
-    title: 'Guided sessions',
-    load: async () => (await lists()).GuidedSessionsScreen,
-  },
+  Chats: { path: 'chat/:id?', title: 'Talk it through', component: ChatScreen },
+  ChatHistory: { path: 'chats', title: 'Earlier conversations', component: ChatHistoryScreen },
+  GuidedSessions: { path: 'sessions', title: 'Guided sessions', component: GuidedSessionsScreen },
   GuidedSession: {
     path: 'session/:templateId/:id?',
     title: 'Guided session',
-    load: async () => (await conversations()).GuidedSessionScreen,
+    component: GuidedSessionScreen,
   },
 };

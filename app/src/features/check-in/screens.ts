@@ -1,4 +1,5 @@
 import type { Screens } from '../../routes';
+import { CheckInScreen } from './check-in-screen';
 
 declare module '../../routes' {
   interface Routes {
@@ -7,9 +8,5 @@ declare module '../../routes' {
 }
 
 export const checkInScreens: Screens = {
-  CheckIn: {
-    path: 'check-in',
-    title: 'Check in',
-    load: async () => (await import('./check-in-screen')).CheckInScreen,
-  },
+  CheckIn: { path: 'check-in', title: 'Check in', component: CheckInScreen },
 };

@@ -1,4 +1,5 @@
 import type { Screens } from '../../routes';
+import { ChecklistScreen } from './checklist-screen';
 
 declare module '../../routes' {
   interface Routes {
@@ -7,9 +8,5 @@ declare module '../../routes' {
 }
 
 export const checklistScreens: Screens = {
-  Checklist: {
-    path: 'what-now',
-    title: 'What do I do now?',
-    load: async () => (await import('./checklist-screen')).ChecklistScreen,
-  },
+  Checklist: { path: 'what-now', title: 'What do I do now?', component: ChecklistScreen },
 };

@@ -1,4 +1,5 @@
 import type { Screens } from '../../routes';
+import { ProtocolScreen } from './protocol-screen';
 
 declare module '../../routes' {
   interface Routes {
@@ -11,6 +12,6 @@ export const crisisScreens: Screens = {
     path: 'crisis-protocol',
     title: 'How we respond to a crisis',
     phase: 'always',
-    load: async () => (await import('./protocol-screen')).ProtocolScreen,
+    component: ProtocolScreen,
   },
 };

@@ -1,4 +1,10 @@
 import type { Screens } from '../../routes';
+import { NewSpaceScreen, SpaceDetailsScreen } from './details-screens';
+import { FamilyScreen } from './family-screen';
+import { InviteScreen } from './invite-screen';
+import { JoinScreen } from './join-screen';
+import { MemberScreen } from './member-screen';
+import { SpaceScreen } from './space-screen';
 
 declare module '../../routes' {
   interface Routes {
@@ -14,39 +20,15 @@ declare module '../../routes' {
 }
 
 export const familyScreens: Screens = {
-  Family: {
-    path: 'family',
-    title: 'Family',
-    load: async () => (await import('./family-screen')).FamilyScreen,
-  },
-  NewSpace: {
-    path: 'family/new',
-    title: 'Start a family space',
-    load: async () => (await import('./details-screens')).NewSpaceScreen,
-  },
-  Join: {
-    path: 'join/:code?',
-    title: 'Join a family space',
-    load: async () => (await import('./join-screen')).JoinScreen,
-  },
-  Space: {
-    path: 'spaces/:spaceId',
-    title: 'Family space',
-    load: async () => (await import('./space-screen')).SpaceScreen,
-  },
+  Family: { path: 'family', title: 'Family', component: FamilyScreen },
+  NewSpace: { path: 'family/new', title: 'Start a family space', component: NewSpaceScreen },
+  Join: { path: 'join/:code?', title: 'Join a family space', component: JoinScreen },
+  Space: { path: 'spaces/:spaceId', title: 'Family space', component: SpaceScreen },
   SpaceDetails: {
     path: 'spaces/:spaceId/details',
     title: 'Name, dates and photo',
-    load: async () => (await import('./details-screens')).SpaceDetailsScreen,
+    component: SpaceDetailsScreen,
   },
-  Invite: {
-    path: 'spaces/:spaceId/invite',
-    title: 'Invite someone',
-    load: async () => (await import('./invite-screen')).InviteScreen,
-  },
-  Member: {
-    path: 'spaces/:spaceId/members/:userId',
-    title: 'Member',
-    load: async () => (await import('./member-screen')).MemberScreen,
-  },
+  Invite: { path: 'spaces/:spaceId/invite', title: 'Invite someone', component: InviteScreen },
+  Member: { path: 'spaces/:spaceId/members/:userId', title: 'Member', component: MemberScreen },
 };

@@ -1,7 +1,7 @@
 import type { Place } from '@grief/shared/contract/finder';
 import { formatDistance } from '@grief/shared/distance';
 import { useState, type ReactNode } from 'react';
-import { useRegion } from '../../data/locale';
+import { useRegion } from '../../data/region';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/card';
 import { Dialog } from '../../ui/dialog';

@@ -1,7 +1,7 @@
 import { formatDistance } from '@grief/shared/distance';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactNode } from 'react';
-import { useRegion } from '../../data/locale';
+import { useRegion } from '../../data/region';
 import { useDevice } from '../../device/context';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';

@@ -1,7 +1,7 @@
 import { WIDER_KM, type FuneralHomeResult } from '@grief/shared/contract/finder';
 import { formatDistance } from '@grief/shared/distance';
 import { useState, type ReactNode } from 'react';
-import { useRegion } from '../../data/locale';
+import { useRegion } from '../../data/region';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/card';
 import { Choice } from '../../ui/choice';

@@ -1,4 +1,5 @@
 import type { Screens } from '../../routes';
+import { FinderScreen } from './finder-screen';
 
 declare module '../../routes' {
   interface Routes {
@@ -7,9 +8,5 @@ declare module '../../routes' {
 }
 
 export const finderScreens: Screens = {
-  Finder: {
-    path: 'funeral-homes',
-    title: 'Funeral homes',
-    load: async () => (await import('./finder-screen')).FinderScreen,
-  },
+  Finder: { path: 'funeral-homes', title: 'Funeral homes', component: FinderScreen },
 };

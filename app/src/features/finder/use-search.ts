@@ -4,7 +4,7 @@ import { useState } from 'react';
 import useSWR from 'swr';
 import { messageOf } from '../../data/api';
 import { useApi, useOnline } from '../../data/app-services';
-import { useRegion } from '../../data/locale';
+import { useRegion } from '../../data/region';
 
 export interface Query {
   /** Typed words, the device's position, or one of the other places that the words might have meant. */

@@ -1,4 +1,5 @@
 import type { Screens } from '../../routes';
+import { CostScreen, DetailsScreen, FuneralScreen, NotesScreen, TaskScreen } from './funeral-screens';
 
 declare module '../../routes' {
   interface Routes {
@@ -12,29 +13,9 @@ declare module '../../routes' {
 }
 
 export const funeralScreens: Screens = {
-  Funeral: {
-    path: 'funeral/:spaceId?',
-    title: 'Funeral plan',
-    load: async () => (await import('./funeral-screens')).FuneralScreen,
-  },
-  FuneralDetails: {
-    path: 'funeral/:spaceId/details',
-    title: 'Funeral details',
-    load: async () => (await import('./funeral-screens')).DetailsScreen,
-  },
-  FuneralNotes: {
-    path: 'funeral/:spaceId/notes',
-    title: 'Funeral notes',
-    load: async () => (await import('./funeral-screens')).NotesScreen,
-  },
-  FuneralTask: {
-    path: 'funeral/:spaceId/task/:id?',
-    title: 'Task',
-    load: async () => (await import('./funeral-screens')).TaskScreen,
-  },
-  FuneralCost: {
-    path: 'funeral/:spaceId/cost/:id?',
-    title: 'Cost',
-    load: async () => (await import('./funeral-screens')).CostScreen,
-  },
+  Funeral: { path: 'funeral/:spaceId?', title: 'Funeral plan', component: FuneralScreen },
+  FuneralDetails: { path: 'funeral/:spaceId/details', title: 'Funeral details', component: DetailsScreen },
+  FuneralNotes: { path: 'funeral/:spaceId/notes', title: 'Funeral notes', component: NotesScreen },
+  FuneralTask: { path: 'funeral/:spaceId/task/:id?', title: 'Task', component: TaskScreen },
+  FuneralCost: { path: 'funeral/:spaceId/cost/:id?', title: 'Cost', component: CostScreen },
 };

@@ -1,4 +1,6 @@
 import type { Screens } from '../../routes';
+import { HardDateScreen } from './hard-date-screen';
+import { HardDatesScreen } from './hard-dates-screen';
 
 declare module '../../routes' {
   interface Routes {
@@ -9,14 +11,6 @@ declare module '../../routes' {
 }
 
 export const hardDatesScreens: Screens = {
-  HardDates: {
-    path: 'hard-dates',
-    title: 'Hard dates',
-    load: async () => (await import('./hard-dates-screen')).HardDatesScreen,
-  },
-  HardDate: {
-    path: 'hard-date/:id?',
-    title: 'A hard date',
-    load: async () => (await import('./hard-date-screen')).HardDateScreen,
-  },
+  HardDates: { path: 'hard-dates', title: 'Hard dates', component: HardDatesScreen },
+  HardDate: { path: 'hard-date/:id?', title: 'A hard date', component: HardDateScreen },
 };

@@ -1,6 +1,6 @@
 import Wind from 'lucide-react-native/icons/wind';
 import type { ReactNode } from 'react';
-import { useRegion } from '../../data/locale';
+import { useRegion } from '../../data/region';
 import { Button } from '../../ui/button';
 import { Card, Row } from '../../ui/card';
 import { countryOf, CountryPicker, CrisisLines, EmergencyCall, Helpline } from '../../ui/helplines';

@@ -8,6 +8,5 @@ declare module '../../routes' {
 }
 
 export const helpScreens: Screens = {
-  // Part of the first download, so that it opens however soon the connection drops.
   Help: { path: 'help', title: 'Get help now', phase: 'always', component: HelpScreen },
 };

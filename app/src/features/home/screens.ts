@@ -1,5 +1,6 @@
 import type { Screens } from '../../routes';
+import { HomeScreen } from './home-screen';
 
 export const homeScreens: Screens = {
-  Home: { path: '', title: 'Home', load: async () => (await import('./home-screen')).HomeScreen },
+  Home: { path: '', title: 'Home', component: HomeScreen },
 };

@@ -22,7 +22,6 @@ import { search } from './search';
 import { useEntries } from './use-entries';
 
 const TABS = optionsOf({ entries: 'Entries', 'check-ins': 'Check-ins', patterns: 'Patterns' });
-const fetchEntryScreen = (): Promise<unknown> => import('./entry-screen');
 
 export function JournalScreen({ route, navigation }: ScreenProps<'Journal'>): ReactNode {
   const tab = TABS.find(({ value }) => value === route.params?.tab)?.value ?? 'entries';
@@ -31,7 +30,7 @@ export function JournalScreen({ route, navigation }: ScreenProps<'Journal'>): Re
   const [query, setQuery] = useState('');
   const asked = useDeferredValue(query.trim());
   const found = useMemo(() => search(entries ?? [], asked), [entries, asked]);
-  useEditorAhead(fetchEntryScreen);
+  useEditorAhead();
   if (!entries || !checkIns) return <LoadingScreen />;
 
   const days = [...checkIns].sort((a, b) => (a.data.date < b.data.date ? 1 : -1));

@@ -1,4 +1,6 @@
 import type { Screens } from '../../routes';
+import { EntryScreen } from './entry-screen';
+import { JournalScreen } from './journal-screen';
 
 declare module '../../routes' {
   interface Routes {
@@ -9,14 +11,6 @@ declare module '../../routes' {
 }
 
 export const journalScreens: Screens = {
-  Journal: {
-    path: 'journal',
-    title: 'Journal',
-    load: async () => (await import('./journal-screen')).JournalScreen,
-  },
-  JournalEntry: {
-    path: 'journal/entry/:id?',
-    title: 'Journal entry',
-    load: async () => (await import('./entry-screen')).EntryScreen,
-  },
+  Journal: { path: 'journal', title: 'Journal', component: JournalScreen },
+  JournalEntry: { path: 'journal/entry/:id?', title: 'Journal entry', component: EntryScreen },
 };

@@ -14,12 +14,10 @@ import { ListScreen } from '../../ui/list-screen';
 import { LoadingScreen } from '../../ui/screen-boundary';
 import { addressOf } from './addressee';
 
-const fetchLetterScreen = (): Promise<unknown> => import('./letter-screen');
-
 export function LettersScreen(): ReactNode {
   const letters = useRecordsInView('letter');
   const people = usePeople();
-  useEditorAhead(fetchLetterScreen);
+  useEditorAhead();
   if (!letters || !people) return <LoadingScreen />;
 
   const name = (people.length === 1 && people[0]?.data.name) || 'them';

@@ -1,4 +1,6 @@
 import type { Screens } from '../../routes';
+import { LetterScreen } from './letter-screen';
+import { LettersScreen } from './letters-screen';
 
 declare module '../../routes' {
   interface Routes {
@@ -9,14 +11,6 @@ declare module '../../routes' {
 }
 
 export const lettersScreens: Screens = {
-  Letters: {
-    path: 'letters',
-    title: 'Letters',
-    load: async () => (await import('./letters-screen')).LettersScreen,
-  },
-  Letter: {
-    path: 'letter/:id?',
-    title: 'A letter',
-    load: async () => (await import('./letter-screen')).LetterScreen,
-  },
+  Letters: { path: 'letters', title: 'Letters', component: LettersScreen },
+  Letter: { path: 'letter/:id?', title: 'A letter', component: LetterScreen },
 };

@@ -1,4 +1,7 @@
 import type { Screens } from '../../routes';
+import { PartScreen } from './editor/part-screen';
+import { MemorialScreen } from './memorial-screen';
+import { VisitorsScreen } from './visitors-screen';
 
 declare module '../../routes' {
   interface Routes {
@@ -9,19 +12,15 @@ declare module '../../routes' {
 }
 
 export const memorialScreens: Screens = {
-  Memorial: {
-    path: 'memorial/:spaceId?',
-    title: 'Memorial page',
-    load: async () => (await import('./memorial-screen')).MemorialScreen,
-  },
+  Memorial: { path: 'memorial/:spaceId?', title: 'Memorial page', component: MemorialScreen },
   MemorialPart: {
     path: 'memorial/:spaceId/edit/:part(about|photos|stories|service)',
     title: 'Edit the memorial page',
-    load: async () => (await import('./editor/part-screen')).PartScreen,
+    component: PartScreen,
   },
   VisitorMemories: {
     path: 'memorial/:spaceId/visitors',
     title: 'Memories from visitors',
-    load: async () => (await import('./visitors-screen')).VisitorsScreen,
+    component: VisitorsScreen,
   },
 };

@@ -1,4 +1,4 @@
-import { PHOTO_SIZES } from '@grief/shared/contract/files';
+import { PHOTO_SIZES } from '@grief/shared/photo-sizes';
 import type { Memory } from '@grief/shared/contract/memories';
 import type { Space } from '@grief/shared/contract/spaces';
 import BookOpen from 'lucide-react-native/icons/book-open';

@@ -1,4 +1,7 @@
 import type { Screens } from '../../routes';
+import { BoardScreen } from './board-screen';
+import { MemoryScreen } from './memory-screen';
+import { NewMemoryScreen } from './new-memory-screen';
 
 declare module '../../routes' {
   interface Routes {
@@ -9,19 +12,7 @@ declare module '../../routes' {
 }
 
 export const memoriesScreens: Screens = {
-  MemoryBoard: {
-    path: 'memories/:spaceId?',
-    title: 'Memory board',
-    load: async () => (await import('./board-screen')).BoardScreen,
-  },
-  NewMemory: {
-    path: 'memories/:spaceId/new',
-    title: 'Add a memory',
-    load: async () => (await import('./new-memory-screen')).NewMemoryScreen,
-  },
-  Memory: {
-    path: 'memories/:spaceId/:id',
-    title: 'A memory',
-    load: async () => (await import('./memory-screen')).MemoryScreen,
-  },
+  MemoryBoard: { path: 'memories/:spaceId?', title: 'Memory board', component: BoardScreen },
+  NewMemory: { path: 'memories/:spaceId/new', title: 'Add a memory', component: NewMemoryScreen },
+  Memory: { path: 'memories/:spaceId/:id', title: 'A memory', component: MemoryScreen },
 };

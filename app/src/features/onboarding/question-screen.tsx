@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useSession } from '../../data/app-services';
-import { useRegion } from '../../data/locale';
+import { useRegion } from '../../data/region';
 import { useAction } from '../../data/use-action';
 import { useUserData } from '../../data/user-data';
 import type { ScreenProps } from '../../routes';

@@ -1,4 +1,6 @@
 import type { Screens } from '../../routes';
+import { ConsentScreen } from './consent-screen';
+import { QuestionScreen } from './question-screen';
 
 declare module '../../routes' {
   interface Routes {
@@ -8,16 +10,11 @@ declare module '../../routes' {
 }
 
 export const onboardingScreens: Screens = {
-  Onboarding: {
-    path: 'start',
-    title: 'Before we begin',
-    phase: 'onboarding',
-    load: async () => (await import('./consent-screen')).ConsentScreen,
-  },
+  Onboarding: { path: 'start', title: 'Before we begin', phase: 'onboarding', component: ConsentScreen },
   OnboardingQuestion: {
     path: 'start/:step',
     title: 'Getting started',
     phase: 'onboarding',
-    load: async () => (await import('./question-screen')).QuestionScreen,
+    component: QuestionScreen,
   },
 };

@@ -1,4 +1,6 @@
 import type { Screens } from '../../routes';
+import { PeopleScreen } from './people-screen';
+import { PersonScreen } from './person-screen';
 
 declare module '../../routes' {
   interface Routes {
@@ -9,14 +11,6 @@ declare module '../../routes' {
 }
 
 export const peopleScreens: Screens = {
-  People: {
-    path: 'people',
-    title: 'People you remember',
-    load: async () => (await import('./people-screen')).PeopleScreen,
-  },
-  Person: {
-    path: 'person/:id?',
-    title: 'Their details',
-    load: async () => (await import('./person-screen')).PersonScreen,
-  },
+  People: { path: 'people', title: 'People you remember', component: PeopleScreen },
+  Person: { path: 'person/:id?', title: 'Their details', component: PersonScreen },
 };

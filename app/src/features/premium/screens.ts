@@ -1,4 +1,5 @@
 import type { Screens } from '../../routes';
+import { PaywallScreen } from './paywall-screen';
 
 declare module '../../routes' {
   interface Routes {
@@ -7,9 +8,5 @@ declare module '../../routes' {
 }
 
 export const premiumScreens: Screens = {
-  Paywall: {
-    path: 'premium',
-    title: 'Premium',
-    load: async () => (await import('./paywall-screen')).PaywallScreen,
-  },
+  Paywall: { path: 'premium', title: 'Premium', component: PaywallScreen },
 };

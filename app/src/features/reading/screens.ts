@@ -1,4 +1,6 @@
 import type { Screens } from '../../routes';
+import { ArticleScreen } from './article-screen';
+import { GuidesScreen, ThoughtsScreen } from './list-screens';
 
 declare module '../../routes' {
   interface Routes {
@@ -8,27 +10,8 @@ declare module '../../routes' {
   }
 }
 
-// The reading screen comes with each list, so that whatever is listed opens even if the connection drops.
 export const readingScreens: Screens = {
-  Thoughts: {
-    path: 'thoughts',
-    title: 'Grief thoughts',
-    async load() {
-      const [{ ThoughtsScreen }] = await Promise.all([import('./list-screens'), import('./article-screen')]);
-      return ThoughtsScreen;
-    },
-  },
-  Guides: {
-    path: 'guides',
-    title: 'Guides',
-    async load() {
-      const [{ GuidesScreen }] = await Promise.all([import('./list-screens'), import('./article-screen')]);
-      return GuidesScreen;
-    },
-  },
-  Article: {
-    path: 'read/:id',
-    title: 'Reading',
-    load: async () => (await import('./article-screen')).ArticleScreen,
-  },
+  Thoughts: { path: 'thoughts', title: 'Grief thoughts', component: ThoughtsScreen },
+  Guides: { path: 'guides', title: 'Guides', component: GuidesScreen },
+  Article: { path: 'read/:id', title: 'Reading', component: ArticleScreen },
 };

@@ -1,4 +1,5 @@
 import type { Screens } from '../../routes';
+import { CategoryScreen, ReflectScreen } from './reflect-screen';
 
 declare module '../../routes' {
   interface Routes {
@@ -7,13 +8,7 @@ declare module '../../routes' {
   }
 }
 
-const code = (): Promise<typeof import('./reflect-screen')> => import('./reflect-screen');
-
 export const reflectScreens: Screens = {
-  Reflect: { path: 'reflect', title: 'Reflect', load: async () => (await code()).ReflectScreen },
-  ReflectCategory: {
-    path: 'reflect/:category',
-    title: 'Reflect',
-    load: async () => (await code()).CategoryScreen,
-  },
+  Reflect: { path: 'reflect', title: 'Reflect', component: ReflectScreen },
+  ReflectCategory: { path: 'reflect/:category', title: 'Reflect', component: CategoryScreen },
 };

@@ -1,6 +1,6 @@
 import { FOCUS_AREAS, ProfileFields } from '@grief/shared/contract/profile';
 import { useState, type ReactNode } from 'react';
-import { useRegion } from '../../data/locale';
+import { useRegion } from '../../data/region';
 import { useAction } from '../../data/use-action';
 import { useProfile } from '../../data/user-data';
 import { Button } from '../../ui/button';

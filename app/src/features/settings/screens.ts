@@ -1,4 +1,12 @@
 import type { Screens } from '../../routes';
+import { ChangeEmailScreen } from './change-email-screen';
+import { DeleteAccountScreen } from './delete-account-screen';
+import { ExportScreen } from './export/export-screen';
+import { PrivacyScreen } from './privacy-screen';
+import { ProfileScreen } from './profile-screen';
+import { ReminderScreen } from './reminder-screen';
+import { SettingsScreen } from './settings-screen';
+import { SigningInScreen } from './signing-in-screen';
 
 declare module '../../routes' {
   interface Routes {
@@ -14,45 +22,12 @@ declare module '../../routes' {
 }
 
 export const settingsScreens: Screens = {
-  Settings: {
-    path: 'settings',
-    title: 'Settings',
-    load: async () => (await import('./settings-screen')).SettingsScreen,
-  },
-  Profile: {
-    path: 'settings/profile',
-    title: 'About you',
-    load: async () => (await import('./profile-screen')).ProfileScreen,
-  },
-  Reminder: {
-    path: 'settings/reminder',
-    title: 'Daily reminder',
-    load: async () => (await import('./reminder-screen')).ReminderScreen,
-  },
-  SigningIn: {
-    path: 'settings/signing-in',
-    title: 'Signing in',
-    load: async () => (await import('./signing-in-screen')).SigningInScreen,
-  },
-  ChangeEmail: {
-    path: 'settings/email',
-    title: 'Your email address',
-    load: async () => (await import('./change-email-screen')).ChangeEmailScreen,
-  },
-  Export: {
-    path: 'settings/export',
-    title: 'Download your data',
-    load: async () => (await import('./export/export-screen')).ExportScreen,
-  },
-  DeleteAccount: {
-    path: 'settings/delete',
-    title: 'Delete your account',
-    load: async () => (await import('./delete-account-screen')).DeleteAccountScreen,
-  },
-  Privacy: {
-    path: 'privacy',
-    title: 'Your privacy',
-    phase: 'always',
-    load: async () => (await import('./privacy-screen')).PrivacyScreen,
-  },
+  Settings: { path: 'settings', title: 'Settings', component: SettingsScreen },
+  Profile: { path: 'settings/profile', title: 'About you', component: ProfileScreen },
+  Reminder: { path: 'settings/reminder', title: 'Daily reminder', component: ReminderScreen },
+  SigningIn: { path: 'settings/signing-in', title: 'Signing in', component: SigningInScreen },
+  ChangeEmail: { path: 'settings/email', title: 'Your email address', component: ChangeEmailScreen },
+  Export: { path: 'settings/export', title: 'Download your data', component: ExportScreen },
+  DeleteAccount: { path: 'settings/delete', title: 'Delete your account', component: DeleteAccountScreen },
+  Privacy: { path: 'privacy', title: 'Your privacy', phase: 'always', component: PrivacyScreen },
 };

@@ -1,6 +1,7 @@
-import { CODE_MINUTES } from '@grief/shared/contract/auth';
 import { useApi, usePreference } from '../../data/app-services';
 import { patiently } from './use-step';
+
+const HOUR_MS = 3_600_000;
 
 interface Challenge {
   challengeId: string;
@@ -19,7 +20,7 @@ export function useChallenge(): Challenging {
   const api = useApi();
   const [challenge, setChallenge] = usePreference<Challenge | null>('challenge', null);
   // Kept for longer than the code works, so that a slow typist is offered a new one instead of starting over.
-  const recent = challenge !== null && Date.now() - challenge.sentAt < 6 * CODE_MINUTES * 60_000;
+  const recent = challenge !== null && Date.now() - challenge.sentAt < HOUR_MS;
   return {
     challenge: recent ? challenge : null,
     sendCode: async (email) =>

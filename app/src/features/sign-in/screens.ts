@@ -1,5 +1,6 @@
 import type { Screens } from '../../routes';
-import { WelcomeScreen } from './welcome-screen';
+import { CodeScreen } from './code-screen';
+import { EmailScreen } from './email-screen';
 
 declare module '../../routes' {
   interface Routes {
@@ -10,17 +11,6 @@ declare module '../../routes' {
 }
 
 export const signInScreens: Screens = {
-  Welcome: { path: '', title: 'Welcome', phase: 'signedOut', component: WelcomeScreen },
-  SignIn: {
-    path: 'sign-in',
-    title: 'Sign in',
-    phase: 'signedOut',
-    load: async () => (await import('./email-screen')).EmailScreen,
-  },
-  SignInCode: {
-    path: 'sign-in/code',
-    title: 'Your code',
-    phase: 'signedOut',
-    load: async () => (await import('./code-screen')).CodeScreen,
-  },
+  SignIn: { path: 'sign-in', title: 'Sign in', phase: 'signedOut', component: EmailScreen },
+  SignInCode: { path: 'sign-in/code', title: 'Your code', phase: 'signedOut', component: CodeScreen },
 };

@@ -1,4 +1,6 @@
 import type { Screens } from '../../routes';
+import { TributeScreen } from './tribute-screen';
+import { TributesScreen } from './tributes-screen';
 
 declare module '../../routes' {
   interface Routes {
@@ -9,14 +11,6 @@ declare module '../../routes' {
 }
 
 export const tributesScreens: Screens = {
-  Tributes: {
-    path: 'tributes',
-    title: 'Obituary and eulogy',
-    load: async () => (await import('./tributes-screen')).TributesScreen,
-  },
-  Tribute: {
-    path: 'tribute/:id?',
-    title: 'A tribute',
-    load: async () => (await import('./tribute-screen')).TributeScreen,
-  },
+  Tributes: { path: 'tributes', title: 'Obituary and eulogy', component: TributesScreen },
+  Tribute: { path: 'tribute/:id?', title: 'A tribute', component: TributeScreen },
 };

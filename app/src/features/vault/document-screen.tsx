@@ -1,6 +1,7 @@
 import { formatDay, localDay } from '@grief/shared/dates';
 import type { Bytes } from '@grief/shared/vault/crypto';
-import { fileNameOf, MIME_TYPES } from '@grief/shared/vault/details';
+import { fileNameOf } from '@grief/shared/vault/details';
+import { MIME_TYPES } from '@grief/shared/vault/document-type';
 import { formatSize } from '@grief/shared/vault/limits';
 import { isPrivate, type VaultState } from '@grief/shared/vault/stored';
 import Download from 'lucide-react-native/icons/download';

@@ -1,4 +1,12 @@
 import type { Screens } from '../../routes';
+import { AddScreen } from './add-screen';
+import { DocumentScreen } from './document-screen';
+import { RecoveryScreen } from './recovery-screen';
+import { RenameScreen } from './rename-screen';
+import { ShareScreen } from './share-screen';
+import { SheetScreen } from './sheet-screen';
+import { UnlockScreen } from './unlock-screen';
+import { VaultScreen } from './vault-screen';
 
 declare module '../../routes' {
   interface Routes {
@@ -14,44 +22,12 @@ declare module '../../routes' {
 }
 
 export const vaultScreens: Screens = {
-  Vault: {
-    path: 'vault',
-    title: 'Document vault',
-    load: async () => (await import('./vault-screen')).VaultScreen,
-  },
-  VaultAdd: {
-    path: 'vault/add',
-    title: 'Add a document',
-    load: async () => (await import('./add-screen')).AddScreen,
-  },
-  VaultDocument: {
-    path: 'vault/documents/:id',
-    title: 'Document',
-    load: async () => (await import('./document-screen')).DocumentScreen,
-  },
-  VaultShare: {
-    path: 'vault/documents/:id/share',
-    title: 'Share a document',
-    load: async () => (await import('./share-screen')).ShareScreen,
-  },
-  VaultRename: {
-    path: 'vault/documents/:id/rename',
-    title: 'Rename or move',
-    load: async () => (await import('./rename-screen')).RenameScreen,
-  },
-  VaultRecovery: {
-    path: 'vault/recovery',
-    title: 'Your way back in',
-    load: async () => (await import('./recovery-screen')).RecoveryScreen,
-  },
-  VaultUnlock: {
-    path: 'vault/unlock',
-    title: 'Unlock your vault',
-    load: async () => (await import('./unlock-screen')).UnlockScreen,
-  },
-  VaultSheet: {
-    path: 'vault/unlock/sheet',
-    title: 'Your recovery sheet',
-    load: async () => (await import('./sheet-screen')).SheetScreen,
-  },
+  Vault: { path: 'vault', title: 'Document vault', component: VaultScreen },
+  VaultAdd: { path: 'vault/add', title: 'Add a document', component: AddScreen },
+  VaultDocument: { path: 'vault/documents/:id', title: 'Document', component: DocumentScreen },
+  VaultShare: { path: 'vault/documents/:id/share', title: 'Share a document', component: ShareScreen },
+  VaultRename: { path: 'vault/documents/:id/rename', title: 'Rename or move', component: RenameScreen },
+  VaultRecovery: { path: 'vault/recovery', title: 'Your way back in', component: RecoveryScreen },
+  VaultUnlock: { path: 'vault/unlock', title: 'Unlock your vault', component: UnlockScreen },
+  VaultSheet: { path: 'vault/unlock/sheet', title: 'Your recovery sheet', component: SheetScreen },
 };

@@ -1,6 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { PHOTO_SIZES, type PhotoSize } from '@grief/shared/contract/files';
+import { type PhotoSize } from '@grief/shared/contract/files';
+import { PHOTO_SIZES } from '@grief/shared/photo-sizes';
 import { oneAtATime } from '@grief/shared/in-turn';
 import { ORPCError } from '@orpc/server';
 import { fileTypeFromFile } from 'file-type';
