@@ -1,3 +1,7 @@
+export const row = (page, name) => page.getByRole('link', { name: new RegExp(`^${name}`) });
+export const heading = (page, name) => page.getByRole('heading', { name });
+export const words = (page, text) => page.getByRole('main').getByText(text);
+
 /** Presses a button or follows a link. */
 export function press(page, name) {
   const named = { name, exact: true };
