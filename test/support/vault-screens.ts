@@ -1,3 +1,7 @@
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
 export const row = (page, name) => page.getByRole('link', { name: new RegExp(`^${name}`) });
 export const heading = (page, name) => page.getByRole('heading', { name });
 export const words = (page, text) => page.getByRole('main').getByText(text);
@@ -10,8 +14,12 @@ export function press(page, name) {
 
 /** On "Add a document", chooses files given as `{ name: bytes }`. */
 export async function chooseFiles(page, files) {
+  // From disk, because Playwright takes many seconds to pass a large buffer into the page.
+  const folder = mkdtempSync(join(tmpdir(), 'grief-chosen-'));
+  page.context().on('close', () => rmSync(folder, { recursive: true }));
+  for (const [name, bytes] of Object.entries(files)) writeFileSync(join(folder, name), bytes);
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, 'Choose files')]);
-  await chooser.setFiles(Object.entries(files).map(([name, buffer]) => ({ name, buffer, mimeType: '' })));
+  await chooser.setFiles(Object.keys(files).map((name) => join(folder, name)));
 }
 
 /** From a locked vault to an open one. */
