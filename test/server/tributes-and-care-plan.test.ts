@@ -56,6 +56,14 @@ test("an invention puts the user's own words back, and costs nothing", async () 
   expect(await used()).toBe(0);
 });
 
+test("a story that loses its ending goes back to the user's own words", async () => {
+  const told =
+    'One winter he found a frightened lady at the terminus, and drove her to her own front door in the bus.';
+  model.script.push(told);
+  const { text } = await draft({ name: 'Tom', story: `${told} He framed the warning.` });
+  expect(text).toContain('He framed the warning.');
+});
+
 test.each([150, 200, 260])(
   'with enough in the answers, a draft lands within a fifth of %i words',
   async (targetWords) => {

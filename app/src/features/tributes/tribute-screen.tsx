@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { usePeople } from '../../data/people';
+import { mostRecentLoss, usePeople } from '../../data/people';
 import type { OpenDraft } from '../../data/records/hooks';
 import { Opened } from '../../data/records/opened';
 import type { ScreenProps } from '../../routes';
@@ -17,7 +17,7 @@ export function TributeScreen({ route: { params } }: ScreenProps<'Tribute'>): Re
     <Opened
       kind="tributeDraft"
       id={params?.id}
-      blank={() => blankTribute(type, people.at(-1))}
+      blank={() => blankTribute(type, mostRecentLoss(people))}
       Editor={TributeEditor}
     />
   );

@@ -76,7 +76,11 @@ export function describeLength({ type, body, targetWords }: TributeDraft): strin
   const minutes = Math.max(1, Math.round(words / WORDS_A_MINUTE));
   const aloud =
     type === 'eulogy' ? ` About ${minutes === 1 ? 'a minute' : `${minutes} minutes`} to read aloud.` : '';
-  return `${words} words, of the ${targetWords} you are aiming for.${aloud}`;
+  const advice =
+    words > 0 && words < 0.8 * targetWords && targetWords > NOTICE_WORDS
+      ? ' Shorter is fine. For more, add a story.'
+      : '';
+  return `${words} words, of the ${targetWords} you are aiming for.${aloud}${advice}`;
 }
 
 /** A eulogy is set large, with no paragraph split between pages, to be read through tears. */

@@ -1,79 +1,71 @@
-const NUMBER_WORDS =
-  'zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen'.split(
-    ' ',
-  );
-const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
-const SPELT_NUMBER = new RegExp(
-  `\\b(?:(${TENS.join('|')})(?:[- ](${NUMBER_WORDS.slice(1, 10).join('|')}))?|(${NUMBER_WORDS.slice(2).join('|')}))\\b`,
-  'gi',
-);
+import { EVERYDAY, overlap, plainForm, sentencesOf, substance, wordsOf } from './words';
 
-/** Words that state a fact without a capital or a digit: relatives, times, amounts, causes of death and faith. */
+/** Words that state a fact without a capital or a digit: relatives, times, amounts, deaths and faith. */
 const FACT =
-  /^(?:(?:great|step|grand)*(?:mother|father|parent|son|daughter|child|children|kid|ma|pa|dad)|wife|husband|spouse|partner|widow\w*|mum|mom|brother|sister|sibling|aunt|uncle|cousin|niece|nephew|twin|married|marriage|divorced|hundred|thousand|million|dozen|decade|century|twice|second|third|(?:four|fif|six|seven|eigh|nin|ten|eleven|twelf)th|\w+(?:teenth|tieth)|(?:twen|thir|for|fif|six|seven|eigh|nine)ties|spring|summer|autumn|winter|cancer|illness|accident|suicide|overdose|peacefully|suddenly|hospital|hospice|war|army|navy|university|college|church|heaven|angel|god|pray\w*|closure)s?$/;
+  /^(?:(?:great|step|grand)*(?:mother|father|parent|son|daughter|child|children)|wife|husband|spouse|partner|widow\w*|brother|sister|aunt|uncle|cousin|niece|nephew|twin|married|divorced|born|retired|oldest|youngest|hundred|thousand|million|dozen|decade|century|half|twice|second|third|(?:four|fif|six|seven|eigh|nin|ten|eleven|twelf)th|\w+(?:teenth|tieth)|(?:twen|thir|for|fif|six|seven|eigh|nine)tie|teenager|week|month|spring|summer|autumn|winter|died|committed|cancer|illnes|battle|accident|suicide|overdose|peacefully|suddenly|hospital|hospice|war|army|navy|university|college|village|farm|church|faith|heaven|angel|god|soul|pray\w*|closure)$/;
+/** What a model says of anyone who has died, whoever they were. */
+const STOCK_PRAISE =
+  /^(?:beloved|devot|dedicat|cherish|loving|dearly|missed|legacy|testament|unwavering|selfless|tireless|inspir|remarkabl|extraordinar|compassion|resilien|warmth|smile|heart|joy|spirit|touched|proud|happ[iy]|kindn|genero)/;
 
-/** Everyday words, which say nothing new and may begin a sentence. */
-const EVERYDAY = new Set(
-  `a about above after again all along also although always among an and another any anyone anything around as at back be
-  because been before being beyond born both but by came could day days despite did do during each even eventually ever
-  every everyone everything few finally first for from had has have having he her here hers herself him himself his how
-  however i if in instead into is it its just known last later leaving life like many may me more most much my never next no
-  nobody not nothing now of often on once one only or other others our out outside over own people perhaps remember
-  remembered she since so some someone something sometimes soon still such than that the their them then there these they
-  thing things this those though through throughout time to today together too until up upon us very was way we well went
-  were what whatever when whenever where wherever whether which while who whose why will with without would year years yet
-  you your`.split(/\s+/),
-);
+const PRONOUNS = [/\b(he|him|his|himself)\b/i, /\b(she|her|hers|herself)\b/i, /\b(I|me|my|we|us|our)\b/i];
+const DENIAL = /\b(?:not|never|no|nobody|nothing|without|rarely|hardly|seldom|cannot)\b|n['’]t\b/i;
+const CLAUSE_END = /[,;.!?—]| (?:and|but|then|before|after|until|where|when) /;
+const LEAST_KNOWN = 0.6;
 
-const PRONOUNS = [/\b(he|him|his|himself)\b/i, /\b(she|her|hers|herself)\b/i];
+function hasNewFact(sentence: string, known: string): boolean {
+  const given = new Set(wordsOf(known).map(plainForm));
+  return wordsOf(sentence).some((word, index) => {
+    const [lower, plain] = [word.toLowerCase(), plainForm(word)];
+    if (given.has(plain) || word === 'I') return false;
+    const isAnotherForm = overlap(word, known) === 1;
+    if (STOCK_PRAISE.test(lower)) return !isAnotherForm;
+    // Any word may begin a sentence with a capital, so there it is a name unless it is plainly something else.
+    const opens =
+      index === 0 && (EVERYDAY.has(lower) || (isAnotherForm && /(ing|ed|ly|ness|ce)$/.test(word)));
+    return (word !== lower && !opens) || /\p{N}/u.test(word) || FACT.test(plain);
+  });
+}
 
-/** Words without their accents and endings such as 's, and with numbers in figures however they were written. */
-function wordsOf(text: string): string[] {
-  const inFigures = text.replace(SPELT_NUMBER, (_, tens = '', units = 'zero', alone = units) =>
-    String(
-      (tens ? 20 + 10 * TENS.indexOf(tens.toLowerCase()) : 0) + NUMBER_WORDS.indexOf(alone.toLowerCase()),
-    ),
-  );
+/** Whether a number has left the thing that it counted, as in "left school at 31". */
+function movesNumber(sentence: string, notes: string): boolean {
+  const noted = sentencesOf(notes).map(substance);
+  return sentence
+    .split(CLAUSE_END)
+    .map((clause) => substance(clause).filter((word) => noted.flat().includes(word)))
+    .some((clause) => {
+      const others = clause.filter((word) => !/\d/.test(word));
+      const belongs = (number: string): boolean =>
+        noted.some((note) => note.includes(number) && others.some((word) => note.includes(word)));
+      return others.length > 1 && !clause.filter((word) => /\d/.test(word)).every(belongs);
+    });
+}
+
+/** Whether one text denies what the other only ever affirms, as "never late" and "always late" do. */
+function denies(text: string, other: string): boolean {
+  const clauses = (whole: string, word: string): string[] =>
+    whole.split(CLAUSE_END).filter((clause) => substance(clause).includes(word));
+  return text
+    .split(CLAUSE_END)
+    .flatMap((clause) => substance(clause.split(DENIAL)[1] ?? '').slice(0, 1))
+    .some((word) => {
+      const theirs = clauses(other, word);
+      const isDenied = (clause: string): boolean => DENIAL.test(clause);
+      return theirs.length > 0 && !theirs.some(isDenied) && clauses(text, word).every(isDenied);
+    });
+}
+
+/**
+ * Whether a sentence has a name, place, date, number, relative or praise that the notes do not, turns one of
+ * them round, or is mostly new. `alsoKnown` holds words that are true of every paragraph.
+ */
+export function invents(sentence: string, notes: string, alsoKnown = ''): boolean {
+  const known = `${notes} ${alsoKnown}`;
   return (
-    inFigures
-      .normalize('NFD')
-      .replace(/[\u0300-\u036f]|(?:n['’]t|['’](?:s|ll|d|ve|re|m)|(?<=\d)(?:st|nd|rd|th))\b/g, '')
-      .match(/[\p{L}\p{M}\p{N}]+/gu) ?? []
-  );
-}
-
-function stem(word: string): string {
-  return word
-    .toLowerCase()
-    .replace(/(?<=..)(ing|ed|es|s|e)$/, '')
-    .slice(0, 5);
-}
-
-function substance(text: string): string[] {
-  return wordsOf(text)
-    .filter((word) => !EVERYDAY.has(word.toLowerCase()))
-    .map(stem);
-}
-
-/** How much of what `text` says is also in `source`, from 0 to 1. */
-export function overlap(text: string, source: string): number {
-  const [said, known] = [substance(text), new Set(substance(source))];
-  return said.length === 0 ? 1 : said.filter((word) => known.has(word)).length / said.length;
-}
-
-/** Whether a sentence has a name, place, date, number or relative that the answers do not, or is mostly new. */
-export function invents(sentence: string, answers: string): boolean {
-  const given = new Set(
-    wordsOf(answers.toLowerCase()).flatMap((word) => [word, `${word}s`, word.replace(/s$/, '')]),
-  );
-  const isNewFact = (word: string, index: number): boolean => {
-    const lower = word.toLowerCase();
-    if (given.has(lower) || word === 'I' || (index === 0 && EVERYDAY.has(lower))) return false;
-    return word !== lower || /\p{N}/u.test(word) || FACT.test(word);
-  };
-  return (
-    wordsOf(sentence).some(isNewFact) ||
-    PRONOUNS.some((pronoun) => pronoun.test(sentence) && !pronoun.test(answers)) ||
-    overlap(sentence, answers) < 0.5
+    hasNewFact(sentence, known) ||
+    PRONOUNS.some((pronoun) => pronoun.test(sentence) && !pronoun.test(known)) ||
+    overlap(sentence, known) < LEAST_KNOWN ||
+    movesNumber(sentence, notes) ||
+    denies(sentence, notes) ||
+    denies(notes, sentence)
   );
 }

@@ -6,45 +6,54 @@ import type { TributeBrief } from '@grief/shared/records/tribute-draft';
 import { countWords, joinParagraphs, plainDraft, type Paragraph } from '@grief/shared/tributes/plain-draft';
 import type { Call } from '../../core/ai/call';
 import { isFinished } from '../../core/ai/sentences';
-import type { ModelRequest } from '../../ports/ai';
-import { invents, overlap } from './inventions';
+import type { ModelRequest, Turn } from '../../ports/ai';
+import { invents } from './inventions';
+import { overlap, sentencesOf } from './words';
 
-/** Asked for much more than the notes hold, a model makes the rest up. */
-const MOST_GROWTH = 1.2;
 const LEEWAY = 0.2;
-
-const SENTENCES = new Intl.Segmenter('en', { granularity: 'sentence' });
 
 function wordsIn(paragraphs: Paragraph[]): number {
   return countWords(paragraphs.map(({ text }) => text).join(' '));
 }
 
+/** The model is never asked for more words than the notes have, because it would make the rest up. */
+function ask(notes: string, words: number): Turn {
+  const task = words < countWords(notes) ? `Edit this down to ${Math.round(words)} words.` : 'Edit this.';
+  return { role: 'user', text: `${task}\n\n${notes}` };
+}
+
 function requestFor({ type, tone }: TributeBrief, notes: string, words: number): ModelRequest {
+  const examples = prompts.examples.flatMap(({ typed, edited }): Turn[] => [
+    ask(typed, Infinity),
+    { role: 'assistant', text: edited },
+  ]);
   return {
     system: `${prompts.system} ${prompts.types[type]} ${prompts.tones[tone]}`,
-    turns: [
-      {
-        role: 'user',
-        text: `Notes:\n${notes}\n\nWrite these notes as one paragraph of about ${Math.round(words)} words.`,
-      },
-    ],
+    turns: [...examples, ask(notes, words)],
     maxTokens: Math.ceil(words * 2) + 30,
-    temperature: 0.4,
+    temperature: 0.3,
   };
 }
 
 /** The first sentences of the user's own, as near to a number of words as whole ones come. */
 function shortened(notes: string, words: number): string {
   let kept = '';
-  for (const { segment } of SENTENCES.segment(notes)) {
-    if (kept && countWords(kept) + countWords(segment) / 2 > words) break;
-    kept += segment;
+  for (const sentence of sentencesOf(notes)) {
+    if (kept && countWords(kept) + countWords(sentence) / 2 > words) break;
+    kept = `${kept} ${sentence}`.trim();
   }
-  return kept.trim();
+  return kept;
+}
+
+/** With room for them all, none of the user's sentences may go missing, least of all a story's last. */
+function tellsEnough(text: string, notes: string, share: number): boolean {
+  if (overlap(notes, text) < share * 0.7 || countWords(text) < countWords(notes) * share * (1 - LEEWAY))
+    return false;
+  return share < 1 || sentencesOf(notes).every((sentence) => overlap(sentence, text) >= 0.5);
 }
 
 /**
- * Has the model reword the plain draft a paragraph at a time, each to its share of the words that are left. If it
+ * Has the model edit the plain draft a paragraph at a time, each to its share of the words that are left. If it
  * invents anything, or loses too much, that paragraph goes back to the user's own words.
  */
 export async function* writeDraft(
@@ -53,14 +62,15 @@ export async function* writeDraft(
   signal?: AbortSignal,
 ): AsyncGenerator<TributeEvent, { text: string; byAi: boolean }> {
   const plain = plainDraft(brief);
+  // Beyond these, only a paragraph's own notes count, so that a name or a year cannot move between stories.
+  const pronouns = Object.values(brief.answers).flatMap(
+    (answer) => answer.match(/\b(s?he|his|her)\b/gi) ?? [],
+  );
+  const alsoKnown = [brief.answers.name, ...new Set(pronouns), brief.type === 'eulogy' ? 'I' : ''].join(' ');
   const written: string[] = [];
   let byAi = false;
 
-  async function* reword(notes: string, words: number): AsyncGenerator<TributeEvent, string | undefined> {
-    // Only this paragraph's notes count, so that a name or a year cannot move from one story to another.
-    const known = `${notes} ${brief.answers.name} ${Object.values(brief.answers)
-      .join(' ')
-      .match(/\b(s?he|his|her)\b/gi)}`;
+  async function* reword(notes: string, words: number): AsyncGenerator<TributeEvent, string> {
     let text = '';
     for await (const event of call.sentences(requestFor(brief, notes, words), signal)) {
       if (event.type !== 'text') {
@@ -69,10 +79,9 @@ export async function* writeDraft(
       }
       const sentence = event.text.replace(/[*#_]/g, '').trim();
       if (!isFinished(sentence)) continue;
-      // What follows once the notes have all been told is only padding.
-      if (invents(sentence, known) || showsCard(screenText(sentence)))
-        return overlap(notes, text) > 0.7 ? text : undefined;
-      if (countWords(`${text} ${sentence}`) > words * (1 + LEEWAY)) break;
+      if (invents(sentence, notes, alsoKnown) || showsCard(screenText(sentence))) break;
+      // Notes of a few words need a few more to become sentences.
+      if (countWords(`${text} ${sentence}`) > words * (1 + LEEWAY) + 8) break;
       text = `${text} ${sentence}`.trim();
       yield { type: 'draft', text: joinParagraphs([...written, text]) };
     }
@@ -81,18 +90,15 @@ export async function* writeDraft(
 
   for (const [index, { text: notes, prose }] of plain.entries()) {
     const rest = plain.slice(index);
-    const room =
-      brief.targetWords - countWords(written.join(' ')) - wordsIn(rest.filter((each) => !each.prose));
-    const scale = Math.min(MOST_GROWTH, Math.max(0, room) / wordsIn(rest.filter((each) => each.prose)));
-    const words = countWords(notes) * scale;
-    const reworded = prose && words >= 5 ? yield* reword(notes, words) : undefined;
-    const share = Math.min(1, scale);
-    const tellsEnough =
-      reworded &&
-      countWords(reworded) >= countWords(notes) * share * (1 - LEEWAY) &&
-      overlap(notes, reworded) >= share * 0.6;
-    byAi ||= Boolean(tellsEnough);
-    written.push(tellsEnough ? reworded : prose ? shortened(notes, words) : notes);
+    const toTell = wordsIn(rest.filter((each) => each.prose));
+    const over = countWords(written.join(' ')) + wordsIn(rest) - brief.targetWords;
+    // Nothing is cut from a draft that is only a little long.
+    const share = over > (brief.targetWords * LEEWAY * 3) / 4 ? Math.max(0, 1 - over / toTell) : 1;
+    const words = countWords(notes) * share;
+    const reworded = prose && words >= 5 ? yield* reword(notes, words) : '';
+    const accepted = reworded !== '' && tellsEnough(reworded, notes, share);
+    byAi ||= accepted;
+    written.push(accepted ? reworded : prose ? shortened(notes, words) : notes);
     yield { type: 'draft', text: joinParagraphs(written) };
   }
   return { text: joinParagraphs(written), byAi };
