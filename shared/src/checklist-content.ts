@@ -11,6 +11,10 @@ const Count = z.strictObject({
 });
 export type Count = z.infer<typeof Count>;
 
+/** What the user has said, or that they died in one place and lived in another. */
+const Condition = z.enum([...Circumstance.options, 'awayFromHome']);
+export type Condition = z.infer<typeof Condition>;
+
 export const STAGES = ['hours', 'days', 'weeks', 'months'] as const;
 
 export const Step = z.strictObject({
@@ -22,6 +26,7 @@ export const Step = z.strictObject({
   /** It has a count only where the sources agree on one. */
   deadline: z
     .strictObject({
+      /** With a count, this is followed by "That is by" and the date, so it must end with the limit that is counted. */
       words: z.string(),
       count: Count.optional(),
       waitsForInvestigation: z.boolean().optional(),
@@ -31,8 +36,10 @@ export const Step = z.strictObject({
   by: z.string().optional(),
   phone: z.string().optional(),
   link: Link.optional(),
-  only: z.array(Circumstance).default([]),
-  unless: z.array(Circumstance).default([]),
+  only: z.array(Condition).default([]),
+  unless: z.array(Condition).default([]),
+  /** The id of a step in everywhere.json that would be too late if it came first. */
+  comesBefore: z.string().optional(),
   /** It joins the short path when the burial is within a day or two. */
   beforeBurial: z.boolean().optional(),
   checked: Day,

@@ -19,13 +19,13 @@ function nextYearly(date: string, from: string, leastYears: number): string {
 
 function occasionsOf(id: string, { name, birthDate, deathDate }: Person, today: string): Occasion[] {
   const whose = name ? `${name}'s` : 'their';
-  // A baby who died on the day of their birth has the one day.
+  // A baby who died on or before the day of their birth has the one day.
   const dates = [
     { key: `${id}/birthday`, title: name ? `${whose} birthday` : 'Their birthday', date: birthDate },
     {
       key: `${id}/anniversary`,
       title: `The anniversary of ${whose} death`,
-      date: deathDate === birthDate ? null : deathDate,
+      date: birthDate && deathDate && deathDate <= birthDate ? null : deathDate,
     },
   ];
   return dates.flatMap(({ date, ...occasion }) =>

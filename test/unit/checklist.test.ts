@@ -61,12 +61,47 @@ test('nobody is offered what they cannot have, or asked for what a baby never ha
   );
 });
 
-test('a quick burial puts its own path first', () => {
-  expect(ids('england-wales', { circumstances: ['quickBurial'] }).slice(0, 3)).toEqual([
+test('a quick burial puts its own path first, once the death is confirmed', () => {
+  expect(ids('england-wales', { circumstances: ['quickBurial'] }).slice(0, 4)).toEqual([
+    'confirm',
     'quick-tell',
     'quick-community',
     'ew-urgent',
   ]);
+});
+
+test.each(Object.keys(GUIDES))(
+  'in %s, a stillborn baby has a step of their own and no death to register',
+  (place) => {
+    const steps = plan(place, { circumstances: ['stillbirth', 'child'] });
+    expect(steps.filter(({ id }) => id.endsWith('-stillbirth'))).toHaveLength(1);
+    expect(steps.map(({ title }) => title).join()).not.toMatch(/death/i);
+  },
+);
+
+test.each(Object.keys(GUIDES))(
+  'in %s, a counted date can only be read as the limit that was counted',
+  (place) => {
+    for (const { deadline } of possibleSteps({ diedIn: place, livedIn: place })) {
+      if (deadline?.count) expect(deadline.words).not.toContain('. ');
+    }
+  },
+);
+
+test('rights over prices come just before choosing a firm', () => {
+  expect(ids('scotland').join()).toContain('wishes,uk-prices,quotes');
+  expect(ids('united-states').join()).toContain('wishes,us-prices,quotes');
+});
+
+test('only a death away from home brings up the journey back', () => {
+  expect(ids('elsewhere', { livedIn: 'ireland' })).toContain('away');
+  expect(ids('ireland')).not.toContain('away');
+});
+
+test('a claim that is already late is never said to be able to wait', () => {
+  const late = { circumstances: ['partner'], today: '2027-05-01' };
+  expect(step('uk-support-payment', 'england-wales', late).pressing).toBe(true);
+  expect(step('uk-inheritance-tax', 'england-wales', late).pressing).toBe(false);
 });
 
 test('a claim that is about to close comes before what merely came earlier', () => {

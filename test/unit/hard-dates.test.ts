@@ -15,7 +15,8 @@ test('the day of a death is not its own anniversary', () => {
   expect(daysFor({ deathDate: '2027-01-08' }, '2027-01-08')).toEqual(['2028-01-08']);
 });
 
-test('a baby who was born and died on one day has the one date', () => {
+test('a baby who died on or before the day of their birth has the one date', () => {
+  expect(daysFor({ birthDate: '2026-03-02', deathDate: '2026-02-28' }, '2027-01-08')).toEqual(['2027-03-02']);
   expect(daysFor({ birthDate: '2026-03-02', deathDate: '2026-03-02' }, '2027-03-02')).toEqual(['2027-03-02']);
 });
 

@@ -58,7 +58,7 @@ export function ChecklistScreen({ route, navigation }: ScreenProps<'Checklist'>)
       )}
       <Stack gap={4}>
         <Text variant="small" color="textSoft">
-          {`Place of death: ${GUIDES[answers.diedIn].name}. These steps were written from official guidance. They are not legal advice, and no AI answers here.`}
+          {`Place of death: ${GUIDES[answers.diedIn].name}. These steps come from published guidance, and are not legal advice. Rules change, so check anything important with the office concerned.`}
         </Text>
         <Button kind="quiet" label="Change my answers" onPress={() => setChanging(true)} />
       </Stack>

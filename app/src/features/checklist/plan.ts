@@ -1,6 +1,6 @@
-import { STAGES, type Count, type Step } from '@grief/shared/checklist-content';
+import { STAGES, type Condition, type Count, type Step } from '@grief/shared/checklist-content';
 import { addDays, addMonths, daysBetween } from '@grief/shared/dates';
-import type { Checklist, Circumstance } from '@grief/shared/records/checklist';
+import type { Checklist } from '@grief/shared/records/checklist';
 import { EVERYWHERE, GUIDES } from './guides';
 
 /** After this many days, the first hours' steps are no longer put first. */
@@ -12,6 +12,8 @@ export interface PlannedStep extends Step {
   due?: string;
   /** An investigation has stopped its clock. */
   waiting: boolean;
+  /** Its day is near or past, or a burial depends on it, so it cannot wait its usual turn. */
+  pressing: boolean;
   /** Its moment has gone by, so it has probably been seen to. */
   earlier: boolean;
 }
@@ -33,8 +35,12 @@ function countFrom(day: string, { amount, unit }: Count): string {
 export function possibleSteps({ diedIn, livedIn }: Pick<Checklist, 'diedIn' | 'livedIn'>): Step[] {
   const [died, lived] = [GUIDES[diedIn], GUIDES[livedIn]];
   const formalities = died.died.filter((step) => step.beforeBurial);
+  const general = EVERYWHERE.flatMap((step) => [
+    ...died.died.filter(({ comesBefore }) => comesBefore === step.id),
+    step,
+  ]);
   return [
-    ...[...formalities, ...EVERYWHERE, ...died.died.filter((step) => !step.beforeBurial)].map((step) => ({
+    ...[...new Set([...formalities, ...general, ...died.died])].map((step) => ({
       link: died.authority,
       ...step,
     })),
@@ -44,23 +50,30 @@ export function possibleSteps({ diedIn, livedIn }: Pick<Checklist, 'diedIn' | 'l
 
 /** The steps for one death, most pressing first. */
 export function planSteps(checklist: Checklist, today: string): PlannedStep[] {
-  const { circumstances, days } = checklist;
-  const has = (circumstance: Circumstance): boolean => circumstances.includes(circumstance);
+  const { diedIn, livedIn, circumstances, days } = checklist;
+  const has = (condition: Condition): boolean =>
+    condition === 'awayFromHome' ? diedIn !== livedIn : circumstances.includes(condition);
   const firstHoursOver = daysBetween(days.death ?? today, today) > FIRST_HOURS_DAYS;
 
   function plan(step: Step): PlannedStep {
     const { count, waitsForInvestigation = false } = step.deadline ?? {};
     const waiting = waitsForInvestigation && has('investigation');
     const start = count && !waiting && days[count.from];
-    const earlier = firstHoursOver && step.stage === 'hours' && !step.only.includes('quickBurial');
-    return { ...step, waiting, earlier, due: start ? countFrom(start, count) : undefined };
+    const due = start ? countFrom(start, count) : undefined;
+    const isSoon = due !== undefined && daysBetween(today, due) <= SOON_DAYS;
+    return {
+      ...step,
+      due,
+      waiting,
+      pressing: isSoon || (has('quickBurial') && (step.beforeBurial ?? step.only.includes('quickBurial'))),
+      earlier: firstHoursOver && step.stage === 'hours' && !step.only.includes('quickBurial'),
+    };
   }
 
-  function urgency({ stage, due, beforeBurial, only }: PlannedStep): number {
-    if (only.includes('quickBurial')) return -1;
-    const daysLeft = due ? daysBetween(today, due) : Infinity;
-    const pressing = (beforeBurial && has('quickBurial')) || Math.abs(daysLeft) <= SOON_DAYS;
-    return Math.min(STAGES.indexOf(stage), pressing ? 0.5 : Infinity);
+  /** A pressing step comes straight after the first hours' steps, or first among them if it is one. */
+  function urgency({ stage, pressing }: PlannedStep): number {
+    const usual = STAGES.indexOf(stage);
+    return pressing ? Math.min(usual, 1) - 0.5 : usual;
   }
 
   return possibleSteps(checklist)

@@ -25,7 +25,7 @@ const EVENTS: Record<StartingEvent, string> = {
 
 function deadlineInWords({ deadline, due, waiting }: PlannedStep, today: string): string | undefined {
   if (waiting)
-    return 'The usual time limit is on hold while the death is being investigated. You will be told when you can register.';
+    return 'The usual time limit is on hold while the death is being investigated. You will be told what happens next.';
   if (!due) return deadline?.words;
   const day = formatDay(due, { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' });
   return `${deadline?.words} ${due < today ? `That was ${day}. If it has not been done, get in touch and explain.` : `That is by ${day}.`}`;

@@ -55,17 +55,20 @@ export function StepList({
     held?.flatMap((heldId) => steps.filter((step) => step.id === heldId)) ?? toDo.slice(0, AT_A_TIME);
   const rest = steps.filter((step) => !next.includes(step));
   const waiting = rest.filter((step) => toDo.includes(step));
+  const canWait = waiting.filter(
+    ({ stage, pressing }) => !pressing && (stage === 'weeks' || stage === 'months'),
+  );
   const groups = {
-    'After those': waiting.filter(({ stage }) => stage === 'hours' || stage === 'days'),
-    'These can wait a week or two': waiting.filter(({ stage }) => stage === 'weeks'),
-    'These can wait longer': waiting.filter(({ stage }) => stage === 'months'),
+    'After those': waiting.filter((step) => !canWait.includes(step)),
+    'These can wait a week or two': canWait.filter(({ stage }) => stage === 'weeks'),
+    'These can wait longer': canWait.filter(({ stage }) => stage === 'months'),
     'From the first hours': rest.filter((step) => step.earlier && !isDone(step)),
     Done: rest.filter(isDone),
   };
   const opened = steps.find((step) => step.id === openId);
 
   function keep(saving: () => Promise<unknown>): void {
-    setHeld(next.map((step) => step.id));
+    if (next.length > 0) setHeld(next.map((step) => step.id));
     void change.run(saving);
   }
 
@@ -136,6 +139,7 @@ export function StepList({
       {opened && (
         <Dialog title={opened.title} onClose={() => setOpenId(undefined)}>
           {body(opened)}
+          <Notice tone="danger" text={change.error} />
           <Button label="Close" onPress={() => setOpenId(undefined)} />
         </Dialog>
       )}
