@@ -25,5 +25,8 @@ test('the care plan leads on from Home, opens its tools, and keeps what was adde
   await expect(page.getByRole('checkbox', { name: 'Ring Jean' })).toBeVisible();
 
   await page.getByRole('button', { name: 'Back', exact: true }).click();
-  await expect(page.getByRole('link', { name: 'From your care plan Lie down and listen' })).toBeVisible();
+  await expect(page.getByRole('link', { name: 'See your care plan' })).toBeVisible();
+  await checkScreen(page, 'home-care-plan');
+  await page.getByRole('link', { name: 'From your care plan Lie down and listen' }).click();
+  await expect(page.getByRole('heading', { name: 'Listen', exact: true })).toBeVisible();
 });

@@ -45,6 +45,10 @@ test('a plan follows who died, how long ago, and how heavy the days have been', 
   expect(ids({ moods: [1, 2] }, 1, ['', '', 'visit'])).not.toContain('visit');
 });
 
+test('NAME is never the subject of a suggestion, since "them" may stand for it', () => {
+  expect(suggestions.filter(({ text }) => /(^|that |who |when )NAME|NAME'/.test(text))).toEqual([]);
+});
+
 test('every guide that a suggestion opens exists', () => {
   expect(
     suggestions.filter(({ guide }) => guide && !existsSync(`content/articles/guides/${guide}.md`)),

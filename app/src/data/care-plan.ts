@@ -78,6 +78,10 @@ export interface CarePlan extends Week {
   change(changes: [Item, CarePlanItem | null][]): Promise<void>;
 }
 
+function inOrder(items: Item[]): Item[] {
+  return [...items].sort((a, b) => a.data.order - b.data.order || a.id.localeCompare(b.id));
+}
+
 /** This week's plan. A new week is stored when it is first changed, so only looking at it writes nothing. */
 export function useCarePlan(): CarePlan | undefined {
   const profile = useProfile();
@@ -87,16 +91,19 @@ export function useCarePlan(): CarePlan | undefined {
   if (!people || !stored) return undefined;
 
   const current = weekOf(profile, mostRecentLoss(people)?.data, today);
-  const inOrder = [...stored].sort((a, b) => a.data.order - b.data.order);
-  const generated = inOrder.filter(({ data }) => data.source === 'generated' && data.week === current.week);
+  const generated = stored.filter(({ data }) => data.source === 'generated' && data.week === current.week);
   // What the user added stays until they have done it.
-  const manual = inOrder.filter(
+  const manual = stored.filter(
     ({ data }) => data.source === 'manual' && (data.week === current.week || !data.done),
   );
-  const unstored = generated.length > 0 ? [] : current.suggest(current.situation);
+  // A week is stored an item at a time, and must look whole meanwhile, or if that is cut short.
+  const suggested = current.suggest(current.situation);
+  const unstored = suggested
+    .filter((item) => !generated.some(({ id }) => id === item.id))
+    .slice(0, Math.max(0, suggested.length - generated.length));
   return {
     ...current,
-    items: [...generated, ...unstored, ...manual],
+    items: [...inOrder([...generated, ...unstored]), ...inOrder(manual)],
     async change(changes) {
       for (const item of unstored) {
         if (!changes.some(([{ id }]) => id === item.id)) await records.save('carePlanItem', item, item.data);

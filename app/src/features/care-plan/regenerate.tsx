@@ -54,6 +54,9 @@ export function Regenerate({ plan }: { plan: CarePlan }): ReactNode {
     return () => void (latest.current = undefined);
   });
 
+  const asking = useRef<AbortController>(undefined);
+  useEffect(() => () => asking.current?.abort(), []);
+
   const regenerate = useAction(async () => {
     const situation = {
       ...plan.situation,
@@ -62,20 +65,21 @@ export function Regenerate({ plan }: { plan: CarePlan }): ReactNode {
     };
     let preferred: string[] = [];
     if (aiAllowed) {
+      asking.current = new AbortController();
+      // Offline, over the limit or without a model, the rules that made the first week choose instead.
       await followAi(
-        new AbortController(),
+        asking.current,
         (options) => api.carePlan.suggest({ id: newId(), ...situation }, options),
         (event) => {
           if (event.type === 'chosen') preferred = event.suggestionIds;
           else setStatus(describeProgress(event));
-          // Offline, over the limit or without a model, the rules that made the first week choose instead.
         },
       ).catch(() => undefined);
     }
     if (latest.current) await swap(latest.current, situation, preferred);
     setStatus(
       preferred.length > 0
-        ? 'The AI chose these new suggestions, with your recent check-ins in mind.'
+        ? `The AI chose these new suggestions${situation.moods.length > 0 ? ', with your recent check-ins in mind' : ''}.`
         : 'Here are some new suggestions, chosen without the AI.',
     );
   });

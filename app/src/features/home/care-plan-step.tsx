@@ -1,20 +1,27 @@
 import Leaf from 'lucide-react-native/icons/leaf';
 import type { ReactNode } from 'react';
-import { useCarePlan } from '../../data/care-plan';
+import { destinationOf, useCarePlan } from '../../data/care-plan';
+import { Button } from '../../ui/button';
 import { Row } from '../../ui/card';
 import { IconBadge } from '../../ui/icon';
+import { Stack } from '../../ui/layout';
 
+/** The next item opens the tool that it mentions, or else the plan, where it can be ticked. */
 export function CarePlanStep(): ReactNode {
   const plan = useCarePlan();
   if (!plan) return null;
   const next = plan.items.find(({ data }) => !data.done);
+  const tool = next && destinationOf(next);
   return (
-    <Row
-      eyebrow="From your care plan"
-      title={next?.data.text ?? 'That is plenty for this week'}
-      titleVariant="excerpt"
-      leading={<IconBadge glyph={Leaf} />}
-      to={{ screen: 'CarePlan' }}
-    />
+    <Stack gap={0}>
+      <Row
+        eyebrow="From your care plan"
+        title={next?.data.text ?? 'That is plenty for this week'}
+        titleVariant="excerpt"
+        leading={<IconBadge glyph={Leaf} />}
+        to={tool ?? { screen: 'CarePlan' }}
+      />
+      {tool && <Button kind="quiet" label="See your care plan" to={{ screen: 'CarePlan' }} />}
+    </Stack>
   );
 }
