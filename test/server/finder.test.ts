@@ -35,17 +35,30 @@ test.each([
   ['Bombay', 'GB', 'Mumbai'],
   ['90210-1234', 'US', 'Beverly Hills 90210, California'],
   ['Berlin 10115', 'GB', 'Germany'],
+  ['leeds west yorkshire', 'GB', 'Leeds, England'],
+  ['12 mill lane otley', 'GB', 'Otley'],
+  ['funeral homes near york', 'GB', 'York, England'],
+  ['north london', 'GB', 'London, England'],
+  ['Devon', 'GB', 'Exeter, England'],
+  ['Texas', 'US', 'Houston, Texas'],
+  ['Washington', 'US', 'District of Columbia'],
   ['Manchster', 'GB', 'Manchester, England, United Kingdom'],
 ])('%j, typed in %s, is %s', async (typed, country, meant) => {
   expect((await search(typed, { country })).place.name).toContain(meant);
 });
 
-test.each(['abc', 'zzzzqqq', 'asdfgh', 'Nowhereville', "'; drop table listings", '???', 'Qwzx, UK'])(
-  '%j finds nothing',
-  async (typed) => {
-    expect(await search(typed)).toMatchObject({ outcome: 'placeNotFound', results: [] });
-  },
-);
+test.each([
+  'abc',
+  'zzzzqqq',
+  'asdfgh',
+  'Nowhereville',
+  "'; drop table listings",
+  '???',
+  'Qwzx, UK',
+  'near qwzx',
+])('%j finds nothing', async (typed) => {
+  expect(await search(typed)).toMatchObject({ outcome: 'placeNotFound', results: [] });
+});
 
 test('other postcodes ask for the town until they are imported', async () => {
   expect((await search('ls14ap')).outcome).toBe('postcodeUnknown');
@@ -65,6 +78,7 @@ test('other postcodes ask for the town until they are imported', async () => {
 
   const meant = async (...query) => (await search(...query)).place.name.split(',')[0];
   expect(await meant('ls14ap')).toBe('Leeds LS1');
+  expect(await meant('LS1 4')).toBe('Leeds LS1');
   expect(await meant('M5V 2T6')).toBe('Toronto M5V');
   expect(await meant('Sydney 2000', { country: 'BE' })).toBe('Sydney 2000');
   expect(await meant('2000', { country: 'BE' })).toBe('Antwerpen 2000');
@@ -120,6 +134,8 @@ test('an import drops what would hurt or mislead, and says why', async () => {
     ',38.75,-121.28,0.9',
     'Northside Adult Correctional Facility,38.75,-121.28,0.91',
     'Oak Neighbours Club,38.75,-121.28,0.4',
+    'Hutton Monuments,38.75,-121.28,0.9',
+    'Gibbons Funeral Home (Closed),38.75,-121.28,0.9',
     'County Coroner,38.75,-121.28,0.9',
     'Leeds Mortuary,53.8,-1.55,0.9',
     'Rainbow Pet Cremation,38.75,-121.28,0.9',
@@ -133,7 +149,8 @@ test('an import drops what would hurt or mislead, and says why', async () => {
   ]);
   for (const why of [
     '1 with no name (row 6)',
-    '2 unlikely',
+    '3 unlikely',
+    '1 marked as closed',
     '2 morgues',
     '1 for pets',
     '1 with no usable position',

@@ -3,7 +3,8 @@ import { nameKey } from '../../core/places/names';
 import type { Listing } from '../../ports/finder';
 
 const SAME_SITE_KM = 0.2;
-const TRADE_WORDS = /\b(the|and|ltd|limited|inc|llc|funerals?|directors?|homes?|services?)\b|&/gi;
+const TRADE_WORDS =
+  /\b(the|and|ltd|limited|inc|llc|funerals?|funeralcare|directors?|homes?|services?|mortuary)\b|&/gi;
 
 function detail({ phone, address }: Listing): number {
   return (phone ? 1000 : 0) + address.length;

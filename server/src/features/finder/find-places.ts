@@ -14,7 +14,7 @@ const POSTCODE_SHAPES: { pattern: RegExp; country?: string }[] = [
   { pattern: /\b([A-Z]{1,2}\d[A-Z\d]?)[ -]?\d[A-Z]{2}\b/i, country: 'GB' },
   { pattern: /\b([A-Z]\d[\dW])[ -]?[AC-FHKNPRTV-Y\d]{4}\b/i, country: 'IE' },
   { pattern: /\b(\d{5})[ -]?\d{4}\b/, country: 'US' },
-  { pattern: /\b([A-Z]{1,2}\d[A-Z\d]?)\b/i },
+  { pattern: /\b([A-Z]{1,2}\d[A-Z\d]?)(?: \d[A-Z]?)?\b/i },
   { pattern: /\b(\d{2,5}[ -]\d{2,4}|\d{3,7})\b(?!.*\d)/ },
 ];
 

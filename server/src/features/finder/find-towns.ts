@@ -8,6 +8,14 @@ type LookUp = (key: string) => Match[];
 const MOST_WORDS = 10;
 const MOST_PARTS = 6;
 
+const NOT_THE_PLACE =
+  /^(?:.*\b(?:near|in|around)|(?:north|south)? ?(?:east|west)?|central) | (?:(?:city|town) cent(?:re|er)|area)$/gi;
+const STREET =
+  /\b(?:street|st|road|rd|lane|avenue|ave|drive|close|way|crescent|terrace|boulevard|blvd)\b\.?/i;
+/** GeoNames has Britain's councils, and not the counties that people put in an address. */
+const COUNTY =
+  / (?:(?:north|south|east|west|[nsew]) )?(?:\w+shire|yorks|lancs|notts|hants|herts|staffs|midlands|merseyside|middlesex|surrey|kent|essex|sussex|devon|dorset|somerset)$/i;
+
 export function wordsOf(text: string): string[] {
   return text.split(/[\s,;/()]+/).filter(nameKey);
 }
@@ -29,8 +37,7 @@ function readAsTown(words: string[], lookUp: LookUp): Match[] {
   return [];
 }
 
-/** The towns that typed words may mean, likeliest first. */
-export function findTowns(gazetteer: Gazetteer, text: string, home: string | undefined): Town[] {
+function readAsAddress(gazetteer: Gazetteer, text: string, home: string | undefined): Match[] {
   // Nearly any short word is one slip from some village, so slips lead only to places that the user may well mean.
   const isKnown = ({ population, country, byOwnName }: Match): boolean =>
     population >= (!byOwnName ? 1_000_000 : country === home ? 2000 : 100_000);
@@ -52,7 +59,21 @@ export function findTowns(gazetteer: Gazetteer, text: string, home: string | und
     );
   });
   const most = Math.max(...candidates.map(({ agreeing }) => agreeing));
-  return candidates
-    .filter(({ agreeing }) => agreeing === most)
-    .sort((a, b) => likelihood(b, home) - likelihood(a, home));
+  return candidates.filter(({ agreeing }) => agreeing === most);
+}
+
+/** Takes "near" from "near Leeds", and gives "12 Mill Lane Leeds West Yorkshire" its commas. */
+function loosened(text: string): string {
+  return text.trim().replace(NOT_THE_PLACE, '').replace(STREET, '$&,').replace(COUNTY, ',$&');
+}
+
+/** The towns that typed words may mean, likeliest first. A county or a state at home means its larger towns. */
+export function findTowns(gazetteer: Gazetteer, text: string, home: string | undefined): Town[] {
+  const read = (words: string): Match[] => [
+    ...readAsAddress(gazetteer, words, home),
+    ...gazetteer.inArea(home ?? '', nameKey(words)).map((town) => ({ ...town, byOwnName: false })),
+  ];
+  const asTyped = read(text);
+  const matches = asTyped.length > 0 || loosened(text) === text ? asTyped : read(loosened(text));
+  return matches.sort((a, b) => likelihood(b, home) - likelihood(a, home));
 }

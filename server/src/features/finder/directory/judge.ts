@@ -16,14 +16,15 @@ const CATEGORY = /funer|cremat|mortu|undertak|burial|^$/;
 const TRADE =
   /funer|funeb|fune?bre|[ck]remat|undertak|bestatt|uitvaart|pogrzeb|tanatori|burial|final care|ритуал|похорон/;
 const PETS =
-  /\b(pets?|paws?|equine|veterinar\w*|mascotas?|animaux|animal\w*)\b|\b(haus|klein)?tier(bestatt|krem|fried)|pferdekrem|\b(huis)?dieren|zwierz|животн|тварин|ヘ\u309aット|動物|宠物|寵物|반려/;
+  /\b(pets?|paws?|k-?9|equine|veterinar\w*|mascotas?|animaux|animal\w*)\b|\b(haus|klein)?tier(bestatt|krem|fried)|pferdekrem|\b(huis)?dieren|zwierz|животн|тварин|ヘ\u309aット|動物|宠物|寵物|반려/;
 const MORGUE =
   /\b(morgues?|morque|coroner\w*|medical examiner\w*|forens\w*|patholog\w*|obitorio|prosektorium|kostnica|iml|semefo)\b|medic\w*.legal|rechtsmedizin|camera mortuaria|chambre mortuaire|(^|[^а-я])морг($|[^а-я])|патологоанат|суд.*эксперт/;
+const CLOSED = /\b(closed|disused)\b|^former /;
 const INSTITUTION = /\b(hospital|hopital|ospedale|infirmary|medical|public|city of|county|district|police)\b/;
 /** Where a "mortuary" is an ordinary funeral home. */
 const MORTUARY_COUNTRIES = ['US', 'PR', 'GU', 'CA', 'PH'];
 const SOMETHING_ELSE =
-  /\b(correctional|jail|prison|detention|sheriff\w*|police|embassy|consulate|botschaft|chamber of commerce|hospital|hopital|school|restaurant|hotel|cemete?ry|graveyard)\b|^(кладбище|памятники|пам.ятники)$/;
+  /\b(correctional|jail|prison|detention|sheriff\w*|police|embassy|consulate|botschaft|chamber of commerce|hospital|hopital|school|restaurant|hotel|cemete?ry|graveyard|monuments?|memorials|headstones?|stonemasons?|caskets?|coffins?|vaults?)\b|^(кладбище|памятники|пам.ятники)$/;
 
 function tidy(text: string, most: number): string {
   return cleanText(text.replace(/\s+/g, ' ').trim().slice(0, most));
@@ -77,6 +78,7 @@ export function judge(entry: Entry, gazetteer: Gazetteer): Listing | string {
   if (!(Math.abs(lat) <= 90 && Math.abs(lon) <= 180) || (lat === 0 && lon === 0)) return NO_POSITION;
   if (!CATEGORY.test(category)) return 'in another category';
   if (!name) return 'with no name';
+  if (CLOSED.test(plainName)) return 'marked as closed';
   if (PETS.test(`${plainName} ${category}`)) return 'for pets';
 
   const town = gazetteer.near(entry, 3, 1)[0] ?? gazetteer.near(entry, 15, 1)[0];
