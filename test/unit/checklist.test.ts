@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { GUIDES } from '../../app/src/features/checklist/guides';
-import { planSteps, possibleSteps } from '../../app/src/features/checklist/plan';
+import { GUIDES } from '../../app/src/data/checklist-guides';
+import { planSteps, possibleSteps } from '../../app/src/data/checklist-plan';
 
 const plan = (place, { today = '2027-01-08', days, ...more } = {}) =>
   planSteps(

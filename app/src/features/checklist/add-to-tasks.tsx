@@ -10,7 +10,7 @@ import { useAction } from '../../data/use-action';
 import { useServerData } from '../../data/use-server-data';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
-import type { PlannedStep } from './plan';
+import type { PlannedStep } from '../../data/checklist-plan';
 
 /** Offers each space whose tasks the user may edit, or just the one that is for this person. */
 export function AddToTasks({

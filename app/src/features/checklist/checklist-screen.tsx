@@ -10,7 +10,7 @@ import { Stack } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { LoadingScreen } from '../../ui/screen-boundary';
 import { Text } from '../../ui/text';
-import { GUIDES } from './guides';
+import { GUIDES } from '../../data/checklist-guides';
 import { Questions } from './questions';
 import { StepList } from './step-list';
 

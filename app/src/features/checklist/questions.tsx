@@ -6,8 +6,8 @@ import { useAction } from '../../data/use-action';
 import { Button } from '../../ui/button';
 import { Checkbox, Choice, MultiChoice, type Option } from '../../ui/choice';
 import { Notice } from '../../ui/notice';
-import { GUIDES } from './guides';
-import { possibleSteps } from './plan';
+import { GUIDES } from '../../data/checklist-guides';
+import { possibleSteps } from '../../data/checklist-plan';
 
 const PLACES = Object.entries(GUIDES).map(([value, { name }]) => ({
   value: value as Jurisdiction,
@@ -81,7 +81,7 @@ export function Questions({
       {places && (
         <>
           <Checkbox
-            label="Their home was in a different one of these"
+            label="They lived in a different country"
             value={livedElsewhere}
             onChange={setLivedElsewhere}
           />

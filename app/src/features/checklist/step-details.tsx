@@ -11,7 +11,7 @@ import { Inline, Stack } from '../../ui/layout';
 import { Notice, Tag } from '../../ui/notice';
 import { openLink } from '../../ui/open-link';
 import { Text } from '../../ui/text';
-import type { PlannedStep } from './plan';
+import type { PlannedStep } from '../../data/checklist-plan';
 
 const KINDS = { duty: 'Has to be done', claim: 'Help you can claim', advice: undefined };
 

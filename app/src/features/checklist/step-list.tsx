@@ -16,7 +16,7 @@ import { Notice } from '../../ui/notice';
 import { PageScrollContext } from '../../ui/page-scroll';
 import { Text } from '../../ui/text';
 import { AddToTasks } from './add-to-tasks';
-import { planSteps, type PlannedStep } from './plan';
+import { planSteps, type PlannedStep } from '../../data/checklist-plan';
 import { StepDetails, StepSource } from './step-details';
 
 const AT_A_TIME = 3;

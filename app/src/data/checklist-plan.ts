@@ -1,7 +1,7 @@
 import { STAGES, type Condition, type Count, type Step } from '@grief/shared/checklist-content';
 import { addDays, addMonths, daysBetween } from '@grief/shared/dates';
 import type { Checklist } from '@grief/shared/records/checklist';
-import { EVERYWHERE, GUIDES } from './guides';
+import { EVERYWHERE, GUIDES } from './checklist-guides';
 
 /** After this many days, the first hours' steps are no longer put first. */
 const FIRST_HOURS_DAYS = 3;
