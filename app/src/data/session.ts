@@ -7,6 +7,7 @@ import type { CreateLink } from './api-link';
 import type { Preferences } from './preferences';
 
 const REFRESH_TOKEN = 'refresh-token';
+const PATIENCE_MS = 20_000;
 
 export interface SessionState {
   /** Kept on the device, so that the app opens offline. */
@@ -61,11 +62,16 @@ export function createSession(
   }
 
   async function refresh(): Promise<void> {
+    // A slow answer may come after someone else has signed in, and must not touch their sign-in.
+    const userId = get().profile?.id;
+    const isStillWanted = (): boolean => userId !== undefined && get().profile?.id === userId;
     try {
-      const signedIn = await bare.auth.refresh(await storedToken(), { signal: AbortSignal.timeout(20_000) });
-      if (get().profile) await begin(signedIn);
+      const signedIn = await bare.auth.refresh(await storedToken(), {
+        signal: AbortSignal.timeout(PATIENCE_MS),
+      });
+      if (isStillWanted()) await begin(signedIn);
     } catch (error) {
-      if (refusalOf(error) === 'UNAUTHORIZED' && get().profile) set({ profile: null, expired: true });
+      if (refusalOf(error) === 'UNAUTHORIZED' && isStillWanted()) set({ profile: null, expired: true });
       throw error;
     }
   }
@@ -91,7 +97,7 @@ export function createSession(
 
   async function revoke(): Promise<void> {
     if (!get().leaving) return;
-    await bare.auth.signOut(await storedToken());
+    await bare.auth.signOut(await storedToken(), { signal: AbortSignal.timeout(PATIENCE_MS) });
     await secrets?.remove(REFRESH_TOKEN);
     if (get().leaving) set(SIGNED_OUT);
   }
