@@ -50,7 +50,9 @@ test('letters written offline wait for their writer when the sign-in is refused'
 }) => {
   const [margaret, anna] = [await server.signUp(), await server.signUp({ displayName: 'Anna' })];
   const page = await open(margaret, '/letters');
-  await page.route('**/api/sync', (route) => route.abort());
+  await page.route('**/api/sync', (route) =>
+    route.request().postData().includes('secret') ? route.abort() : route.continue(),
+  );
   for (const words of ['one secret', 'two secrets', 'three secrets']) {
     await page.getByRole('link', { name: 'Write a letter' }).click();
     await body(page).fill(words);

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
+import { ALLOWANCE_BYTES } from '../../server/src/features/sync/allowance';
 import { saveRecords } from '../support/clients';
 import { startServer } from '../support/server';
 import { backUp, createDevice } from '../support/sync-devices';
@@ -209,6 +210,55 @@ test('1,500 entries of 2 kB reach a new device, with progress; a full disk is ne
   device.database.write = write;
   expect(await editor.settle()).toBe(true);
   expect(await device.words()).toContain('I miss you');
+});
+
+test('a full account keeps new writing on the device, and takes it once something is deleted', async () => {
+  const { user, phone } = await pair();
+  const head = server.db.updateTable('syncHeads').where('userId', '=', user.id);
+  await head.set({ usedBytes: ALLOWANCE_BYTES - 3000 }).execute();
+  const [fits, waits, unwanted] = [phone.edit(), phone.edit(), phone.edit()];
+  await fits.type('a'.repeat(2000));
+  await waits.type('b'.repeat(1000));
+  await unwanted.type('c'.repeat(1000));
+  await phone.sync();
+  const problems = (await phone.store.list('journalEntry')).flatMap(({ problem }) => problem ?? []);
+  expect(problems).toEqual(Array(2).fill(expect.stringContaining('100 MB for writing is full')));
+  expect(await wordsOnServer(user, 'journalEntry')).toEqual(['Monday', fits.text()]);
+
+  await head.set({ usedBytes: ALLOWANCE_BYTES }).execute();
+  await unwanted.remove();
+  await fits.remove();
+  await phone.sync();
+  await phone.sync();
+  expect(await wordsOnServer(user, 'journalEntry')).toEqual(['Monday', waits.text()]);
+  expect(await phone.store.countUnsynced()).toBe(0);
+});
+
+test('nothing is sent after signing out, even by a sync that had begun', async () => {
+  const { phone } = await pair();
+  await phone.edit().type('a secret');
+  const sent = [];
+  phone.link.send = (request) => (sent.push(request), phone.link.deliver(request));
+  const stop = phone.start();
+  const { write } = phone.database;
+  phone.database.write = (work) => write(work).finally(stop);
+  await phone.sync();
+  await phone.sync();
+  expect(sent).toEqual([]);
+  expect(await phone.store.countUnsynced()).toBe(1);
+});
+
+test('a new device that cannot reach the server says that writing is still to come', async () => {
+  const { user, phone } = await pair();
+  const [tablet] = createDevice(user);
+  for (const device of [phone, tablet]) {
+    device.link.send = () => Promise.reject(new Error('lost'));
+    await device.sync();
+  }
+  expect([phone, tablet].map(({ status }) => status.get().progress)).toEqual([undefined, 0]);
+  tablet.link.send = tablet.link.deliver;
+  await tablet.sync();
+  expect(tablet.status.get()).toEqual({ caughtUp: true });
 });
 
 test('a page of long records stays small', async () => {

@@ -45,6 +45,7 @@ export function createDevice(user, tabCount = 1) {
       edit,
       status: syncer.status,
       sync: syncer.syncNow,
+      start: syncer.start,
       editFirst: async () => edit((await store.list('journalEntry'))[0]),
       words: async (kind = 'journalEntry') =>
         (await store.list(kind)).map(({ data }) => wordsIn(data)).sort(),
@@ -55,7 +56,7 @@ export function createDevice(user, tabCount = 1) {
 
 const COLUMNS = {
   records: 'user_id, id, kind, revs, seq, twin, data',
-  sync_heads: 'user_id, seq, tag',
+  sync_heads: 'user_id, seq, tag, used_bytes',
   sync_log: 'user_id, seq, tag',
   sync_receipts: 'user_id, mid, record_id',
 };

@@ -72,6 +72,12 @@ async function storeResults(writer: Writer, results: Result[]): Promise<void> {
   }
 }
 
+/** A deletion makes room in an account that was full, so whatever was refused is worth sending again. */
+async function retryParked(writer: Writer): Promise<void> {
+  for (const change of await writer.all<Change>('changes'))
+    if (change.state === 'parked') await putChange(writer, { ...change, state: 'draft' });
+}
+
 /** The server has lost things that this device has seen. Every copy goes back to it, ahead of newer changes. */
 async function startOver(writer: Writer): Promise<void> {
   for (const { id, kind, revs, data } of await writer.all<Row>('copies')) {
@@ -88,7 +94,8 @@ export async function exchange(store: RecordStore, send: Send): Promise<Exchange
     ...(await readOutbox(writer)),
     position: (await writer.get<Position>('sync', 'position')) ?? START,
   }));
-  const reply = await send({ ...position, mutations: firstBatch(outbox) });
+  const mutations = firstBatch(outbox);
+  const reply = await send({ ...position, mutations });
   if (reply.reset) {
     await store.write(startOver);
     return { more: true, pulled: 0, remaining: 0, deleteRefused: false };
@@ -97,6 +104,7 @@ export async function exchange(store: RecordStore, send: Send): Promise<Exchange
   const { results, rows, cursor, head, remaining } = reply;
   await store.write(async (writer) => {
     await storeResults(writer, results);
+    if (mutations.some(({ data }) => data === null)) await retryParked(writer);
     await Promise.all(rows.map((row) => putCopy(writer, row)));
     await writer.put('sync', 'position', { cursor, seen: head });
   });

@@ -11,7 +11,7 @@ const IDLE_MS = 30_000;
 export interface SyncStatus {
   /** Whether this device has had everything that the server holds since the app opened. */
   caughtUp: boolean;
-  /** From 0 to 1, while a long pull is under way. */
+  /** From 0 to 1, while a long pull is under way or a device's first one is held up. */
   progress?: number;
 }
 
@@ -33,6 +33,7 @@ export function createSyncer(
   let next: { at: number; timer: ReturnType<typeof setTimeout> } | undefined;
   let phase: 'new' | 'started' | 'stopped' = 'new';
   let failures = 0;
+  let holdsNothing = false;
 
   function cancel(): void {
     clearTimeout(next?.timer);
@@ -46,11 +47,16 @@ export function createSyncer(
     next = { at, timer: setTimeout(syncNow, ms) };
   }
 
+  const sendUnlessStopped: Send = async (request) => {
+    // Someone else may have signed in, and this user's words must not travel under their name.
+    if (phase === 'stopped') throw new Error('Syncing has stopped');
+    holdsNothing = request.cursor === 0 && request.mutations.length === 0;
+    return send(request);
+  };
+
   async function drain(): Promise<void> {
     for (let total = 0, more = true; more;) {
-      // Someone else may have signed in, and this user's words must not travel under their name.
-      if (phase === 'stopped') return;
-      const done = await exchange(store, send);
+      const done = await exchange(store, sendUnlessStopped);
       if (done.deleteRefused)
         toast('Something you deleted was changed on another device, so it has been kept.');
       total += done.pulled;
@@ -69,7 +75,8 @@ export function createSyncer(
       await (tabs?.takeTurn('sync', drain) ?? inTurn(drain));
       failures = 0;
     } catch {
-      status.set({ caughtUp: status.get().caughtUp });
+      // On a new device, empty lists with no word of why would look as if the writing had gone.
+      if (holdsNothing && !status.get().caughtUp) status.set({ caughtUp: false, progress: 0 });
       syncWithin(Math.min(1000 * 2 ** failures++, 2 * IDLE_MS) * (0.5 + Math.random()));
     }
   }

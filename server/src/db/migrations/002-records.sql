@@ -15,7 +15,8 @@ create index on records (user_id, kind);
 create table sync_heads (
   user_id uuid primary key references users on delete cascade,
   seq bigint not null,
-  tag uuid
+  tag uuid,
+  used_bytes integer not null default 0
 );
 
 create table sync_log (

@@ -1,5 +1,5 @@
 import type { Kind } from '@grief/shared/records/kinds';
-import type { GeneratedAlways } from 'kysely';
+import type { Generated, GeneratedAlways } from 'kysely';
 import type { Json } from '../columns';
 
 export interface RecordTables {
@@ -14,7 +14,7 @@ export interface RecordTables {
     data: Json<unknown> | null;
     size: GeneratedAlways<number>;
   };
-  syncHeads: { userId: string; seq: number; tag: string | null };
+  syncHeads: { userId: string; seq: number; tag: string | null; usedBytes: Generated<number> };
   syncLog: { userId: string; seq: number; tag: string };
   syncReceipts: { userId: string; mid: string; recordId: string };
 }

@@ -1,8 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import type { Head, Mutation, Result, Row } from '@grief/shared/contract/sync';
 import type { Db } from '../../db/connect';
+import { ALLOWANCE_BYTES, FULL, growth } from './allowance';
 import { merge } from './merge';
 import { validate } from './validate';
+
+export interface Account {
+  userId: string;
+  head: Head | null;
+  usedBytes: number;
+}
 
 interface Known {
   rows: Map<string, Row>;
@@ -40,7 +47,8 @@ function earlierOutcome({ rows, receipts }: Known, { mid, id }: Mutation): Row |
   return rows.get(receipts.get(mid) ?? mid) ?? (row?.revs.includes(mid) ? row : undefined);
 }
 
-async function writeRows(trx: Db, userId: string, after: number, rows: Row[]): Promise<Head> {
+async function writeRows(trx: Db, { userId, usedBytes, head: before }: Account, rows: Row[]): Promise<Head> {
+  const after = before?.seq ?? 0;
   const head = { seq: after + rows.length, tag: randomUUID() };
   const values = rows.map(({ data, ...row }, index) => ({
     ...row,
@@ -49,7 +57,12 @@ async function writeRows(trx: Db, userId: string, after: number, rows: Row[]): P
     data: data === null ? null : JSON.stringify(data),
   }));
   await trx
-    .with('moved', (db) => db.updateTable('syncHeads').set(head).where('userId', '=', userId))
+    .with('moved', (db) =>
+      db
+        .updateTable('syncHeads')
+        .set({ ...head, usedBytes })
+        .where('userId', '=', userId),
+    )
     .with('logged', (db) => db.insertInto('syncLog').values({ userId, ...head }))
     .insertInto('records')
     .values(values)
@@ -67,8 +80,7 @@ async function writeRows(trx: Db, userId: string, after: number, rows: Row[]): P
 /** Applies a batch in order, in four statements whatever its size. The caller holds the lock on the user's head. */
 export async function push(
   trx: Db,
-  userId: string,
-  head: Head | null,
+  { userId, head, usedBytes }: Account,
   mutations: Mutation[],
   now: Date,
 ): Promise<{ results: Result[]; head: Head | null }> {
@@ -91,6 +103,15 @@ export async function push(
     const written = merge(current, { ...mutation, ...checked }, now);
     const [own] = written;
     if (!own) return { mid, status: 'deleteRefused', row: current as Row };
+    const needed = growth(known.rows, written);
+    if (needed > 0 && usedBytes + needed > ALLOWANCE_BYTES) {
+      // Deleting what never got in needs no room.
+      return own.data === null
+        ? { mid, status: 'saved', row: own }
+        : { mid, status: 'invalid', problem: FULL };
+    }
+
+    usedBytes += needed;
     for (const row of written) {
       known.rows.set(row.id, row);
       changed.set(row.id, row);
@@ -102,5 +123,5 @@ export async function push(
 
   if (changed.size === 0) return { results, head };
   await trx.insertInto('syncReceipts').values(receipts).execute();
-  return { results, head: await writeRows(trx, userId, head?.seq ?? 0, [...changed.values()]) };
+  return { results, head: await writeRows(trx, { userId, head, usedBytes }, [...changed.values()]) };
 }

@@ -3,17 +3,17 @@ import { ORPCError } from '@orpc/server';
 import { signedIn } from '../../core/procedures';
 import type { Db } from '../../db/connect';
 import { pull } from './pull';
-import { push } from './push';
+import { push, type Account } from './push';
 
 /** While one request holds this lock no other can number rows, so a cursor never skips one. */
-async function lockHead(trx: Db, userId: string): Promise<Head | null> {
-  const { seq, tag } = await trx
+async function lockHead(trx: Db, userId: string): Promise<Account> {
+  const { seq, tag, usedBytes } = await trx
     .insertInto('syncHeads')
     .values({ userId, seq: 0 })
     .onConflict((conflict) => conflict.column('userId').doUpdateSet({ userId }))
-    .returning(['seq', 'tag'])
+    .returning(['seq', 'tag', 'usedBytes'])
     .executeTakeFirstOrThrow();
-  return tag === null ? null : { seq, tag };
+  return { userId, usedBytes, head: tag === null ? null : { seq, tag } };
 }
 
 /** A head that a device has seen and the log has not means that the database was restored from a backup. */
@@ -33,9 +33,9 @@ export const sync = signedIn.sync.handler(({ context: { db, user, clock }, input
     throw new ORPCError('FORBIDDEN', { message: 'This writing belongs to another account.' });
 
   return db.transaction().execute(async (trx) => {
-    const head = await lockHead(trx, userId);
-    if (seen && seen.tag !== head?.tag && !(await isInLog(trx, userId, seen))) return { reset: true };
-    const pushed = await push(trx, userId, head, mutations, clock.now());
+    const account = await lockHead(trx, userId);
+    if (seen && seen.tag !== account.head?.tag && !(await isInLog(trx, userId, seen))) return { reset: true };
+    const pushed = await push(trx, account, mutations, clock.now());
     return { reset: false, ...pushed, ...(await pull(trx, userId, cursor, pushed.head)) };
   });
 });
