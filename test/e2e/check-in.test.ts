@@ -100,13 +100,23 @@ for (const [timezoneId, time] of [
 }
 
 test('a check-in begun before midnight is saved for the day that it was begun', async ({ server, open }) => {
-  const page = await openAt(open, await server.signUp(), '2026-02-03T23:58Z', '/check-in');
-  await choose(page, 'Very heavy');
+  const page = await openAt(open, await server.signUp(), '2026-02-01T12:00Z', '/check-in');
+  await choose(page, 'Light');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.clock.setFixedTime('2026-02-03T23:58Z');
+  await page.getByRole('link', { name: 'Check in' }).click();
   await page.getByRole('textbox', { name: 'Your note' }).fill('I want to end my life.');
+  await expect(page.getByRole('radio', { checked: true }), 'a tap on an earlier day is let go').toHaveCount(
+    0,
+  );
+  await save(page);
+  await expect(page.getByText('116 123').first(), 'the helplines need no mood').toBeVisible();
+  await choose(page, 'Very heavy');
   await page.clock.setFixedTime('2026-02-04T00:05Z');
   await page.getByRole('checkbox', { name: 'Sad' }).click();
   await expect(page.getByText(/You began this on Tuesday,? 3 February/)).toBeVisible();
   await save(page);
+  await expect(page.getByRole('heading', { name: "It's saved." })).toBeVisible();
   await expect(page.getByText('116 123').first()).toBeVisible();
   await page.getByRole('button', { name: "That's all for now" }).click();
   await expect(page.getByRole('link', { name: 'Check in' })).toBeVisible();

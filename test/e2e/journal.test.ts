@@ -111,7 +111,7 @@ test('two tabs add different lines to one entry, and both survive', async ({ ser
   await expect.poll(() => wordsOnServer(user, 'journalEntry')).toEqual(['Monday, rain', 'Monday, sun']);
 });
 
-test('with storage full nothing says Saved, and leaving asks first', async ({ server, open }) => {
+test('with storage full nothing says Saved, and leaving or closing asks first', async ({ server, open }) => {
   const page = await open(await server.signUp(), '/journal/entry');
   await body(page).waitFor();
   await page.evaluate(() => {
@@ -126,10 +126,15 @@ test('with storage full nothing says Saved, and leaving asks first', async ({ se
   await press(page, 'Back');
   await press(page, 'Stay');
   await expect(saved(page)).toBeHidden();
+  const asked = page.waitForEvent('dialog');
+  await page.close({ runBeforeUnload: true });
+  await (await asked).dismiss();
 
   await page.evaluate(() => window.makeRoom());
   await press(page, 'Try saving again');
   await expect(saved(page)).toBeVisible();
+  const closesFreely = () => dispatchEvent(new Event('beforeunload', { cancelable: true }));
+  expect(await page.evaluate(closesFreely)).toBe(true);
   await page.getByRole('textbox', { name: 'Title' }).fill('x'.repeat(121));
   await expect(page.getByRole('alert')).toContainText('120 characters');
   await press(page, 'Done');

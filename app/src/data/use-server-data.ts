@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import useSWR, { type KeyedMutator } from 'swr';
+import useSWR, { useSWRConfig, type KeyedMutator } from 'swr';
 import { messageOf, refusalOf, type Api } from './api';
 import { useApi, useOnline } from './app-services';
 import { useUserData } from './user-data';
@@ -24,7 +24,14 @@ export function useServerData<T>(key: string | null, load: (api: Api) => Promise
   const online = useOnline();
   const { database } = useUserData();
   const [lastSeen, setLastSeen] = useState<{ key: string; value: T | undefined }>();
-  const { data, error, mutate } = useSWR(key, () => load(api), {
+  const { cache } = useSWRConfig();
+  // SWR keeps old data beside an error. If a lost connection replaced the refusal, that data would show again.
+  const fetcher = (path: string): Promise<T> =>
+    load(api).catch((failure: unknown) => {
+      const earlier: unknown = cache.get(path)?.error;
+      throw isGone(earlier) ? earlier : failure;
+    });
+  const { data, error, mutate } = useSWR(key, fetcher, {
     shouldRetryOnError: (failure) => !isGone(failure),
   });
   const gone = isGone(error);

@@ -21,10 +21,13 @@ interface Props {
 
 /** Says whether writing is saved. While it could not be, it offers to try again and asks before the screen is left. */
 export function SaveStatus({ draft: { status, settle } }: Props): ReactNode {
-  const { noun, toast } = useDevice();
+  const { noun, toast, askBeforeClosing } = useDevice();
   const online = useOnline();
   const [paused, setPaused] = useState(false);
+  const unsaved = status === 'saving' || status === 'failed';
   useLeaveGuard(status === 'failed');
+  // A save outlives its screen, but not its tab.
+  useEffect(() => (unsaved ? askBeforeClosing?.() : undefined), [unsaved, askBeforeClosing]);
 
   useEffect(() => {
     // The notice may be scrolled out of sight.

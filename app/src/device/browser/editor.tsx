@@ -17,4 +17,10 @@ function RichTextEditor(props: RichTextEditorProps): ReactNode {
   return code ? <code.TiptapEditor {...props} /> : <Loading />;
 }
 
-export const editorAbilities: EditorAbilities = { RichTextEditor, fetchEditor };
+function askBeforeClosing(): () => void {
+  const ask = (event: Event): void => event.preventDefault();
+  addEventListener('beforeunload', ask);
+  return () => removeEventListener('beforeunload', ask);
+}
+
+export const editorAbilities: EditorAbilities = { RichTextEditor, fetchEditor, askBeforeClosing };

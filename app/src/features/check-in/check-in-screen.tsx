@@ -1,6 +1,9 @@
+import { showsCard } from '@grief/shared/crisis/risk';
+import { screenText } from '@grief/shared/crisis/rules';
 import { EMOTIONS } from '@grief/shared/prompts';
 import { CheckIn } from '@grief/shared/records/writing';
 import { useState, type ReactNode } from 'react';
+import { CrisisCard } from '../../data/crisis-card';
 import { dayName } from '../../data/day-name';
 import { useToday } from '../../data/locale';
 import { MOOD_OPTIONS } from '../../data/mood';
@@ -27,6 +30,8 @@ export function CheckInScreen(): ReactNode {
   const { date, mood, emotions, note, promptId } = form.answers;
   const prompt = promptById(promptId) ?? promptFor(date, CHECK_IN_PROMPTS);
   const named = [...new Set([...EMOTIONS, ...emotions])];
+  // The helplines do not wait for a form that will save.
+  const risk = save.error ? screenText(note) : 'none';
   return (
     <Screen eyebrow={dayName(date)} title={date === today ? 'How is today, so far?' : 'How was that day?'}>
       <Notice
@@ -62,6 +67,7 @@ export function CheckInScreen(): ReactNode {
           error={CheckIn.shape.note.safeParse(note).error?.issues[0]?.message}
         />
       </PromptCard>
+      {showsCard(risk) && <CrisisCard risk={risk} />}
       <Notice tone="danger" text={save.error} />
       <Button kind="main" label="Save check-in" busy={save.busy} onPress={save.run} />
     </Screen>

@@ -3,10 +3,11 @@ import { screenText } from '@grief/shared/crisis/rules';
 import type { CheckIn, Mood } from '@grief/shared/records/writing';
 import { useNavigation } from '@react-navigation/native';
 import Wind from 'lucide-react-native/icons/wind';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { CrisisCard } from '../../data/crisis-card';
 import { PromptCard } from '../../data/prompt-card';
 import { SyncNotice } from '../../data/records/sync-notice';
+import { useDevice } from '../../device/context';
 import type { ScreenProps } from '../../routes';
 import { Button } from '../../ui/button';
 import { Stack } from '../../ui/layout';
@@ -23,6 +24,8 @@ const REPLIES: Record<Mood, string> = {
 
 export function CheckedIn({ checkIn }: { checkIn: CheckIn }): ReactNode {
   const navigation = useNavigation<ScreenProps<'CheckIn'>['navigation']>();
+  const { onScreenChange } = useDevice();
+  useEffect(() => onScreenChange?.(), [onScreenChange]);
   const risk = screenText(checkIn.note);
   const prompt = suggestionFor(checkIn);
   return (

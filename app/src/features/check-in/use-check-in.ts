@@ -1,7 +1,9 @@
 import { CheckIn, checkInId, type Mood } from '@grief/shared/records/writing';
+import { useState } from 'react';
 import { checked, PlainError } from '../../data/api';
 import { CHECK_IN_PROMPTS, promptFor } from '../../data/prompts';
 import { useRecords } from '../../data/records/hooks';
+import type { Saved } from '../../data/records/shelf';
 import { useKept } from '../../data/use-kept';
 import { useProfile, useUserData } from '../../data/user-data';
 
@@ -16,23 +18,32 @@ interface CheckInForm {
 
 /**
  * Until it is touched the form follows the calendar and other devices. From then on it is kept, with the day
- * that it was begun on, until it is saved.
+ * that it was begun on, until it is saved. One left over from an earlier day comes back only for its note.
  */
 export function useCheckIn(today: string): CheckInForm | undefined {
   const { id: userId } = useProfile();
   const { records } = useUserData();
   const checkIns = useRecords('checkIn');
   const [kept, keep, loaded] = useKept<Answers>('check-in');
+  const [earliest, setEarliest] = useState(today);
   if (!checkIns || !loaded) return undefined;
 
-  const saved = checkIns.find(({ data }) => data.date === today);
+  const savedOn = (day: string): Saved<'checkIn'> | undefined =>
+    checkIns.find(({ data }) => data.date === day);
+  const hasNewNote = ({ date, note }: Answers): boolean =>
+    !(savedOn(date)?.data.note ?? '').includes(note.trim());
+  const begun = kept && (kept.date >= earliest || hasNewNote(kept)) ? kept : undefined;
+  const saved = savedOn(today);
   const promptId = promptFor(today, CHECK_IN_PROMPTS).id;
   const blank = { date: today, mood: null, emotions: [], note: '', promptId };
-  const answers = kept ?? { ...blank, ...saved?.data, revs: saved?.revs ?? [] };
+  const answers = begun ?? { ...blank, ...saved?.data, revs: saved?.revs ?? [] };
 
   return {
     answers,
-    change: (fields) => keep({ ...answers, ...fields }),
+    change(fields) {
+      if (answers.date < earliest) setEarliest(answers.date);
+      keep({ ...answers, ...fields });
+    },
     async save() {
       if (!answers.mood) throw new PlainError('Please choose how heavy or light the day feels, at the top.');
       const checkIn = checked(CheckIn, answers);
