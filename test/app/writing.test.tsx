@@ -1,8 +1,14 @@
 import { addDays, localDay } from '@grief/shared/dates';
 import { RichText, toPlainText } from '@grief/shared/rich-text';
 import { MARKS, NODES } from '@grief/shared/rich-text-parts';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ORPCError } from '@orpc/client';
+import { act, fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
+import { AppServicesContext } from '../../app/src/data/app-services';
+import { useServerData } from '../../app/src/data/use-server-data';
+import { UserDataProvider } from '../../app/src/data/user-data';
+import { DeviceContext } from '../../app/src/device/context';
 import { editorAbilities } from '../../app/src/device/phone/editor';
+import { memoryDatabase } from '../stand-ins/memory-database';
 import { closeWebViews, webViews } from '../stand-ins/web-view';
 import { addPerson, saveRecords } from '../support/clients';
 import {
@@ -59,6 +65,32 @@ test('a letter is written and printed', async () => {
   await press('Thank you for…');
   await press('Print or save as PDF');
   expect(device.print).toHaveBeenCalledWith(expect.stringContaining('<p>Dear Tom,</p>'));
+});
+
+test('what the server has refused stays erased when the connection then drops', async () => {
+  const database = memoryDatabase();
+  const device = {
+    openDatabase: () => database,
+    network: { isOnline: () => true, subscribe: () => () => {} },
+  };
+  const wrapper = ({ children }) => (
+    <DeviceContext value={device}>
+      <AppServicesContext value={{ session: {} }}>
+        <UserDataProvider profile={{ id: 'margaret' }}>{children}</UserDataProvider>
+      </AppServicesContext>
+    </DeviceContext>
+  );
+  const load = jest.fn().mockResolvedValue(['Order flowers']);
+  const { result } = renderHook(() => useServerData('tasks', load), { wrapper });
+  const onDevice = () => database.read((reader) => reader.all('cache'));
+  await waitFor(async () => expect(await onDevice()).toEqual([['Order flowers']]));
+
+  for (const failure of [new ORPCError('NOT_FOUND'), new TypeError('Network request failed')]) {
+    load.mockRejectedValue(failure);
+    await act(() => result.current.mutate());
+    expect(result.current).toMatchObject({ gone: true, data: undefined });
+    expect(await onDevice()).toEqual([]);
+  }
 });
 
 describe("the phone's own editor, with tentap's page in Chromium", () => {

@@ -3,10 +3,10 @@ import { addDays } from '@grief/shared/dates';
 import { EMOTIONS, Prompts } from '@grief/shared/prompts';
 import { excerptOf, fromPlainText, RichText } from '@grief/shared/rich-text';
 import { describe, expect, test } from 'vitest';
+import { search } from '../../app/src/data/journal-search';
 import { CHECK_IN_PROMPTS, promptFor } from '../../app/src/data/prompts';
 import { suggestionFor } from '../../app/src/features/check-in/suggestion';
 import { findPatterns, moodInWords } from '../../app/src/features/journal/patterns';
-import { search } from '../../app/src/features/journal/search';
 import { readTags } from '../../app/src/features/journal/tags';
 import { entry } from '../support/writing';
 

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList, View, type CellRendererProps } from 'react-native';
 import { Stack } from './layout';
 import { Frame, Title, usePageMargins } from './screen';
 
@@ -10,6 +10,18 @@ interface Props<Item> {
   row: (item: Item) => ReactElement;
   /** What goes between the title and the list. */
   children: ReactNode;
+}
+
+/** A browser measures a covered screen's rows as nothing. A list that believed it would lose the reader's place. */
+function Cell({ children, onLayout }: CellRendererProps<unknown>): ReactNode {
+  return (
+    <View
+      style={{ paddingTop: 12 }}
+      onLayout={(event) => event.nativeEvent.layout.height > 0 && onLayout?.(event)}
+    >
+      {children}
+    </View>
+  );
 }
 
 /** A `Screen` that ends in a list of any length. Only the rows near the window are drawn. */
@@ -23,7 +35,8 @@ export function ListScreen<Item extends { id: string }>({
     <Frame>
       <FlatList
         data={items}
-        renderItem={({ item }) => <View style={{ paddingTop: 12 }}>{row(item)}</View>}
+        renderItem={({ item }) => row(item)}
+        CellRendererComponent={Cell}
         initialNumToRender={6}
         windowSize={7}
         // On Android, clipping takes the focus from a field in the header.

@@ -22,14 +22,18 @@ export interface Shelf {
   changes: Map<string, Change>;
 }
 
+/** Years of prose are read a sixteenth at a time, by the first digit of the id, so that taps are heard between. */
+async function readCopies(reader: Reader, kind: Kind): Promise<Row[]> {
+  const starts = KINDS[kind].prose ? [...'0123456789abcdef'] : [''];
+  const parts = await Promise.all(starts.map((start) => reader.all<Row>('copies', keyOf(kind, start))));
+  return parts.flat();
+}
+
 /** With `ids`, only those of the server's copies are read. */
 export async function readShelf(reader: Reader, kind: Kind, ids?: string[]): Promise<Shelf> {
-  const prefix = keyOf(kind, '');
   const [copies, changes] = await Promise.all([
-    ids
-      ? Promise.all(ids.map((id) => reader.get<Row>('copies', keyOf(kind, id))))
-      : reader.all<Row>('copies', prefix),
-    reader.all<Change>('changes', prefix),
+    ids ? Promise.all(ids.map((id) => reader.get<Row>('copies', keyOf(kind, id)))) : readCopies(reader, kind),
+    reader.all<Change>('changes', keyOf(kind, '')),
   ]);
   return {
     copies: new Map(copies.filter((row) => row !== undefined).map((row) => [keyOf(kind, row.id), row])),

@@ -2,6 +2,7 @@ import { MOODS } from '@grief/shared/records/writing';
 import type { ReactNode } from 'react';
 import { useToday } from '../../data/locale';
 import { useRecords } from '../../data/records/hooks';
+import { useJournalAhead } from '../../data/use-journal-ahead';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Inline, Stack } from '../../ui/layout';
@@ -10,6 +11,7 @@ import { Text } from '../../ui/text';
 export function CheckInCard(): ReactNode {
   const today = useToday();
   const checkIns = useRecords('checkIn');
+  useJournalAhead(checkIns !== undefined);
   if (!checkIns) return null;
   const saved = checkIns.find(({ data }) => data.date === today)?.data;
   const eyebrow = (

@@ -1,6 +1,7 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { search } from '../../data/journal-search';
 import { useRecords } from '../../data/records/hooks';
 import type { Saved } from '../../data/records/shelf';
 import { SyncNotice } from '../../data/records/sync-notice';
@@ -18,7 +19,6 @@ import { Tabs } from '../../ui/tabs';
 import { CheckInRow, NoCheckIns } from './check-in-row';
 import { EntryRow } from './entry-row';
 import { PatternsTab } from './patterns-tab';
-import { search } from './search';
 import { useEntries } from './use-entries';
 
 const TABS = optionsOf({ entries: 'Entries', 'check-ins': 'Check-ins', patterns: 'Patterns' });

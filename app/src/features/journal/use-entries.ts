@@ -1,8 +1,8 @@
 import { useEffect, useMemo, useState } from 'react';
+import { prepareSearch } from '../../data/journal-search';
 import type { Saved } from '../../data/records/shelf';
 import { useRecordsInView } from '../../data/records/use-records-in-view';
 import { useUserData } from '../../data/user-data';
-import { prepareSearch } from './search';
 
 type Entry = Saved<'journalEntry'>;
 

@@ -1,6 +1,6 @@
 import type { JournalEntry } from '@grief/shared/records/writing';
 import { toPlainText } from '@grief/shared/rich-text';
-import { promptById } from '../../data/prompts';
+import { promptById } from './prompts';
 
 /**
  * Accents, Hebrew points, Arabic vowel signs and the emoji selector, which people leave out when they search.
