@@ -8,6 +8,7 @@ import { createAi } from './core/ai/ai';
 import { answerError } from './core/answer-error';
 import { checkAppContent } from './core/app-content';
 import type { BaseServices } from './core/base-services';
+import { closePromptly } from './core/closing';
 import { createEvents } from './core/events';
 import { createJobs } from './core/jobs';
 import { describeError } from './core/logging';
@@ -17,9 +18,6 @@ import { connect, unreachable } from './db/connect';
 import { migrate } from './db/migrate';
 import { plugins } from './features';
 import type { Ports } from './ports';
-
-/** How long requests have to finish once the server is stopping. */
-const CLOSING_MS = 5000;
 
 export interface Server {
   http: FastifyInstance;
@@ -59,6 +57,7 @@ export async function createServer(config: Config, ports: Ports, log: Logger): P
     trustProxy: config.TRUST_PROXY,
   });
   http.setErrorHandler(answerError);
+  closePromptly(http);
   await http.register(helmet, {
     // The web app and the memorials each replace this with a policy of their own.
     contentSecurityPolicy: {
@@ -75,14 +74,11 @@ export async function createServer(config: Config, ports: Ports, log: Logger): P
     maxAge: 7200,
   });
   for (const plugin of [serveApi, ...plugins]) await http.register(async (scope) => plugin(scope, services));
-  await jobs.start();
+  jobs.start();
 
   async function close(): Promise<void> {
-    // A browser may open a connection and never use it, which would otherwise be waited for.
-    const cutOff = setTimeout(() => http.server.closeAllConnections(), CLOSING_MS);
     // Open streams would keep the listener from closing, so they are ended alongside it.
     await Promise.all([http.close(), services.events.close(), services.ai.close()]);
-    clearTimeout(cutOff);
     await jobs.stop();
     await db.destroy();
   }

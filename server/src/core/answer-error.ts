@@ -4,10 +4,13 @@ import { describeError } from './logging';
 
 const STATUSES: Record<string, number> = COMMON_ERROR_STATUSES;
 
+export function tooLarge(): ORPCError<string, unknown> {
+  return new ORPCError('PAYLOAD_TOO_LARGE', { message: 'That is too large to send.' });
+}
+
 function toRefusal(error: FastifyError, request: FastifyRequest): ORPCError<string, unknown> {
   if (error instanceof ORPCError) return error;
-  if (error.statusCode === 413)
-    return new ORPCError('PAYLOAD_TOO_LARGE', { message: 'That is too large to send.' });
+  if (error.statusCode === 413) return tooLarge();
   const clientsFault = request.raw.readableAborted || (error.statusCode ?? 500) < 500;
   return new ORPCError(clientsFault ? 'BAD_REQUEST' : 'INTERNAL_SERVER_ERROR');
 }

@@ -1,16 +1,27 @@
-import { Logger as WorkerLogger, run, type Runner, type TaskList } from 'graphile-worker';
+import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { Logger as WorkerLogger, run, type RunnerOptions, type TaskList } from 'graphile-worker';
 import { sql } from 'kysely';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import type { Db } from '../db/connect';
 import { describeError } from './logging';
 
+const RESTART_MS = 1000;
+const WORKER: RunnerOptions = {
+  concurrency: 2,
+  noHandleSignals: true,
+  logger: new WorkerLogger(() => () => undefined),
+  // Unbatched, nothing awaits the recording of a job's end, and a connection cut just then would end the process.
+  preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+};
+
 /** Work that outlives a request and a process. A job that throws is tried again later, so it must be repeatable. */
 export interface Jobs {
   handle<Payload>(name: string, work: (payload: Payload) => Promise<unknown>): void;
   /** Runs once an hour, on one of the server processes. */
   hourly(name: string, work: () => Promise<unknown>): void;
-  start(): Promise<void>;
+  start(): void;
   stop(): Promise<void>;
 }
 
@@ -22,7 +33,8 @@ export async function queueJob(db: Db, name: string, payload: object): Promise<v
 export function createJobs(pgPool: Pool, log: Logger): Jobs {
   const taskList: TaskList = {};
   const schedule: string[] = [];
-  let runner: Runner | undefined;
+  const stopping = new AbortController();
+  let working: Promise<void> | undefined;
 
   const handle: Jobs['handle'] = (name, work) => {
     taskList[name] = async (payload) => {
@@ -34,23 +46,29 @@ export function createJobs(pgPool: Pool, log: Logger): Jobs {
     };
   };
 
+  /** The worker shuts itself down if it cannot record how a job ended, as when the database restarts. */
+  async function keepWorking(): Promise<void> {
+    const stopped = once(stopping.signal, 'abort');
+    while (!stopping.signal.aborted) {
+      await run({ ...WORKER, pgPool, taskList, crontab: schedule.join('\n') })
+        .then((runner) => Promise.race([runner.promise, stopped.then(() => runner.stop())]))
+        .catch((error: unknown) => log.warn(describeError(error), 'jobs were interrupted'));
+      await Promise.race([stopped, sleep(RESTART_MS, null, { ref: false })]);
+    }
+  }
+
   return {
     handle,
     hourly(name, work) {
       handle(name, work);
       schedule.push(`0 * * * * ${name} ?max=1`);
     },
-    async start() {
-      const logger = new WorkerLogger(() => () => undefined);
-      runner = await run({
-        pgPool,
-        taskList,
-        crontab: schedule.join('\n'),
-        logger,
-        concurrency: 2,
-        noHandleSignals: true,
-      });
+    start() {
+      working = keepWorking();
     },
-    stop: async () => runner?.stop(),
+    async stop() {
+      stopping.abort();
+      await working;
+    },
   };
 }
