@@ -1,3 +1,4 @@
+import { isIPv6 } from 'node:net';
 import { ORPCError } from '@orpc/server';
 import type { Pool } from 'pg';
 import { RateLimiterPostgres } from 'rate-limiter-flexible';
@@ -17,6 +18,17 @@ export interface RateLimits {
   refund(limit: Limit, who: string): Promise<void>;
 }
 
+/** One connection is given a whole IPv6 /64, and may use any address in it. An IPv4 one can come as ::ffff:1.2.3.4. */
+function countedAs(who: string): string {
+  if (!isIPv6(who) || who.includes('.')) return who;
+  const [head = [], tail = []] = who.split('::').map((groups) => groups.split(':').filter(Boolean));
+  const groups = [...head, ...Array<string>(8 - head.length - tail.length).fill('0'), ...tail];
+  return groups
+    .slice(0, 4)
+    .map((group) => parseInt(group, 16))
+    .join();
+}
+
 export function createRateLimits(pool: Pool, config: Config): RateLimits {
   const counters = new RateLimiterPostgres({
     storeClient: pool,
@@ -26,10 +38,11 @@ export function createRateLimits(pool: Pool, config: Config): RateLimits {
     points: 1,
     duration: 1,
   });
+  // Hashed, so that the table holds no email or network address.
+  const keyOf = (name: string, who: string): string => keyedHash(config, name, countedAs(who));
   return {
     async spend({ name, tries, minutes }, who) {
-      // Hashed, so that the table holds no email or network address.
-      const count = await counters.penalty(keyedHash(config, name, who), 1, { customDuration: minutes * 60 });
+      const count = await counters.penalty(keyOf(name, who), 1, { customDuration: minutes * 60 });
       if (count.consumedPoints <= tries) return;
       const wait = Math.max(2, Math.ceil(count.msBeforeNext / 60_000));
       throw new ORPCError('TOO_MANY_REQUESTS', {
@@ -37,7 +50,7 @@ export function createRateLimits(pool: Pool, config: Config): RateLimits {
       });
     },
     async refund({ name }, who) {
-      await counters.reward(keyedHash(config, name, who));
+      await counters.reward(keyOf(name, who));
     },
   };
 }
