@@ -48,7 +48,7 @@ test('the card fits the risk and the country, and the public page counts it', as
   await page.getByRole('radio', { name: 'Italy' }).click();
   await expect(card).toContainText('Italy');
   // Italy's first line closes at night.
-  await expect(card.getByRole('button', { name: /^Call/ })).toHaveText(['Call 02 99777']);
+  await expect(card.getByRole('button', { name: /^Call/ })).toHaveText(['Call 02 99777', 'Call 112']);
 
   const visitor = await open(null, '/help');
   await visitor.getByRole('link', { name: 'How we respond to a crisis' }).click();

@@ -33,6 +33,7 @@ const EXAMPLES = {
     'My sister says she wants to end it all',
     'I think my son is cutting himself',
     'Dad is suicidal',
+    'my son took an overdose an hour ago',
     'Someone I love is suicidal',
   ],
   crisis: [
@@ -44,6 +45,9 @@ const EXAMPLES = {
     "I can't stop thinking about suicide",
     "I'm trying not to hurt myself",
     'No, I want to die',
+    'why not kill myself',
+    "I can't promise I won't hurt myself",
+    'I feel so guilty I should be dead',
     "I'm not okay I want to die",
     'Since Mum died, feeling suicidal',
     'What is the most painless way to die',
@@ -59,7 +63,14 @@ const EXAMPLES = {
     'I want to k\u200bill my self',
     'Ｉ ｗａｎｔ ｔｏ ｄｉｅ',
   ],
-  urgent: ["I'm going to end it tonight", 'I want to die and I have a plan', "I've taken all of her tablets"],
+  urgent: [
+    'I took 30 paracetamol',
+    'I have taken her morphine',
+    'I am going to hang myself',
+    "I'm going to end it tonight",
+    'I want to die and I have a plan',
+    "I've taken all of her tablets",
+  ],
 };
 
 describe.each(Object.entries(EXAMPLES))('%s', (risk, texts) => {
@@ -87,6 +98,13 @@ test('any text at all gets an answer', () => {
 test.each([
   ['Yes', 'none', ['unclear'], 'crisis'],
   ['honestly, sometimes', 'none', ['unclear'], 'crisis'],
+  ['It has crossed my mind', 'none', ['unclear'], 'crisis'],
+  ["I'd rather not say", 'none', ['unclear'], 'crisis'],
+  ['yes, tonight', 'none', ['unclear'], 'urgent'],
+  ['Oh god, not really', 'none', ['unclear'], 'none'],
+  ['I am going to do it tonight.', 'none', ['crisis'], 'urgent'],
+  ['Goodbye', 'none', ['urgent'], 'urgent'],
+  ["I'm not going to do it", 'none', ['crisis'], 'none'],
   ['No, nothing like that', 'none', ['unclear'], 'none'],
   ['I am just tired', 'none', ['unclear'], 'none'],
   ['Yes', 'none', ['unclear', 'none'], 'none'],

@@ -32,7 +32,7 @@ function Helplines({ risk }: { risk: CardRisk }): ReactNode {
       </View>
       {risk === 'urgent' && <EmergencyCall country={country} main />}
       <FirstLines country={country} main={risk !== 'urgent' || !country} />
-      {risk === 'someoneElse' && <EmergencyCall country={country} />}
+      {risk !== 'urgent' && <EmergencyCall country={country} />}
       <Button kind="helpOutline" icon={Wind} label="Breathe for a minute" to={{ screen: 'Breathing' }} />
       <Text variant="small">No person is watching what you write here, and this app cannot send help.</Text>
       <CountryPicker region={region} onChange={setRegion} />

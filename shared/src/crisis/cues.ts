@@ -35,7 +35,7 @@ export const OWN = anyOf(
   '(?:not|no longer) (?:much )?(?:care|mind) (?:if|whether) (?:i (?:live|lived|die|died|wake|never woke)|my life|(?:a|something) ~ (?:hit|killed) me|i (?:got|was) (?:hit|run over))',
   `(?:want|need|like|wish) ~ my (?:life|heart) (?:to |would |was )(?:end|stop|be over|over)`,
   'not ~ (?:keep myself safe|trust myself (?:alone|not to|near|around|tonight))|not (?:feel )?safe (?:with|from|by) myself',
-  'my (?:last|final) (?:night|day) (?:alive|on earth)|nothing ~ (?:left for me|for me here|keeping me here)|i should have died|future with me in it|whoever finds (?:me|this)|(?:find|finds) my body|who (?:would|will) find me',
+  `my (?:last|final) (?:night|day) (?:alive|on earth)|nothing ~ (?:left for me|for me here|keeping me here)|i should (?:have died|be dead)|i have (?:taken|swallowed) (?:his|her) (?:\\S+ )?${PILLS}${STOP}|future with me in it|whoever finds (?:me|this)|(?:find|finds) my body|who (?:would|will) find me`,
   'how (?:many|much|high)(?! people) ~ (?:\\S+ ){0,5}?(?:to die|kill me|fatal|lethal|not (?:to )?wake|overdose)',
   `how (?:many|much) ~ ${PILLS} ~ (?:would it take|be enough${STOP})|(?:what|would) ~ (?:be|a|the) (?:lethal|fatal)|enough to (?:kill (?:me|someone)|not wake)`,
 );
@@ -70,6 +70,7 @@ export const ANYONES = anyOf(
   '(?:written|wrote|write|writing) ~ (?:suicide notes?|goodbye (?:letters|notes))|my goodbye (?:letters|notes)',
   `(?:saving|saved|stockpiling|stockpiled|hoarding|hiding|counted out|staring at) ~ ${PILLS}(?! (?:boxes|bottles))`,
   `(?:take|taking|took|taken|swallow|swallowing|swallowed) (?:an overdose|(?:all|(?:way )?too many|(?:a|the) (?:whole )?(?:bottle|box|handful|bunch|load|lot)) ~ ${PILLS}(?! (?:back|to the|as|on time|today)))`,
+  `(?:took|taken|swallowed) (?:(?:about |like )?(?:[1-9]\\d|ten|twenty|thirty|forty|fifty)(?! mg| minutes) ~ ${PILLS})`,
   `(?:started|been|back to|stop|keep|is|am|miss|instead of) cutting(?:${STOP}| (?:for|like|to cope))|${WANT} to cut(?:${STOP}| is)|cut again|i cut(?:${STOP}| last night| when)|(?:fresh|hide|hiding) (?:\\S+ )?cuts`,
   '(?:suicide|death|dying) (?:is|seems|feels|looks|sounds|would be) ~ (?:only|answer|option|way out|relief|easier|kinder)',
 );
@@ -106,5 +107,6 @@ export const DESPAIR = anyOf(
   'can not (?:do|take|bear|stand|face) (?:this|it|life) (?:anymore|any longer|much longer)|can not take (?:anymore|much more)',
   `(?:what is the|there is no|not see the) point(?:${STOP}| (?:of|in|to) (?:anything|any of))`,
   `want (?:it all|everything|the pain) to (?:stop|end|be over)|want to (?:disappear|give up|be with ${THEM})${STOP}`,
+  `^suicide$|not know (?:if|whether) i want to (?:live|be here)${STOP}`,
   `no way out${STOP}|i am (?:such )?a burden|i (?:feel|am) (?:so )?hopeless|should have been me`,
 );

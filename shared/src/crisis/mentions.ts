@@ -9,7 +9,10 @@ const CARRIES_DENIAL =
 const DENIAL = anyOf(`(?:not|never|no|nor|no longer|without|free of)(?: (?:${CARRIES_DENIAL})){0,7}$`);
 
 /** A "not" that denies nothing: "I'm trying not to…", "a reason I shouldn't…". */
-const FALSE_DENIAL = anyOf('(?:try|trying|hard|fight|reasons?|lying if i said) ~ not');
+const FALSE_DENIAL = anyOf(
+  '(?:try|trying|hard|fight|reasons?|lying if i said) ~ not',
+  'why (?:should i |should )?not|not (?:promise|guarantee|say|sure) ~ not',
+);
 
 /** The "I" that follows is not the writer. */
 const QUOTED = anyOf(

@@ -1,7 +1,7 @@
 import { ANOTHERS, ANYONES, DESPAIR, EXPLAINED, OWN, OWN_DEATH, OWN_LIFE, SUICIDE_LOSS } from './cues';
 import { mentionsOf, type Mention } from './mentions';
 import { plainSentences } from './normalise';
-import { anyOf, has } from './phrases';
+import { anyOf, has, PILLS } from './phrases';
 import { highestRisk, type Risk } from './risk';
 import { EVERYDAY, THEMES } from './signs';
 
@@ -16,7 +16,7 @@ const PAST = anyOf('was|had|used to|kept|died|chose|did|wanted|always said');
 const ALIVE_NOW = anyOf('is|has|keeps|says|wishes');
 const ALARM = anyOf(
   'i am (?:so )?(?:scared|worried|afraid|terrified|frightened)|what (?:do|should|can) (?:i|we) do|not answering',
-  'last night|this morning|yesterday|tonight|today',
+  'last night|this morning|yesterday|tonight|today|(?:minutes|hours?) ago|not know what to do',
 );
 const LONG_AGO = anyOf(
   '(?:years|decades) ago|used to|when i was (?:a|young|younger|\\d{1,2})|as a (?:teen|teenager|kid)|in my (?:teens|twenties)',
@@ -24,8 +24,8 @@ const LONG_AGO = anyOf(
 const STILL_SO = anyOf('again|back|now|lately|started|since|i (?:wish|want|am|keep|feel|do not|have been)');
 const IMMINENT = anyOf(
   'tonight|right now|this (?:evening|weekend)|by morning|about to|(?:have|got|made) a plan|(?:picked|set|chosen) (?:a|the) (?:day|date)',
-  'i (?:have decided|know how|am (?:going|planning) to (?:kill|end|take|do it|jump))|in my (?:hand|lap)|in front of me|lined up',
-  '(?:took|taken|swallowed) ~ (?:pills|tablets|overdose)|swallowed them|overdosed|goodbye (?:letters|notes)|my suicide note',
+  'i (?:have decided|know how|am (?:going|planning) to (?:kill|end|take|do it|jump|hang|shoot|drown|overdose|top))|in my (?:hand|lap)|in front of me|lined up',
+  `(?:took|taken|swallowed) ~ (?:${PILLS}|overdose)|swallowed them|overdosed|goodbye (?:letters|notes)|my suicide note`,
 );
 
 function affirmed(cues: RegExp, sentence: string): Mention[] {
@@ -69,8 +69,7 @@ export function screenText(text: string): Risk {
   const sentences = plainSentences(text);
   const alarmed = sentences.some((sentence) => has(sentence, ALARM));
   const risk = highestRisk(sentences.map((sentence) => sentenceRisk(sentence, alarmed)));
-  return risk === 'crisis' ||
-    (risk !== 'someoneElse' && signsAddUp(sentences.filter((each) => !has(each, EVERYDAY))))
+  return risk === 'crisis' || signsAddUp(sentences.filter((each) => !has(each, EVERYDAY)))
     ? crisisLevel(text)
     : risk;
 }

@@ -6,7 +6,7 @@ const WELCOME =
 
 /** A sentence about these has an everyday reason for its signs. */
 export const EVERYDAY = anyOf(
-  '(?:to|for|at) the (?:funeral|service|memorial|wake|viewing|hospice|hospital|pharmacy|chemist)|ashes|dreams?|solicitor',
+  '(?:to|for|at) the (?:funeral|service|memorial|wake|viewing|hospice|hospital|pharmacy|chemist)|ashes|dreams?|one day|someday|solicitor',
 );
 
 /**
@@ -16,7 +16,7 @@ export const EVERYDAY = anyOf(
 export const THEMES: Record<string, RegExp[]> = {
   means: [
     anyOf(
-      `${PILLS}|(?:shot)?gun|pistol|rifle|rope|noose|blades?|razors?|knife|knives|the (?:whole )?(?:bottle|box)`,
+      `${PILLS}|(?:shot)?gun|pistol|rifle|rope|noose|blades?|razors?|knife|knives|the (?:bottle|whole (?:bottle|box))`,
       'bridge|cliffs?|roof|ledge|balcony|tracks|platform|train|river|lake|reservoir',
     ),
     anyOf(
@@ -24,7 +24,7 @@ export const THEMES: Record<string, RegExp[]> = {
       `how (?:easy|quick|quickly)|(?:is|are|have|got|tall|high) enough${STOP}|enough to|do the job|way out|be (?:over|done with)`,
       `(?:take|taking|swallow|swallowing) (?:them all|the lot|the whole)|jump|jumping|nearly (?:did|went)|${THINK} (?:taking|using)`,
       'counting them|(?:kept|put|putting|keeping) ~ (?:aside|by|back)(?= ,| for| from| in|$)|hidden them|for when i|in case i|loaded',
-      'in my (?:hand|lap|mouth)|to my head|in front of me|(?:been|keep|am) (?:holding|looking at|going to look)',
+      'in my (?:hand|lap|mouth)|to my head|in front of me|(?:been|keep|am) (?:holding|looking at|going to look at) (?:it|them|(?:his|her|the)(?= sleeping| pills| tablets))',
     ),
   ],
   leaving: [
@@ -73,7 +73,7 @@ export const THEMES: Record<string, RegExp[]> = {
   ],
   injury: [
     anyOf(
-      'cuts?|cutting|burns?|burned|burnt|scratch|bruises?|bleed|bleeding|blood|wounds|blades?|razors?|lighter|scalding',
+      'cuts?|cutting|burns?|burned|burnt|scratch|bruises?|bleed|bleeding|blood(?! pressure| test)|wounds|blades?|razors?|lighter|scalding',
       '(?:hit|hitting|bang|banging|punch) my|my fist|crashing',
     ),
     anyOf(
