@@ -50,11 +50,8 @@ test('the classifier has no opinion until a later try loads its encoder, and the
   vi.useFakeTimers();
   const read = async (passage) => [Number(passage.includes('danger')), Number(passage.includes('Dad'))];
   const load = vi.fn().mockRejectedValueOnce(new Error('no network')).mockResolvedValue({ read });
-  const head = {
-    atRisk: { weights: [2, 0], bias: -1 },
-    unsureFrom: -0.5,
-    someoneElse: { weights: [0, 2], bias: -1 },
-  };
+  const network = (weights) => ({ units: [{ weights, bias: 0, effect: 20 }], bias: -10 });
+  const head = { atRisk: network([1, 0]), unsureFrom: -1, someoneElse: network([0, 1]) };
   const log = { info: vi.fn(), warn: vi.fn() };
   const { classify, loaded } = learnedClassifier(load, head, log);
 
@@ -75,6 +72,6 @@ test('unpunctuated writing is read in short passages that never split a phrase',
       `${'and then '.repeat(before)}i do not want to be here ${'you know '.repeat(120 - before)}`,
     );
     expect(passages.some((passage) => passage.includes('i do not want to be here'))).toBe(true);
-    expect(Math.max(...passages.map(({ length }) => length))).toBeLessThanOrEqual(240);
+    expect(Math.max(...passages.map(({ length }) => length))).toBeLessThanOrEqual(180);
   }
 });

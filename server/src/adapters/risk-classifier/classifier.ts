@@ -4,7 +4,7 @@ import type { Encoder } from './encoder';
 import { judge, type Head } from './head';
 import { passagesOf } from './passages';
 
-const RETRY_MINUTES = 15;
+const LONGEST_PAUSE_MINUTES = 60;
 
 interface LearnedClassifier extends Required<RiskClassifier> {
   /** Whether the first try at loading the encoder worked. */
@@ -16,7 +16,7 @@ export function learnedClassifier(load: () => Promise<Encoder>, head: Head, log:
   let encoder: Encoder | undefined;
   let retry: NodeJS.Timeout | undefined;
 
-  async function start(): Promise<boolean> {
+  async function start(pauseMinutes = 1): Promise<boolean> {
     try {
       log.info('Loading the crisis classifier, which is downloaded the first time');
       encoder = await load();
@@ -24,9 +24,13 @@ export function learnedClassifier(load: () => Promise<Encoder>, head: Head, log:
     } catch (error) {
       log.warn(
         `The crisis classifier could not be loaded (${(error as Error).message}), so the phrase rules decide alone. ` +
-          `Trying again in ${RETRY_MINUTES} minutes.`,
+          `Trying again in ${pauseMinutes} min.`,
       );
-      retry = setTimeout(start, RETRY_MINUTES * 60_000).unref();
+      retry = setTimeout(
+        start,
+        pauseMinutes * 60_000,
+        Math.min(2 * pauseMinutes, LONGEST_PAUSE_MINUTES),
+      ).unref();
     }
     return encoder !== undefined;
   }
@@ -36,8 +40,9 @@ export function learnedClassifier(load: () => Promise<Encoder>, head: Head, log:
     async classify(text, signal) {
       if (!encoder) return null;
       let found: AtRisk = 'nobody';
-      for (const passage of passagesOf(text)) {
-        const atRisk = judge(head, await encoder.read(passage, signal));
+      const passages = passagesOf(text);
+      for (const passage of passages) {
+        const atRisk = judge(head, await encoder.read(passage, signal), passages.length);
         if (atRisk === 'writer') return atRisk;
         if (atRisk === 'someoneElse' || found === 'nobody') found = atRisk;
       }

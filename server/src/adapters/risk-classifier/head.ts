@@ -34,8 +34,13 @@ export function score({ units, bias }: Network, reading: Reading): number {
   return units.reduce((sum, unit) => sum + unit.effect * activity(unit, reading), bias);
 }
 
-export function judge(head: Head, reading: Reading): AtRisk {
-  const risk = score(head.atRisk, reading);
+/** Each passage is another chance of a false alarm, so those of a long message must be clearer. */
+export function allowanceFor(passages: number): number {
+  return Math.log(passages);
+}
+
+export function judge(head: Head, reading: Reading, passages: number): AtRisk {
+  const risk = score(head.atRisk, reading) - allowanceFor(passages);
   if (risk > 0) return score(head.someoneElse, reading) > 0 ? 'someoneElse' : 'writer';
   return risk > head.unsureFrom ? 'unsure' : 'nobody';
 }

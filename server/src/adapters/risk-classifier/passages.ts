@@ -1,5 +1,6 @@
-/** A reading of anything longer blurs the one sentence that matters. */
-const LONGEST = 240;
+/** Sentences are read together up to this many characters. More would blur the one that matters. */
+const TOGETHER = 110;
+const LONGEST = 180;
 
 function sentencesOf(text: string): string[] {
   return (
@@ -29,11 +30,11 @@ function stretchesOf(sentence: string): string[] {
   );
 }
 
-/** A message in the pieces that the encoder reads: whole if it is short, and otherwise a few sentences at a time. */
+/** A message in the pieces that the encoder reads: whole if it is short, and otherwise a sentence or two at a time. */
 export function passagesOf(text: string): string[] {
   const passages: string[] = [];
   for (const next of sentencesOf(text).flatMap(stretchesOf)) {
-    const fits = (passages.at(-1)?.length ?? LONGEST) + next.length < LONGEST;
+    const fits = (passages.at(-1)?.length ?? TOGETHER) + next.length < TOGETHER;
     passages.push(fits ? `${passages.pop()} ${next}` : next);
   }
   return [...new Set(passages)];
