@@ -114,7 +114,11 @@ test('a check-in begun before midnight is saved for the day that it was begun', 
   await choose(page, 'Very heavy');
   await page.clock.setFixedTime('2026-02-04T00:05Z');
   await page.getByRole('checkbox', { name: 'Sad' }).click();
-  await expect(page.getByText(/You began this on Tuesday,? 3 February/)).toBeVisible();
+  const began = page.getByText(/You began this on Tuesday,? 3 February/);
+  await expect(began).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('link', { name: 'Check in' }).click();
+  await expect(began, 'a note is not let go').toBeVisible();
   await save(page);
   await expect(page.getByRole('heading', { name: "It's saved." })).toBeVisible();
   await expect(page.getByText('116 123').first()).toBeVisible();

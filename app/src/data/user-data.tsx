@@ -38,7 +38,7 @@ export function useProfile(): Profile {
   return use(ProfileContext) as Profile;
 }
 
-/** Keyed by the user's id, so that nothing of one user is in memory when the next signs in. */
+/** Keyed by the user's id, so that nothing of one user's reaches the screens of the next. */
 export function UserDataProvider({
   profile,
   children,
