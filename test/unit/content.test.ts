@@ -30,6 +30,13 @@ test('guides cover every stage, and the subjects that other screens link to', ()
   expect(ofKind('guide').map(({ id }) => id)).toEqual(expect.arrayContaining(linked.split(/\s+/)));
 });
 
+test('the guides most likely to be read in danger say where help is', () => {
+  const pointing = articles.filter(({ body }) => body.includes('**Get help now**')).map(({ id }) => id);
+  const needed =
+    'first-48-hours after-a-suicide when-a-baby-dies when-your-child-dies when-to-seek-help living-alone sleep';
+  expect(pointing).toEqual(expect.arrayContaining(needed.split(' ')));
+});
+
 test('no article or session uses the words that hurt, or promises a cure', () => {
   const avoided =
     /\b(closure|mov(e|ed|ing) on|at least|better place|should\b[^.]*\bby now|commit\w* suicide|passed away|deceased|stages of grief|five stages|therap\w+|heal(s|ed|ing)?|cure[sd]?)\b|!/gi;
