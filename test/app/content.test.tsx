@@ -43,6 +43,7 @@ test('a thought leads on to the next, and a guide opens its link', async () => {
   await press(/^Feeling nothing/);
   await press(/Ambushed in the supermarket/, 'button');
   expect(await screen.findByText(/It is the marmalade/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Written with AI/)).toBeOnTheScreen();
   screen.unmount();
 
   await openApp(await server.signIn(user.email), '/guides');
@@ -77,6 +78,11 @@ test('a session plays in the background with lock-screen controls, and from a fi
     { title: 'When a wave comes' },
     {},
   ]);
+
+  // This is how Android reports a recording that has yet to load.
+  report({ currentTime: 0, timeControlStatus: 'paused', isBuffering: true });
+  expect(screen.getByText('Loading')).toBeOnTheScreen();
+  expect(screen.getByText('Pause')).toBeOnTheScreen();
 
   report({ currentTime: 20 });
   await press('Forward 15 seconds');

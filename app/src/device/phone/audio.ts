@@ -7,9 +7,11 @@ import { SeekBar } from './seek-bar';
 // The lock screen shows its controls only for a player that does not mix with others.
 const MODE = { playsInSilentMode: true, shouldPlayInBackground: true, interruptionMode: 'doNotMix' } as const;
 
-function stateOf(status: AudioStatus): Playback['state'] {
+function stateOf(status: AudioStatus, wanted: boolean): Playback['state'] {
   if (status.error) return 'failed';
   if (status.didJustFinish) return 'ended';
+  // Android says `paused` until the first sound, however long that takes to load.
+  if (status.isBuffering && wanted) return 'waiting';
   // On iOS `playing` is also false while it waits for the network.
   if (status.timeControlStatus === 'paused') return 'paused';
   return status.isBuffering ? 'waiting' : 'playing';
@@ -29,11 +31,11 @@ export const audioAbilities: AudioAbilities = {
   openPlayer({ source, title, artist }, onChange) {
     const { uri, copy } = addressOf(source);
     const player = createAudioPlayer({ uri });
-    const listening = player.addListener('playbackStatusUpdate', (status) =>
-      onChange({ state: stateOf(status), positionSec: status.currentTime }),
-    );
     // Setting the mode takes a moment, in which the user may pause or leave.
     let wanted = false;
+    const listening = player.addListener('playbackStatusUpdate', (status) =>
+      onChange({ state: stateOf(status, wanted), positionSec: status.currentTime }),
+    );
 
     async function start(): Promise<void> {
       await setAudioModeAsync(MODE);

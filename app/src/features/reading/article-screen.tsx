@@ -64,6 +64,9 @@ export function ArticleScreen({ route }: ScreenProps<'Article'>): ReactNode {
       <Markdown source={article.body} />
       <Rule />
       <WaysOn tool={article.tool} next={find(article.next)} />
+      <Text variant="small" color="textSoft">
+        Written with AI for this app. It is general information, not medical or legal advice.
+      </Text>
     </Screen>
   );
 }
