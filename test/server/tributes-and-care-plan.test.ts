@@ -56,12 +56,23 @@ test("an invention puts the user's own words back, and costs nothing", async () 
   expect(await used()).toBe(0);
 });
 
-test("a story that loses its ending goes back to the user's own words", async () => {
-  const told =
-    'One winter he found a frightened lady at the terminus, and drove her to her own front door in the bus.';
-  model.script.push(told);
-  const { text } = await draft({ name: 'Tom', story: `${told} He framed the warning.` });
-  expect(text).toContain('He framed the warning.');
+test.each([
+  ['drops the ending', ''],
+  ['adds a moral', ' He framed the written warning that he got, symbolizing his gesture.'],
+])("when the model %s, the story ends in the user's own words", async (_, ending) => {
+  const edited = 'One winter he found a frightened lady at the terminus, and drove her home in the bus.';
+  model.script.push(edited + ending);
+  const story =
+    'one winter, frightened lady at terminus, drove her home in the bus. he framed the written warning';
+  const { text } = await draft({ name: 'Tom', story });
+  expect(text).toBe(`Tom has died.\n${edited} He framed the written warning.`);
+});
+
+test('a paragraph that loses its middle goes back to the notes', async () => {
+  const story =
+    'He found a frightened lady at the terminus. It snowed. He drove her to her front door in the bus.';
+  model.script.push(story.replace(' It snowed.', ''));
+  expect(await draft({ name: 'Tom', story })).toMatchObject({ byAi: false, text: `Tom has died.\n${story}` });
 });
 
 test.each([150, 200, 260])(

@@ -110,6 +110,7 @@ test.each([
   'I drove buses in Leeds for 31 years.',
   'Tom was a devoted driver of buses in Leeds.',
   'He grew up in Hunslet with [Name].',
+  'He drove buses in Leeds for 31 years, greeting each passenger.',
   'His warm smile lit up every room.',
 ])('%j is caught', (sentence) => {
   expect(invents(sentence, NOTES)).toBe(true);

@@ -12,12 +12,12 @@ function capitalised(word: string): string {
 /** An answer's lines, without bullets, stray spaces or a forgotten caps lock. "n/a" is no answer at all. */
 export function tidied(typed = ''): string {
   if (NO_ANSWER.test(typed.trim())) return '';
-  const capsLock = typed === typed.toUpperCase() && /\p{Lu}{2}[^]*\s\p{Lu}{3}|\d \p{Lu}{3}/u.test(typed);
+  const capsLock = typed === typed.toUpperCase() && /\S\s\p{Lu}{3}/u.test(typed);
   return (capsLock ? typed.toLowerCase() : typed)
     .split('\n')
     .map((line) =>
       line
-        .replace(/^\s*([-*•]|\d[.)] )|[\s,;]+$/g, '')
+        .replace(/^\s*([-*•]|\d[.)] )|(?<![\s,;])[\s,;]+$/g, '')
         .replace(/\s+/g, ' ')
         .replace(/ ?,(?![\d"'”’]) ?/g, ', ')
         .trim()

@@ -26,6 +26,13 @@ function hasNewFact(sentence: string, known: string): boolean {
   });
 }
 
+/** A model likes to end a true sentence with a remark of its own: ", symbolizing his kind gesture". */
+function hasNewClause(sentence: string, known: string): boolean {
+  return sentence
+    .split(CLAUSE_END)
+    .some((clause) => substance(clause).length > 1 && overlap(clause, known) < 0.3);
+}
+
 /** Whether a number has left the thing that it counted, as in "left school at 31". */
 function movesNumber(sentence: string, notes: string): boolean {
   const noted = sentencesOf(notes).map(substance);
@@ -56,7 +63,7 @@ function denies(text: string, other: string): boolean {
 
 /**
  * Whether a sentence has a name, place, date, number, relative or praise that the notes do not, turns one of
- * them round, or is mostly new. `alsoKnown` holds words that are true of every paragraph.
+ * them round, or is mostly new in any part. `alsoKnown` holds words that are true of every paragraph.
  */
 export function invents(sentence: string, notes: string, alsoKnown = ''): boolean {
   const known = `${notes} ${alsoKnown}`;
@@ -64,6 +71,7 @@ export function invents(sentence: string, notes: string, alsoKnown = ''): boolea
     hasNewFact(sentence, known) ||
     PRONOUNS.some((pronoun) => pronoun.test(sentence) && !pronoun.test(known)) ||
     overlap(sentence, known) < LEAST_KNOWN ||
+    hasNewClause(sentence, known) ||
     movesNumber(sentence, notes) ||
     denies(sentence, notes) ||
     denies(notes, sentence)

@@ -16,8 +16,8 @@ export const EVERYDAY = new Set(
   got had has have having he her here hers herself him himself his how however i if in instead into is it its just known last
   later life like made many may me more most much my never next no nobody not nothing now of often on once one only or other
   others our out over own people perhaps really remember remembered right she simply since so some somehow someone something
-  sometimes soon spent still such than that the their them then there these they thing things this those though through
-  throughout time to today together too until up upon us used very was way we well went were what whatever when whenever where
+  sometimes soon spent still such take taking than that the their them then there these they thing things this those though through
+  throughout time to today together too took until up upon us used very was way we well went were what whatever when whenever where
   wherever whether which while who whose why will with without would year years yet you your`.split(/\s+/),
 );
 

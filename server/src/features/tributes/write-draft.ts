@@ -45,16 +45,23 @@ function shortened(notes: string, words: number): string {
   return kept;
 }
 
+/** Where the model stopped, or was stopped, the user's own sentences carry on. */
+function withTheRest(text: string, notes: string): string {
+  const sentences = sentencesOf(notes);
+  const reached = sentences.findLastIndex((sentence) => overlap(sentence, text) > 0.3);
+  return [text, ...sentences.slice(reached + 1)].join(' ');
+}
+
 /** With room for them all, none of the user's sentences may go missing, least of all a story's last. */
 function tellsEnough(text: string, notes: string, share: number): boolean {
   if (overlap(notes, text) < share * 0.7 || countWords(text) < countWords(notes) * share * (1 - LEEWAY))
     return false;
-  return share < 1 || sentencesOf(notes).every((sentence) => overlap(sentence, text) >= 0.5);
+  return share < 1 || sentencesOf(notes).every((sentence) => overlap(sentence, text) > 0.5);
 }
 
 /**
- * Has the model edit the plain draft a paragraph at a time, each to its share of the words that are left. If it
- * invents anything, or loses too much, that paragraph goes back to the user's own words.
+ * Has the model edit the plain draft a paragraph at a time, each to its share of the words that are left. From
+ * where it invents anything, or throughout if it loses too much, that paragraph is in the user's own words.
  */
 export async function* writeDraft(
   call: Pick<Call, 'sentences'>,
@@ -95,7 +102,8 @@ export async function* writeDraft(
     // Nothing is cut from a draft that is only a little long.
     const share = over > (brief.targetWords * LEEWAY * 3) / 4 ? Math.max(0, 1 - over / toTell) : 1;
     const words = countWords(notes) * share;
-    const reworded = prose && words >= 5 ? yield* reword(notes, words) : '';
+    const begun = prose && words >= 5 ? yield* reword(notes, words) : '';
+    const reworded = begun && share === 1 ? withTheRest(begun, notes) : begun;
     const accepted = reworded !== '' && tellsEnough(reworded, notes, share);
     byAi ||= accepted;
     written.push(accepted ? reworded : prose ? shortened(notes, words) : notes);
