@@ -5,3 +5,6 @@ export const PHOTO_SIZES = {
   /** Also what link previews get, and some of those cannot read WebP. */
   small: { pixels: 400, mime: 'image/jpeg' },
 } as const;
+
+/** Names the space that a photo belongs to, so that a device can erase its copy when the user is no longer in it. */
+export const PHOTO_SPACE_HEADER = 'x-space-id';

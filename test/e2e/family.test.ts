@@ -1,6 +1,7 @@
 import { signInThroughScreens } from '../support/browser';
 import { addPerson } from '../support/clients';
 import { createFamily, createSpace, invite } from '../support/family';
+import { uploadPhoto } from '../support/files';
 import { checkScreen, expect, test } from './fixtures';
 
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });
@@ -41,6 +42,7 @@ test('acceptance 7: an editor and a viewer join by code, and a code works once',
   await joinWithCode(editor, ` ${codes.Editor.toLowerCase()} `);
   await expect(members(editor)).toHaveText([/Margaret.*Owner/, /Anna.*Editor/]);
   await expect(editor.getByRole('link', { name: /Invite someone|Manage|Edit name/ })).toHaveCount(0);
+  await editor.close();
   await expect(owner.getByText('Used by Anna')).toBeVisible();
   await checkScreen(owner, 'invite');
   await owner.getByRole('button', { name: 'Back' }).click();
@@ -88,21 +90,41 @@ function keptOffline(page, { id }) {
   return page.evaluate(async (name) => {
     const result = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
     const database = await result(indexedDB.open(name));
-    return (await result(database.transaction('cache').objectStore('cache').getAllKeys())).join();
+    const keysIn = (table) => result(database.transaction(table).objectStore(table).getAllKeys());
+    return (await Promise.all(['cache', 'bytes'].map(keysIn))).join();
   }, `user-${id}`);
 }
 
-test('the owner edits, changes a role, removes, hands over and leaves, and a member sees it happen', async ({
+test('the owner edits, changes a role, removes, hands over and leaves, and the removed device forgets the space', async ({
   server,
   open,
 }) => {
   const { spaceId, ...family } = await createFamily(server);
-  const [owner, david] = await Promise.all(
-    [family.owner, family.viewer].map((user) => open(user, `/spaces/${spaceId}`)),
-  );
+  const photoId = await uploadPhoto(family.owner, spaceId);
+  await family.owner.api.spaces.update({ spaceId, photoId });
+  const davidsOwn = await createSpace(family.viewer, {
+    name: 'Joan',
+    photoId: await uploadPhoto(family.viewer),
+  });
+  const [owner, david] = await Promise.all([open(family.owner, `/spaces/${spaceId}`), open(family.viewer)]);
+  const kept = () => keptOffline(david, family.viewer);
   await david.getByRole('link', { name: 'Funeral plan' }).click();
-  await expect.poll(() => keptOffline(david, family.viewer)).toContain(`${spaceId}/funeral`);
+  await david.getByRole('button', { name: 'Remembering Tom' }).click();
+  for (const key of [`${spaceId}/funeral`, photoId, davidsOwn.photoId])
+    await expect.poll(kept).toContain(key);
   await david.getByRole('button', { name: 'Back' }).click();
+
+  // Home has room for two spaces.
+  const rows = david.getByRole('link', { name: 'Remembering' });
+  const seeAll = david.getByRole('link', { name: 'See all family spaces' });
+  await expect(rows).toHaveText([/Joan/, /Tom/]);
+  await expect(seeAll).toHaveCount(0);
+  await createSpace(family.viewer, { name: 'Nguyễn Thị Minh' });
+  await expect(rows).toHaveText([/Minh/, /Joan/]);
+  await seeAll.click();
+  await expect(rows).toHaveCount(3);
+  await checkScreen(david, 'family');
+  await rows.last().click();
 
   await owner.getByRole('link', { name: 'Edit name, dates or photo' }).click();
   await owner.getByRole('textbox', { name: 'Their name' }).fill('Thomas');
@@ -116,7 +138,15 @@ test('the owner edits, changes a role, removes, hands over and leaves, and a mem
   await owner.getByRole('button', { name: 'Remove from this space' }).click();
   await owner.getByRole('button', { name: 'Remove', exact: true }).click();
   await expect(david.getByText('This family space is not available')).toBeVisible();
-  await expect.poll(() => keptOffline(david, family.viewer)).not.toContain(spaceId);
+  await expect.poll(kept).not.toMatch(new RegExp(`${spaceId}|${photoId}`));
+  expect(await kept()).toContain(davidsOwn.photoId);
+
+  await david.getByRole('button', { name: 'Back' }).click();
+  await rows.first().click();
+  await david.getByRole('button', { name: 'Delete this space' }).click();
+  await david.getByRole('button', { name: 'Delete for everyone' }).click();
+  await expect(rows).toHaveText([/Joan/]);
+  await david.close();
 
   await owner.getByRole('link', { name: 'Manage Anna' }).click();
   await owner.getByRole('button', { name: 'Hand the space over' }).click();
@@ -125,28 +155,4 @@ test('the owner edits, changes a role, removes, hands over and leaves, and a mem
   await owner.getByRole('button', { name: 'Leave this space' }).click();
   await owner.getByRole('button', { name: 'Leave', exact: true }).click();
   await expect(owner.getByRole('link', { name: 'Remember together' })).toBeVisible();
-});
-
-test('Home shows two spaces and then "See all"; a tool asks which; one can be deleted', async ({
-  server,
-  open,
-}) => {
-  const user = await server.signUp();
-  for (const name of ['Tom', 'Joan', 'Nguyễn Thị Minh']) await createSpace(user, { name });
-  const page = await open(user);
-  const rows = page.getByRole('link', { name: 'Remembering' });
-  await expect(rows).toHaveCount(2);
-  await page.getByRole('link', { name: 'Funeral plan' }).click();
-  await page.getByRole('button', { name: 'Remembering Joan' }).click();
-  await expect(heading(page, 'No date yet')).toBeVisible();
-  await page.getByRole('button', { name: 'Back' }).click();
-
-  await page.getByRole('link', { name: 'See all family spaces' }).click();
-  await expect(rows).toHaveCount(3);
-  await checkScreen(page, 'family');
-  await rows.last().click();
-  await page.getByRole('button', { name: 'Delete this space' }).click();
-  await page.getByRole('button', { name: 'Delete for everyone' }).click();
-  await expect(rows).toHaveText([/Minh/, /Joan/]);
-  await expect(page.getByRole('link', { name: 'See all family spaces' })).toHaveCount(0);
 });

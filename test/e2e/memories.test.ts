@@ -54,10 +54,14 @@ test("a viewer's photos, HEIC under either name too, reach the owner's open boar
   await link(laptop, 'The oak on the hill').click();
   await expect(button(laptop, 'Edit')).toBeVisible();
   await checkScreen(laptop, 'memory');
+  await button(page, 'Edit').click();
+  await page.getByLabel('The memory').fill('Typed while it was deleted');
   await button(laptop, 'Delete this memory').click();
   await button(laptop, 'Delete it').click();
   await expect(imagesOf(laptop, 'Photo from David')).toHaveCount(2);
-  await expect(page.getByText('This memory is no longer on the board.')).toBeVisible();
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('This memory is no longer on the board.');
+  await expect(page.getByLabel('The memory')).toHaveValue('Typed while it was deleted');
 
   await addMemory(owner, spaceId, 'Not for David to change');
   await button(page, 'Back').click();

@@ -12,7 +12,6 @@ import { GARDEN_HEIC, GARDEN_JPEG, offerFile, uploadFile, uploadPhoto } from '..
 import { startServer } from '../support/server';
 
 const garden = readFileSync(GARDEN_JPEG);
-const patiently = { timeout: 20_000 };
 let server, spaceId, owner, viewer;
 
 beforeAll(async () => {
@@ -97,10 +96,10 @@ test('a body longer or shorter than declared, or one that breaks off, leaves not
 
   const { body, feed } = slowBody(randomBytes(500));
   const sending = put(body).catch(() => 'broken');
-  await expect.poll(incoming, patiently).toHaveLength(1);
+  await expect.poll(incoming).toHaveLength(1);
   feed.error(new Error('no signal'));
   expect(await sending).toBe('broken');
-  await expect.poll(incoming, patiently).toEqual([]);
+  await expect.poll(incoming).toEqual([]);
   expect([await rowOf(id), onDisk()]).toEqual([undefined, before]);
   expect(server.logs()).not.toContain('a request failed');
 });
@@ -136,7 +135,7 @@ test('photos are for members, and a member removed during an upload stores nothi
   const before = onDisk();
   const { body, feed } = slowBody(garden);
   const sending = (await offerFile(cousin, garden.length, { spaceId })).put(body);
-  await expect.poll(incoming, patiently).toHaveLength(1);
+  await expect.poll(incoming).toHaveLength(1);
   await owner.api.spaces.removeMember({ spaceId, userId: cousin.id });
   feed.close();
   expect([(await sending).status, onDisk()]).toEqual([404, before]);
@@ -159,10 +158,10 @@ test("bytes follow their row, and a space's copy of a portrait outlives the acco
   const folders = [await bytesOf(photoId), await bytesOf(copy)];
 
   await server.db.deleteFrom('users').where('id', '=', user.id).execute();
-  await expect.poll(() => folders.map(existsSync), patiently).toEqual([false, true]);
+  await expect.poll(() => folders.map(existsSync)).toEqual([false, true]);
   expect((await look(owner, copy, 'small')).status).toBe(200);
   await owner.api.spaces.delete({ spaceId });
-  await expect.poll(() => folders.map(existsSync), patiently).toEqual([false, false]);
+  await expect.poll(() => folders.map(existsSync)).toEqual([false, false]);
 });
 
 test('the sweep takes old files that nothing uses, and no others', async () => {

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { Lexer } from 'marked';
+import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
 import { ownAddress } from '../support/clients';
 import { createFamily, createSpace } from '../support/family';
 import { uploadPhoto } from '../support/files';
 import { addMemory, draftMemorial, publishMemorial, sendForm } from '../support/memories';
+import { times } from '../support/outcomes';
 import { startServer } from '../support/server';
 
-const patiently = { timeout: 20_000 };
 let server, spaceId, owner, editor, viewer, hoursAhead;
 
 beforeAll(async () => {
@@ -102,6 +103,29 @@ test('a script is shown as text wherever it is typed, and other alphabets stay w
   });
 });
 
+test('a biography is parsed when it is saved, and never for a visitor', async () => {
+  const parse = vi.spyOn(Lexer, 'lex');
+  const url = await publishMemorial(owner, spaceId, { bio: 'Always *early*' });
+  expect(parse).toHaveBeenCalled();
+  parse.mockClear();
+  const { previewUrl } = await owner.api.memorial.get({ spaceId });
+  for (const address of [url, previewUrl]) expect(await read(address)).toContain('Always <em>early</em>');
+  expect(parse).not.toHaveBeenCalled();
+  parse.mockRestore();
+});
+
+test('when the funeral is moved, the family is told until the published page has caught up', async () => {
+  const contradicts = async () => (await editor.api.memorial.get({ spaceId })).contradictsPlan;
+  await owner.api.funeral.updatePlan({ spaceId, date: '2090-07-14' });
+  await publishMemorial(owner, spaceId, { showService: true, serviceDate: '2090-07-14' });
+  expect(await contradicts()).toBe(false);
+  await editor.api.funeral.updatePlan({ spaceId, date: '2090-07-17' });
+  await draftMemorial(editor, spaceId, { serviceDate: '2090-07-17' });
+  expect(await contradicts()).toBe(true);
+  await publishMemorial(owner, spaceId);
+  expect(await contradicts()).toBe(false);
+});
+
 test("a draft takes only its own space's photos and memories, 30 photos, and web addresses", async () => {
   const elsewhere = (await createSpace(owner)).id;
   const id = await uploadPhoto(owner, elsewhere);
@@ -175,8 +199,8 @@ test("visitors' memories are off at first, wait for approval, and are limited wi
   await owner.api.memorial.acceptMemories({ spaceId, acceptsMemories: true });
   await expectReturned(await sendForm(`${url}/memories`, { text: words.text }), 400);
   const address = ownAddress();
-  for (let count = 0; count < 10; count++)
-    expect(await (await sendForm(`${url}/memories`, words, address)).text()).toContain('Thank you');
+  for (const response of await times(40, () => sendForm(`${url}/memories`, words, address)))
+    expect(await response.text()).toContain('Thank you');
   await expectReturned(await sendForm(`${url}/memories`, words, address), 429);
 
   const [{ id }, ...repeats] = await owner.api.memorial.visitorMemories({ spaceId });
@@ -185,7 +209,7 @@ test("visitors' memories are off at first, wait for approval, and are limited wi
   expect(await owner.api.memorial.get({ spaceId })).toMatchObject({ waiting: 2 });
   const told = () =>
     server.mailTo(owner.email).filter(({ subject }) => subject === 'Someone has left a memory');
-  await expect.poll(told, patiently).toHaveLength(1);
+  await expect.poll(told).toHaveLength(1);
 
   expect(await read(url)).not.toContain(words.text);
   await owner.api.memorial.approveMemory({ spaceId, id, approved: true });
@@ -201,11 +225,13 @@ test('a report reaches the operator, who can take the page down', async () => {
   const [{ id }] = await owner.api.memorial.visitorMemories({ spaceId });
   await owner.api.memorial.approveMemory({ spaceId, id, approved: true });
 
-  expect(await read(`${url}/report?memory=${id}`)).toContain('Report a memory');
+  await sendForm(`${url}/memories`, { name: 'Colin', text: 'Not yet approved' });
+  const form = await read(`${url}/report`);
+  expect([form.includes(id), form.includes('Colin')]).toEqual([true, false]);
   expect((await sendForm(`${url}/report`, { reason: ' ' })).status).toBe(400);
   await sendForm(`${url}/report`, { reason: 'This is cruel.', memory: id, email: 'jean@example.com' });
   await expect
-    .poll(() => server.mailTo('operator@example.com')[0]?.text, patiently)
+    .poll(() => server.mailTo('operator@example.com')[0]?.text)
     .toMatch(new RegExp(`${url}[^]*Unkind words[^]*This is cruel[^]*jean@example.com`));
   const address = ownAddress();
   const flood = await Promise.all(

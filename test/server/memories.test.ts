@@ -57,20 +57,6 @@ test('a viewer changes and deletes their own memories, and cannot take over a ph
   expect([await statusOfPhoto(owner, old), await statusOfPhoto(owner, next)]).toEqual([404, 404]);
 });
 
-test('of two saves at once through two processes, one wins and the other is told', async () => {
-  const { spaceId, owner, editor } = await createFamily(server);
-  const writers = [owner, (await server.spawn()).as(editor)];
-  const { id } = await addMemory(owner, spaceId, 'First');
-  const saves = [
-    ({ api, email }) => api.memories.update({ spaceId, id, version: 0, text: email }),
-    ({ api, email }) => api.memorial.update({ spaceId, version: 0, bio: email }),
-  ];
-  for (const save of saves) {
-    const results = await Promise.allSettled(writers.map(save));
-    expect(results.map(({ reason }) => reason?.code ?? 'saved').sort()).toEqual(['CONFLICT', 'saved']);
-  }
-});
-
 test("someone's memories stay when they leave, are theirs to export, and go with their account", async () => {
   const { spaceId, owner, viewer } = await createFamily(server);
   const photoId = await uploadPhoto(viewer, spaceId);

@@ -17,11 +17,11 @@ test('two people clash only over the same field, until one version is chosen', (
   const theirs = { ...before, bio: 'Theirs' };
   const typedOn = withChange(mine, theirs, { bio: 'Mine, longer' });
   expect(reconcile(typedOn, theirs).clashes).toEqual(['bio']);
-  expect(reconcile(settled(typedOn, theirs, 'bio', 'mine'), theirs)).toEqual({
+  expect(reconcile(settled(typedOn, theirs, 'bio', 'Mine, longer'), theirs)).toEqual({
     changes: { bio: 'Mine, longer' },
     clashes: [],
   });
-  expect(reconcile(settled(typedOn, theirs, 'bio', 'theirs'), theirs)).toEqual({ changes: {}, clashes: [] });
+  expect(reconcile(settled(typedOn, theirs, 'bio', 'Theirs'), theirs)).toEqual({ changes: {}, clashes: [] });
 });
 
 test("two people's changes to the stories are merged, and no words are lost", () => {

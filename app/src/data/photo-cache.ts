@@ -1,5 +1,6 @@
 import type { PhotoSize } from '@grief/shared/contract/files';
-import type { LocalDatabase } from '../device/abilities/database';
+import { PHOTO_SPACE_HEADER } from '@grief/shared/photo-sizes';
+import type { LocalDatabase, Writer } from '../device/abilities/database';
 import type { Bytes } from '../device/abilities/photos';
 import type { Session } from './session';
 
@@ -9,6 +10,8 @@ const MOST_KEPT = 600;
 interface Kept {
   key: string;
   keptAt: number;
+  /** Null for the user's own portraits. */
+  spaceId: string | null;
 }
 
 /** A photo never changes, so the device's copy is used whenever it has one. Full sizes are not kept. */
@@ -27,22 +30,30 @@ export async function loadPhoto(
     throw new Error(`A photo got ${response.status}`);
   const bytes = new Uint8Array(await response.arrayBuffer());
   if (size === 'full') return bytes;
+  const spaceId = response.headers.get(PHOTO_SPACE_HEADER);
   const keeping = database.write(async (writer) => {
     await writer.put('bytes', key, bytes);
-    await writer.put('cache', key, { key, keptAt: Date.now() } satisfies Kept);
+    await writer.put('cache', key, { key, keptAt: Date.now(), spaceId } satisfies Kept);
   });
   // The server still has it, so a device with no room just goes without the copy.
   keeping.catch(() => undefined);
   return bytes;
 }
 
+async function forget(writer: Writer, choose: (kept: Kept[]) => Kept[]): Promise<void> {
+  for (const { key } of choose(await writer.all<Kept>('cache', 'photos/'))) {
+    await writer.delete('bytes', key);
+    await writer.delete('cache', key);
+  }
+}
+
 /** Forgets the photos that were fetched longest ago. */
 export function trimPhotos(database: LocalDatabase): Promise<void> {
-  return database.write(async (writer) => {
-    const kept = await writer.all<Kept>('cache', 'photos/');
-    for (const { key } of kept.sort((a, b) => b.keptAt - a.keptAt).slice(MOST_KEPT)) {
-      await writer.delete('bytes', key);
-      await writer.delete('cache', key);
-    }
-  });
+  return database.write((writer) =>
+    forget(writer, (kept) => kept.sort((a, b) => b.keptAt - a.keptAt).slice(MOST_KEPT)),
+  );
+}
+
+export function forgetPhotosOf(writer: Writer, spaceId: string): Promise<void> {
+  return forget(writer, (kept) => kept.filter((photo) => photo.spaceId === spaceId));
 }

@@ -3,6 +3,7 @@ import { can, whyNotAllowed, type Role, type SpaceAction } from '@grief/shared/r
 import { ORPCError } from '@orpc/server';
 import type { Db } from '../db/connect';
 import { announce } from './events';
+import { signedOut } from './procedures';
 
 /** A stranger and a missing space get this same answer, so that nobody can tell which spaces exist. */
 export function noSuchSpace(): Error {
@@ -32,6 +33,16 @@ export async function requireRole(
   if (!role) throw noSuchSpace();
   if (can(role, action)) return role;
   throw new ORPCError('FORBIDDEN', { message: whyNotAllowed(action) });
+}
+
+/** Always taken before any space's lock. It refuses an account that has been deleted meanwhile. */
+export async function lockUser(trx: Db, userId: string): Promise<void> {
+  await trx
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', userId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(signedOut);
 }
 
 /** Until the transaction ends, nobody else writes in the space, joins it or leaves it. */

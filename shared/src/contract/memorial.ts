@@ -89,6 +89,8 @@ const Memorial = z.object({
   url: z.string().nullable(),
   /** The draft differs from the published page. */
   changed: z.boolean(),
+  /** The published page gives one day or time for the service, and the funeral plan another. */
+  contradictsPlan: z.boolean(),
   /** Shows the draft as it would be published. It works for an hour or two. */
   previewUrl: z.string(),
   acceptsMemories: z.boolean(),
@@ -100,6 +102,13 @@ const Memorial = z.object({
   }),
 });
 export type Memorial = z.infer<typeof Memorial>;
+
+export function differsFromPlan(page: MemorialContent, planned: Memorial['planned']): boolean {
+  if (!page.showService || !planned.serviceDate) return false;
+  const sameTime =
+    page.serviceTime === planned.serviceTime && page.serviceTimeZone === planned.serviceTimeZone;
+  return page.serviceDate !== planned.serviceDate || (planned.serviceTime !== null && !sameTime);
+}
 
 const AtVersion = InSpace.extend({ version: z.int() });
 const OneVisitorMemory = InSpace.extend({ id: Id });

@@ -46,9 +46,12 @@ const Space = SpaceFields.extend({
 });
 export type Space = z.infer<typeof Space>;
 
+const NOT_A_CODE = 'An invitation code has 8 letters and numbers. Please check it and try again.';
+
 /** Crockford's base 32, read as forgivingly as it was designed to be. A whole invitation link will do too. */
 export const InviteCode = z
   .string()
+  .max(2000, { error: NOT_A_CODE, abort: true })
   .overwrite((typed) =>
     (/\/join\/([\w-]+)/.exec(typed)?.[1] ?? typed)
       .normalize('NFKC')
@@ -57,7 +60,7 @@ export const InviteCode = z
       .replace(/O/g, '0')
       .replace(/[IL]/g, '1'),
   )
-  .regex(/^[0-9A-Z]{8}$/, 'An invitation code has 8 letters and numbers. Please check it and try again.');
+  .regex(/^[0-9A-Z]{8}$/, NOT_A_CODE);
 
 const InviteStatus = z.enum(['open', 'used', 'revoked', 'expired']);
 export type InviteStatus = z.infer<typeof InviteStatus>;

@@ -1,9 +1,10 @@
 import type { Screens } from '../../routes';
-import { NewSpaceScreen, SpaceDetailsScreen } from './details-screens';
 import { FamilyScreen } from './family-screen';
 import { InviteScreen } from './invite-screen';
 import { JoinScreen } from './join-screen';
 import { MemberScreen } from './member-screen';
+import { NewSpaceScreen } from './new-space-screen';
+import { SpaceDetailsScreen } from './space-details-screen';
 import { SpaceScreen } from './space-screen';
 
 declare module '../../routes' {

@@ -1,5 +1,9 @@
 import type { Screens } from '../../routes';
-import { CostScreen, DetailsScreen, FuneralScreen, NotesScreen, TaskScreen } from './funeral-screens';
+import { CostScreen } from './cost-screen';
+import { DetailsScreen } from './details-screen';
+import { FuneralScreen } from './funeral-screen';
+import { NotesScreen } from './notes-screen';
+import { TaskScreen } from './task-screen';
 
 declare module '../../routes' {
   interface Routes {

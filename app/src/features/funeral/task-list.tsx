@@ -1,7 +1,5 @@
 import type { Task } from '@grief/shared/contract/funeral';
 import { derivedId } from '@grief/shared/ids';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
@@ -10,6 +8,7 @@ import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
 import { Inline, Stack } from '../../ui/layout';
+import { MoveButtons } from '../../ui/move-buttons';
 import { ProgressBar } from '../../ui/progress';
 import { Text } from '../../ui/text';
 import { createTask, moveTask } from './edits';
@@ -99,21 +98,10 @@ function Ordering({ tasks, edit }: Planning): ReactNode {
           <Card key={id} role="listitem" style={{ paddingTop: 16, paddingBottom: 4, gap: 0 }}>
             <Text variant="label">{title}</Text>
             <Inline style={{ columnGap: 24, rowGap: 0 }}>
-              <Button
-                kind="quiet"
-                icon={ArrowUp}
-                label="Move up"
-                spokenLabel={`Move up: ${title}`}
-                disabled={!above}
-                onPress={() => above && edit(moveTask(id, above.id))}
-              />
-              <Button
-                kind="quiet"
-                icon={ArrowDown}
-                label="Move down"
-                spokenLabel={`Move down: ${title}`}
-                disabled={!below}
-                onPress={() => below && edit(moveTask(below.id, id))}
+              <MoveButtons
+                name={title}
+                onUp={above && (() => edit(moveTask(id, above.id)))}
+                onDown={below && (() => edit(moveTask(below.id, id)))}
               />
             </Inline>
           </Card>

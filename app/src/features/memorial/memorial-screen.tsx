@@ -2,6 +2,7 @@ import type { Space } from '@grief/shared/contract/spaces';
 import { can } from '@grief/shared/roles';
 import Globe from 'lucide-react-native/icons/globe';
 import type { ReactNode } from 'react';
+import { useMemorial } from '../../data/memorial';
 import { SpaceGate } from '../../data/space-gate';
 import type { ScreenProps } from '../../routes';
 import { Stack } from '../../ui/layout';
@@ -12,7 +13,6 @@ import { PageSummary } from './page-summary';
 import { PartRows } from './part-rows';
 import { Publish, Unpublish } from './publishing';
 import { Sharing } from './sharing';
-import { useMemorial } from './use-memorial';
 
 export function MemorialScreen({ route }: ScreenProps<'Memorial'>): ReactNode {
   return (

@@ -1,4 +1,4 @@
-import type { Memorial, MemorialContent } from '@grief/shared/contract/memorial';
+import { differsFromPlan, type Memorial, type MemorialContent } from '@grief/shared/contract/memorial';
 import { useIsFocused } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Images from 'lucide-react-native/icons/images';
@@ -10,7 +10,7 @@ import { useKept } from '../../data/use-kept';
 import { Row } from '../../ui/card';
 import { IconBadge, type Glyph } from '../../ui/icon';
 import { Tag } from '../../ui/notice';
-import { differsFromPlan, editsKey, PART_TITLES, type Part } from './use-memorial';
+import { editsKey, PART_TITLES, type Part } from './parts';
 
 const counted = ({ length }: unknown[], one: string, many: string): string =>
   length > 0 ? `${length} ${length === 1 ? one : many}` : '';
@@ -53,7 +53,11 @@ export function PartRows({
           {focused && <Unsaved spaceId={spaceId} part={part} />}
           <Tag
             tone="memory"
-            text={part === 'service' && differsFromPlan(memorial) && 'Differs from the funeral plan'}
+            text={
+              part === 'service' &&
+              differsFromPlan(memorial.draft, memorial.planned) &&
+              'Differs from the funeral plan'
+            }
           />
         </Row>
       ))}

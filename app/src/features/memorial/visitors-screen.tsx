@@ -3,6 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import MessageSquareHeart from 'lucide-react-native/icons/message-square-heart';
 import type { ReactNode } from 'react';
 import { useApi } from '../../data/app-services';
+import { useMemorial } from '../../data/memorial';
 import { dayOf } from '../../data/memories';
 import { useEdits } from '../../data/shared-edits';
 import { WithSpace } from '../../data/space-gate';
@@ -18,7 +19,6 @@ import { Loaded } from '../../ui/loaded';
 import { Notice, Tag } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { useMemorial } from './use-memorial';
 
 const TITLE = 'Memories from visitors';
 

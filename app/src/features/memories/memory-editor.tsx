@@ -6,10 +6,10 @@ import { PhotoSender } from '../../data/photo-sender';
 import { useAction } from '../../data/use-action';
 import { useKept } from '../../data/use-kept';
 import { Button } from '../../ui/button';
+import { DiscardChanges } from '../../ui/discard-changes';
 import { Field, Labelled } from '../../ui/field';
 import { Notice } from '../../ui/notice';
-import { OtherVersion } from '../../ui/other-version';
-import { Text } from '../../ui/text';
+import { OtherVersion, together } from '../../ui/other-version';
 import { RADIUS } from '../../ui/tokens';
 
 interface Props {
@@ -50,17 +50,17 @@ export function MemoryEditor({ spaceId, memory, refetch, onClose }: Props): Reac
         multiline
         label="The memory"
         value={text}
+        readOnly={save.busy}
         onChangeText={(typed) => keep({ ...edits, version, text: typed })}
       />
       {version !== memory.version && text.trim() !== memory.text && (
         <OtherVersion
           what="this memory"
+          onKeepBoth={() => keep({ ...edits, version: memory.version, text: together(memory.text, text) })}
           onKeepMine={() => keep({ ...edits, version: memory.version })}
           onUseTheirs={() => keep({ photoId: edits.photoId })}
         >
-          <Text selectable variant="excerpt">
-            {memory.text}
-          </Text>
+          {memory.text}
         </OtherVersion>
       )}
       <Labelled
@@ -91,7 +91,11 @@ export function MemoryEditor({ spaceId, memory, refetch, onClose }: Props): Reac
       </Labelled>
       <Notice tone="danger" text={save.error} />
       <Button kind="main" label="Save" busy={save.busy || sendingPhoto} onPress={save.run} />
-      <Button kind="quiet" label="Leave it as it was" onPress={close} />
+      {text === memory.text ? (
+        <Button kind="quiet" label="Leave it as it was" onPress={close} />
+      ) : (
+        <DiscardChanges onDiscard={close} />
+      )}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import type { Memory } from '@grief/shared/contract/memories';
 import type { Space } from '@grief/shared/contract/spaces';
 import { useState, type ReactNode } from 'react';
 import { boardKey, dayOf, useBoard } from '../../data/memories';
@@ -26,15 +27,17 @@ export function MemoryScreen({ route, navigation }: ScreenProps<'Memory'>): Reac
 }
 
 function OneMemory({ space, id, toBoard }: { space: Space; id: string; toBoard(): void }): ReactNode {
-  const [editing, setEditing] = useState(false);
+  // Held on to, so that a relative who deletes the memory does not take away what is being typed.
+  const [editing, setEditing] = useState<Memory>();
   const board = useBoard(space.id);
   const fetched = useServerData(`${boardKey(space.id)}/${id}`, (api) =>
     api.memories.get({ spaceId: space.id, id }),
   );
   // The board's copy stands in, so that it opens at once and offline.
-  const memory = fetched.gone
+  const current = fetched.gone
     ? undefined
     : (fetched.data ?? board.data?.memories.find((each) => each.id === id));
+  const memory = current ?? editing;
 
   function onDeleted(): void {
     void board.mutate(
@@ -55,13 +58,13 @@ function OneMemory({ space, id, toBoard }: { space: Space; id: string; toBoard()
               spaceId={space.id}
               memory={loaded}
               refetch={() => Promise.all([fetched.mutate(), board.mutate()])}
-              onClose={() => setEditing(false)}
+              onClose={() => setEditing(undefined)}
             />
           ) : (
             <WholeMemory
               space={space}
               memory={loaded}
-              onEdit={() => setEditing(true)}
+              onEdit={() => setEditing(loaded)}
               onDeleted={onDeleted}
             />
           )

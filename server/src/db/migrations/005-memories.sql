@@ -38,6 +38,7 @@ create table memorial_editions (
   edition text not null check (edition in ('draft', 'published')),
   portrait_id uuid references files on delete set null,
   words jsonb not null,
+  bio_html text not null,
   primary key (space_id, edition)
 );
 create index on memorial_editions (portrait_id);

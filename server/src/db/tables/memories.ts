@@ -31,6 +31,8 @@ export interface MemoryTables {
   memorialEditions: EditionKey & {
     portraitId: string | null;
     words: Json<Omit<MemorialContent, 'portraitId' | 'photos' | 'stories'>>;
+    /** Made when it is saved, because awkward Markdown is slow to parse and anyone may ask for the page. */
+    bioHtml: string;
   };
   memorialPhotos: EditionKey & PagePhoto & { position: number };
   memorialStories: EditionKey & Story & { position: number };

@@ -1,4 +1,5 @@
 import { PhotoSize, UPLOAD_TOKEN_HEADER } from '@grief/shared/contract/files';
+import { PHOTO_SPACE_HEADER } from '@grief/shared/photo-sizes';
 import { Id } from '@grief/shared/text';
 import type { FastifyInstance } from 'fastify';
 import * as z from 'zod';
@@ -15,10 +16,15 @@ import { readUploadToken } from './upload-tokens';
 const PhotoAddress = z.object({ id: Id, size: PhotoSize });
 
 /** What someone uploaded stays theirs to export, even after they have left the space. */
-async function maySee(db: Db, userId: string, id: string): Promise<boolean> {
-  const photo = await db.selectFrom('files').selectAll().where('id', '=', id).executeTakeFirst();
-  if (!photo || photo.purpose === 'vault') return false;
-  return photo.uploadedBy === userId || Boolean(photo.spaceId && (await roleIn(db, userId, photo.spaceId)));
+async function requirePhoto(db: Db, userId: string, id: string): Promise<{ spaceId: string | null }> {
+  const { spaceId, uploadedBy } = await db
+    .selectFrom('files')
+    .select(['spaceId', 'uploadedBy'])
+    .where('id', '=', id)
+    .where('purpose', '!=', 'vault')
+    .executeTakeFirstOrThrow(missingFile);
+  if (uploadedBy === userId || (spaceId && (await roleIn(db, userId, spaceId)))) return { spaceId };
+  throw missingFile();
 }
 
 export function filesPlugin(http: FastifyInstance, services: Services): void {
@@ -46,7 +52,10 @@ export function filesPlugin(http: FastifyInstance, services: Services): void {
   http.get('/api/photos/:id/:size', async (request, reply) => {
     const { user } = await identify(services, request);
     const { data: address } = PhotoAddress.safeParse(request.params);
-    if (!address || !(await maySee(db, user.id, address.id))) throw missingFile();
+    if (!address) throw missingFile();
+    const { spaceId } = await requirePhoto(db, user.id, address.id);
+    if (spaceId)
+      reply.headers({ [PHOTO_SPACE_HEADER]: spaceId, 'access-control-expose-headers': PHOTO_SPACE_HEADER });
     return sendFile(services, reply, address.id, address.size);
   });
 }

@@ -5,9 +5,10 @@ import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import type { FileOffer } from '@grief/shared/contract/files';
 import { ORPCError } from '@orpc/server';
-import { lockSpace } from '../../core/access';
+import { lockSpace, lockUser } from '../../core/access';
 import { folderOf, removeFolder, store } from '../../core/files-volume';
 import type { Services } from '../../core/services';
+import type { Db } from '../../db/connect';
 import { admit } from './admit';
 import { encodePhoto } from './encode-photo';
 
@@ -32,6 +33,13 @@ async function* exactly(size: number, body: Readable): AsyncGenerator<Buffer> {
   }
 }
 
+/** A slow upload can outlast an account, a membership, an allowance, or a second try at the same file. */
+async function admitUnderLock(trx: Db, userId: string, offer: FileOffer): ReturnType<typeof admit> {
+  await lockUser(trx, userId);
+  if (offer.spaceId) await lockSpace(trx, offer.spaceId);
+  return admit(trx, userId, offer);
+}
+
 export async function receive(
   { config, db, clock }: Services,
   userId: string,
@@ -48,10 +56,7 @@ export async function receive(
 
   // If the database fails, the commit may still have happened, so those bytes are left for the sweep to judge.
   await db.transaction().execute(async (trx) => {
-    // A slow upload can outlast a membership, an allowance, or a second try at the same file.
-    await trx.selectFrom('users').select('id').where('id', '=', userId).forNoKeyUpdate().execute();
-    if (spaceId) await lockSpace(trx, spaceId);
-    const state = await admit(trx, userId, offer).catch(async (refusal: unknown) => {
+    const state = await admitUnderLock(trx, userId, offer).catch(async (refusal: unknown) => {
       await discard();
       throw refusal;
     });

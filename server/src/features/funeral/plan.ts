@@ -1,5 +1,6 @@
 import { ORPCError } from '@orpc/server';
 import { noSuchSpace, requireRole } from '../../core/access';
+import { announce } from '../../core/events';
 import { signedIn } from '../../core/procedures';
 import { editPlan } from './lines';
 
@@ -19,9 +20,11 @@ export const plan = {
   }),
 
   updatePlan: signedIn.funeral.updatePlan.handler(({ context, input }) =>
-    editPlan(context, input, (trx) =>
-      trx.updateTable('funeralPlans').set(input).where('spaceId', '=', input.spaceId).execute(),
-    ),
+    editPlan(context, input, async (trx) => {
+      await trx.updateTable('funeralPlans').set(input).where('spaceId', '=', input.spaceId).execute();
+      // The memorial says whether its service still agrees with the plan's.
+      await announce(trx, input.spaceId, 'memorial');
+    }),
   ),
 
   saveNotes: signedIn.funeral.saveNotes.handler(({ context, input }) =>

@@ -1,9 +1,11 @@
 import { randomBytes } from 'node:crypto';
 import type { MemorialContent, PagePhoto, Story } from '@grief/shared/contract/memorial';
+import { Html } from '@grief/shared/html';
 import { sql } from 'kysely';
 import { noSuchSpace } from '../../core/access';
 import type { Db } from '../../db/connect';
 import type { EditionKey } from '../../db/tables/memories';
+import { markdown } from './page/markdown';
 
 const ofThisEdition = sql`(space_id, edition) = (memorial_editions.space_id, memorial_editions.edition)`;
 
@@ -32,6 +34,15 @@ export async function readEdition(
   return { ...words, ...rest };
 }
 
+export async function readBiography(db: Db, { spaceId, edition }: EditionKey): Promise<Html> {
+  const row = await db
+    .selectFrom('memorialEditions')
+    .select('bioHtml')
+    .where((each) => each.and({ spaceId, edition }))
+    .executeTakeFirst();
+  return new Html(row?.bioHtml ?? '');
+}
+
 export async function deleteEdition(trx: Db, key: EditionKey): Promise<void> {
   await trx
     .deleteFrom('memorialEditions')
@@ -49,7 +60,7 @@ export async function writeEdition(trx: Db, key: EditionKey, content: MemorialCo
   await deleteEdition(trx, key);
   await trx
     .insertInto('memorialEditions')
-    .values({ ...key, portraitId, words: JSON.stringify(words) })
+    .values({ ...key, portraitId, words: JSON.stringify(words), bioHtml: markdown(words.bio).markup })
     .execute();
   if (photos.length > 0) await trx.insertInto('memorialPhotos').values(photos.map(placed)).execute();
   if (stories.length > 0) await trx.insertInto('memorialStories').values(stories.map(placed)).execute();

@@ -8,6 +8,7 @@ import type { Services } from '../../core/services';
 import { findPublished, publicPath } from './addresses';
 import { sendPage } from './page/document';
 import { memoryFormPage, reportPage, thanksPage, type Filled } from './page/forms';
+import { readVisitorMemories } from './read';
 import { notAvailable, readVisit, type Visit } from './visit';
 import { leaveMemory, report } from './visitors';
 
@@ -38,7 +39,7 @@ interface Form<Fields> {
   name: string;
   schema: z.ZodType<Fields>;
   blank: Filled['values'];
-  page(visit: Visit, filled: Filled): Html;
+  page(visit: Visit, filled: Filled): Html | Promise<Html>;
   accept(services: Services, visit: Visit, address: string, fields: Fields): Promise<void>;
   thanks: string;
 }
@@ -49,8 +50,8 @@ function serveForm<Fields>(http: FastifyInstance, services: Services, form: Form
   const visitOf = async (params: unknown): Promise<Visit> =>
     readVisit(services.db, (await findPublished(services, params)) ?? notAvailable());
 
-  http.get(route, async ({ params, query }, reply) =>
-    sendPage(reply, form.page(await visitOf(params), { values: Report.pick({ memory: true }).parse(query) })),
+  http.get(route, async ({ params }, reply) =>
+    sendPage(reply, await form.page(await visitOf(params), { values: form.blank })),
   );
 
   http.post(route, async ({ params, body, ip }, reply) => {
@@ -59,14 +60,14 @@ function serveForm<Fields>(http: FastifyInstance, services: Services, form: Form
     const { data, error } = form.schema.safeParse(values);
     if (error) {
       const errors = Object.fromEntries(error.issues.map(({ path, message }) => [path[0], message]));
-      return sendPage(reply.code(400), form.page(visit, { values, errors }));
+      return sendPage(reply.code(400), await form.page(visit, { values, errors }));
     }
     try {
       await form.accept(services, visit, ip, data);
     } catch (refusal) {
       if (!(refusal instanceof ORPCError)) throw refusal;
       reply.code(refusal.code === 'TOO_MANY_REQUESTS' ? 429 : 403);
-      return sendPage(reply, form.page(visit, { values, refusal: refusal.message }));
+      return sendPage(reply, await form.page(visit, { values, refusal: refusal.message }));
     }
     return reply.redirect(`${visit.path}/${form.name}/sent`, 303);
   });
@@ -89,7 +90,12 @@ export function serveForms(http: FastifyInstance, services: Services): void {
     name: 'report',
     schema: Report,
     blank: { reason: '', email: '', memory: '' },
-    page: reportPage,
+    page: async (visit, filled) =>
+      reportPage(
+        visit,
+        filled,
+        await readVisitorMemories(services.db, { spaceId: visit.spaceId, approved: true }),
+      ),
     accept: report,
     thanks: 'Your report has been sent to the people who run this service.',
   });

@@ -7,6 +7,7 @@ import { sendFile } from '../../core/files';
 import type { Services } from '../../core/services';
 import type { Db } from '../../db/connect';
 import type { Site } from './addresses';
+import { readBiography } from './editions';
 import { sendPage } from './page/document';
 import { memorialPage } from './page/memorial';
 import { photoPage, type Print } from './page/photos';
@@ -43,19 +44,27 @@ export function servePages(
   route: string,
   find: (services: Services, params: unknown) => Promise<Site | undefined>,
 ): void {
-  const { db, clock, config } = services;
+  const { db, clock, config, appUrl } = services;
   const siteOf = async (params: unknown): Promise<Site> => (await find(services, params)) ?? notAvailable();
 
   http.get(route, async ({ params }, reply) => {
     const site = await siteOf(params);
-    const [visit, prints, memories] = await Promise.all([
+    const [visit, biography, prints, memories] = await Promise.all([
       readVisit(db, site),
+      readBiography(db, site),
       readPrints(db, site),
       readVisitorMemories(db, { spaceId: site.spaceId, approved: true }),
     ]);
     return sendPage(
       reply,
-      memorialPage(visit, { prints, memories, origin: config.PUBLIC_URL, now: clock.now() }),
+      memorialPage(visit, {
+        biography,
+        prints,
+        memories,
+        origin: config.PUBLIC_URL,
+        appUrl,
+        now: clock.now(),
+      }),
     );
   });
 

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { Memorial, VisitorMemory } from '@grief/shared/contract/memorial';
+import { differsFromPlan, type Memorial, type VisitorMemory } from '@grief/shared/contract/memorial';
 import { sql } from 'kysely';
 import { noSuchSpace } from '../../core/access';
 import type { UserContext } from '../../core/procedures';
@@ -37,6 +37,7 @@ export async function readMemorial(context: UserContext, db: Db, spaceId: string
     editedByName,
     url: slug && published ? config.PUBLIC_URL + publicPath(slug) : null,
     changed: published !== undefined && !isDeepStrictEqual(draft, published),
+    contradictsPlan: published !== undefined && differsFromPlan(published, planned),
     previewUrl: config.PUBLIC_URL + previewPath(spaceId, user.id, previewPass(context, spaceId, user.id)),
     acceptsMemories: acceptsMemories ?? false,
     waiting,

@@ -12,7 +12,7 @@ import type { Visit } from './visit';
 export const MAIL_JOB = 'send-memorial-mail';
 
 /** Generous, because everyone at a wake shares the venue's one network address. */
-const MEMORIES = { name: 'visitor-memories', tries: 10, minutes: 30 };
+const MEMORIES = { name: 'visitor-memories', tries: 40, minutes: 30 };
 const REPORTS = { name: 'memorial-reports', tries: 5, minutes: 60 };
 const REPORTS_OF_ONE_PAGE = { name: 'reports-of-memorial', tries: 20, minutes: 60 };
 const MOST_MEMORIES = 500;

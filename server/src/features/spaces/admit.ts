@@ -2,21 +2,11 @@ import type { Role } from '@grief/shared/roles';
 import { ORPCError } from '@orpc/server';
 import { announce } from '../../core/events';
 import { membershipsOf } from '../../core/memberships';
-import { signedOut, type UserContext } from '../../core/procedures';
+import type { UserContext } from '../../core/procedures';
 import type { Db } from '../../db/connect';
 
 const MAX_SPACES = 30;
 const MAX_MEMBERS = 100;
-
-/** Taken before any space's lock, as deleting an account does, so that an account being deleted enters none. */
-export async function lockUser(trx: Db, userId: string): Promise<void> {
-  await trx
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', userId)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(signedOut);
-}
 
 /** Makes the caller a member. Needs the user's lock and the space's. */
 export async function admit(

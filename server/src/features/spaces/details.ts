@@ -1,9 +1,9 @@
-import { writeInSpace } from '../../core/access';
+import { lockUser, writeInSpace } from '../../core/access';
 import { copyPortrait } from '../../core/files';
 import { deleteSpace } from '../../core/memberships';
 import { signedIn, type UserContext } from '../../core/procedures';
 import type { Db } from '../../db/connect';
-import { admit, lockUser } from './admit';
+import { admit } from './admit';
 import { usualCurrency } from './currency';
 import { readSpace, readSpaces } from './read';
 

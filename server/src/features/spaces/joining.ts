@@ -1,11 +1,11 @@
 import { INVITE_DAYS, usualTitle, type InviteStatus } from '@grief/shared/contract/spaces';
 import { ORPCError } from '@orpc/server';
 import type { Selectable } from 'kysely';
-import { lockSpace, roleIn } from '../../core/access';
+import { lockSpace, lockUser, roleIn } from '../../core/access';
 import { signedIn, type UserContext } from '../../core/procedures';
 import type { Db } from '../../db/connect';
 import type { Tables } from '../../db/tables';
-import { admit, lockUser } from './admit';
+import { admit } from './admit';
 import { statusOf } from './invites';
 import { readSpace } from './read';
 

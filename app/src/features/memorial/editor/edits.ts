@@ -68,12 +68,14 @@ export function withChange(edits: Edits, draft: MemorialContent, change: Fields)
   return { mine: { ...edits.mine, ...change }, base: { ...edits.base, ...Object.fromEntries(begun) } };
 }
 
-export function settled(
+/** Ends a clash with the value that the user has chosen. */
+export function settled<Field extends SingleField>(
   { mine, base }: Edits,
   draft: MemorialContent,
-  field: SingleField,
-  keep: 'mine' | 'theirs',
+  field: Field,
+  chosen: MemorialContent[Field],
 ): Edits {
   const { [field]: _dropped, ...others } = mine;
-  return { mine: keep === 'mine' ? mine : others, base: { ...base, [field]: draft[field] } };
+  const kept = { ...others, ...(chosen !== draft[field] && { [field]: chosen }) };
+  return { mine: kept, base: { ...base, [field]: draft[field] } };
 }

@@ -1,9 +1,8 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactNode } from 'react';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { Inline, Stack } from '../../../ui/layout';
+import { MoveButtons } from '../../../ui/move-buttons';
 
 interface Props<Item> {
   noun: string;
@@ -43,22 +42,11 @@ export function ItemList<Item extends { id: string }>({
               onChange(items.map((each) => (each === item ? { ...item, ...fields } : each))),
             )}
             <Inline gap={0} style={{ columnGap: 20 }}>
-              {index > 0 && (
-                <Button
-                  kind="quiet"
-                  icon={ArrowUp}
-                  label="Earlier"
-                  spokenLabel={`Move ${name} earlier`}
-                  onPress={() => move(item, index - 1)}
-                />
-              )}
-              {index < items.length - 1 && (
-                <Button
-                  kind="quiet"
-                  icon={ArrowDown}
-                  label="Later"
-                  spokenLabel={`Move ${name} later`}
-                  onPress={() => move(item, index + 1)}
+              {items.length > 1 && (
+                <MoveButtons
+                  name={name}
+                  onUp={items[index - 1] && (() => move(item, index - 1))}
+                  onDown={items[index + 1] && (() => move(item, index + 1))}
                 />
               )}
               <Button

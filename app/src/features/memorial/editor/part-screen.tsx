@@ -2,6 +2,7 @@ import type { Memorial } from '@grief/shared/contract/memorial';
 import { useState, type ComponentType, type ReactNode } from 'react';
 import { PlainError } from '../../../data/api';
 import { useApi } from '../../../data/app-services';
+import { useMemorial } from '../../../data/memorial';
 import { Portrait } from '../../../data/portrait';
 import { WithSpace } from '../../../data/space-gate';
 import { useAction } from '../../../data/use-action';
@@ -9,14 +10,13 @@ import { useKept } from '../../../data/use-kept';
 import type { ServerData } from '../../../data/use-server-data';
 import type { ScreenProps } from '../../../routes';
 import { Button } from '../../../ui/button';
-import { useConfirm } from '../../../ui/dialog';
+import { DiscardChanges } from '../../../ui/discard-changes';
 import { Loaded } from '../../../ui/loaded';
 import { Notice } from '../../../ui/notice';
-import { OtherVersion } from '../../../ui/other-version';
+import { OtherVersion, together } from '../../../ui/other-version';
 import { Screen } from '../../../ui/screen';
-import { Text } from '../../../ui/text';
 import { useLeaveGuard } from '../../../ui/use-leave-guard';
-import { editsKey, PART_TITLES, useMemorial, type Part } from '../use-memorial';
+import { editsKey, PART_TITLES, type Part } from '../parts';
 import { AboutPart } from './about-part';
 import { reconcile, settled, withChange, type Edits } from './edits';
 import { errorsIn, LABELS, type Form } from './form';
@@ -69,7 +69,6 @@ interface Props extends Pick<ServerData<Memorial>, 'mutate'> {
 
 function Editor({ spaceId, part, memorial: { draft: theirs, planned }, mutate, onDone }: Props): ReactNode {
   const api = useApi();
-  const confirm = useConfirm();
   const [kept, keep, loaded] = useKept<Edits>(editsKey(spaceId, part));
   const [sendingPhotos, setSendingPhotos] = useState(false);
   // Everything else is kept on the device, so only photos on their way could be lost by leaving.
@@ -93,18 +92,6 @@ function Editor({ spaceId, part, memorial: { draft: theirs, planned }, mutate, o
     onDone();
   });
 
-  async function discard(): Promise<void> {
-    if (
-      await confirm({
-        title: 'Discard your changes?',
-        action: 'Discard them',
-        cancel: 'Keep them',
-        danger: true,
-      })
-    )
-      keep(undefined);
-  }
-
   if (!loaded) return null;
   const Fields = PARTS[part];
   return (
@@ -121,21 +108,24 @@ function Editor({ spaceId, part, memorial: { draft: theirs, planned }, mutate, o
         <OtherVersion
           key={field}
           what={`"${LABELS[field]}"`}
-          onKeepMine={() => keep(settled(edits, theirs, field, 'mine'))}
-          onUseTheirs={() => keep(settled(edits, theirs, field, 'theirs'))}
+          onKeepMine={() => keep(settled(edits, theirs, field, draft[field]))}
+          onKeepBoth={
+            field === 'bio' || field === 'serviceNotes'
+              ? () => keep(settled(edits, theirs, field, together(theirs[field], draft[field])))
+              : undefined
+          }
+          onUseTheirs={() => keep(settled(edits, theirs, field, theirs[field]))}
         >
           {field === 'portraitId' ? (
             <Portrait name={theirs.name} photoId={theirs.portraitId} size={104} />
           ) : (
-            <Text selectable variant="excerpt">
-              {theirs[field] || 'They left it empty.'}
-            </Text>
+            String(theirs[field] ?? '')
           )}
         </OtherVersion>
       ))}
       <Notice tone="danger" text={save.error} />
       <Button kind="main" label="Save" busy={save.busy || sendingPhotos} onPress={save.run} />
-      {kept && <Button kind="quiet" label="Discard my changes" onPress={discard} />}
+      {kept && <DiscardChanges onDiscard={() => keep(undefined)} />}
     </>
   );
 }

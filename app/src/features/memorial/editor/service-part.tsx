@@ -1,3 +1,4 @@
+import { differsFromPlan } from '@grief/shared/contract/memorial';
 import { placeOfZone } from '@grief/shared/zoned-time';
 import type { ReactNode } from 'react';
 import { useDevice } from '../../../device/context';
@@ -6,7 +7,6 @@ import { Checkbox } from '../../../ui/choice';
 import { Field } from '../../../ui/field';
 import { Section, Stack } from '../../../ui/layout';
 import { Notice } from '../../../ui/notice';
-import { differsFromPlan } from '../use-memorial';
 import { asDate, asText, LABELS, type Form } from './form';
 
 const WEB_ADDRESS = { inputMode: 'url', autoCapitalize: 'none', autoCorrect: false } as const;
@@ -25,7 +25,7 @@ export function ServicePart(form: Form): ReactNode {
       />
       {draft.showService && (
         <>
-          <Notice text={differsFromPlan(form) && 'The funeral plan has a different day or time.'}>
+          <Notice text={differsFromPlan(draft, planned) && 'The funeral plan has a different day or time.'}>
             <Button
               label="Use the plan's day and time"
               onPress={() => change({ ...planned, serviceVenue: draft.serviceVenue })}

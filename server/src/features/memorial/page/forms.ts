@@ -1,3 +1,4 @@
+import type { VisitorMemory } from '@grief/shared/contract/memorial';
 import { html, type Html } from '@grief/shared/html';
 import { titleOf, type Visit } from '../visit';
 import { page } from './document';
@@ -67,16 +68,30 @@ export function memoryFormPage(visit: Visit, filled: Filled): Html {
   );
 }
 
-export function reportPage(visit: Visit, filled: Filled): Html {
+/** Chosen here, because the word "Report" under each friend's condolence would read as an accusation. */
+function subject(memories: VisitorMemory[], { values }: Filled): Html {
+  const options = memories.map(
+    ({ id, name, text }) =>
+      html`<option value="${id}" ${id === values.memory && 'selected'}>
+        ${name}: ${[...text].slice(0, 40).join('')}…
+      </option>`,
+  );
+  return html`<label for="memory">What is it about?</label>
+    <select id="memory" name="memory">
+      <option value="">The page itself</option>
+      <optgroup label="A friend's memory">${options}</optgroup>
+    </select>`;
+}
+
+export function reportPage(visit: Visit, filled: Filled, memories: VisitorMemory[]): Html {
   const form = html`<form method="post" action="${visit.path}/report">
-    ${refusal(filled)}
-    <input type="hidden" name="memory" value="${filled.values.memory}" />
+    ${refusal(filled)} ${memories.length > 0 && subject(memories, filled)}
     ${field(filled, 'reason', 'What is wrong?', 'lines')}
     ${field(filled, 'email', 'Your email, if you would like a reply', 'email')}
     <p class="soft">This goes to the people who run this service, not to the family.</p>
     <button>Send the report</button>
   </form>`;
-  return note(filled.values.memory ? 'Report a memory' : 'Report this page', form, visit);
+  return note('Report a problem', form, visit);
 }
 
 export function thanksPage(visit: Visit, words: string): Html {

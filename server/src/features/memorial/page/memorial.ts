@@ -4,14 +4,15 @@ import { datesOf } from '@grief/shared/life-dates';
 import { titleOf, type Visit } from '../visit';
 import { page } from './document';
 import { memoryForm } from './forms';
-import { markdown } from './markdown';
 import { album, photoPath, type Print } from './photos';
 import { donations, hasService, isOver, service } from './service';
 
 interface Extras {
+  biography: Html;
   prints: Print[];
   memories: VisitorMemory[];
   origin: string;
+  appUrl: string;
   now: Date;
 }
 
@@ -56,49 +57,29 @@ function opening(visit: Visit): Html {
   </header>`;
 }
 
-function life({ bio }: Visit): Html {
-  // A dropped capital needs a Latin letter, and enough lines to sit in.
-  const dropped = /^[A-Z].{160}/.test(bio.trim());
-  return html`<div class="life ${dropped && 'dropped'}">${markdown(bio)}</div>`;
+function quotations(kind: 'family' | 'visitors', told: { text: string; author: string }[]): Html {
+  const quotation = ({ text, author }: (typeof told)[number]): Html =>
+    html`<figure>
+      <blockquote class="typed" dir="auto">${text}</blockquote>
+      ${author && html`<figcaption><bdi>${author}</bdi></figcaption>`}
+    </figure>`;
+  return html`<div class="quotations ${kind}">${told.map(quotation)}</div>`;
 }
 
-function quotation(text: string, caption: Html | false): Html {
-  return html`<figure>
-    <blockquote class="typed" dir="auto">${text}</blockquote>
-    ${caption && html`<figcaption>${caption}</figcaption>`}
-  </figure>`;
-}
-
-function stories(visit: Visit): Html {
-  return html`<div class="quotations">
-    ${visit.stories.map(({ text, author }) => quotation(text, author !== '' && html`<bdi>${author}</bdi>`))}
-  </div>`;
-}
-
-function visitorMemories({ path }: Visit, memories: VisitorMemory[]): Html {
-  const caption = ({ id, name }: VisitorMemory): Html =>
-    html`<bdi>${name}</bdi>
-      <a class="soft on-screen" href="${path}/report?memory=${id}" aria-label="Report the memory from ${name}"
-        >Report</a
-      >`;
-  return html`<div class="quotations visitors">
-    ${memories.map((memory) => quotation(memory.text, caption(memory)))}
-  </div>`;
-}
-
-function sectionsOf(visit: Visit, { prints, memories, now }: Extras): Section[] {
+function sectionsOf(visit: Visit, { biography, prints, memories, now }: Extras): Section[] {
   const over = isOver(visit, now);
   const theService: Section = ['service', 'The service', hasService(visit) && service(visit, over)];
   const theirLife: Section[] = [
-    ['life', 'Their life', visit.bio.trim() !== '' && life(visit)],
+    ['life', 'Their life', visit.bio.trim() !== '' && html`<div class="life">${biography}</div>`],
     ['photos', 'Photos', prints.length > 0 && album(visit, prints)],
-    ['stories', 'Stories', visit.stories.length > 0 && stories(visit)],
-    ['memories', 'From friends', memories.length > 0 && visitorMemories(visit, memories)],
+    ['stories', 'Stories', visit.stories.length > 0 && quotations('family', visit.stories)],
   ];
+  const fromFriends = memories.map(({ text, name }) => ({ text, author: name }));
   const sections: Section[] = [
     // Until the service has been held, it is what most visitors have come to find out.
     ...(over ? [...theirLife, theService] : [theService, ...theirLife]),
     ['donations', 'Donations', Boolean(visit.donationCause || visit.donationUrl) && donations(visit)],
+    ['memories', 'From friends', memories.length > 0 && quotations('visitors', fromFriends)],
     ['share', 'Share a memory', visit.acceptsMemories && memoryForm(visit)],
   ];
   return sections.filter(([, , body]) => body);
@@ -131,7 +112,10 @@ export function memorialPage(visit: Visit, extras: Extras): Html {
     </main>
     <footer class="soft on-screen">
       <span>Made by the family with Grief Support Companion</span>
-      ${published && html`<a href="${visit.path}/report">Report this page</a>`}
+      <p>
+        <a href="${extras.appUrl}/help">Need to talk to someone?</a>
+        ${published && html`<a href="${visit.path}/report">Report ${extras.memories.length > 0 ? 'this page or a memory' : 'this page'}</a>`}
+      </p>
     </footer>`;
   return published
     ? page(titleOf(visit), body, linkPreview(visit, extras))

@@ -15,8 +15,11 @@ export function isOver({ serviceDate, serviceTimeZone }: Visit, now: Date): bool
   return serviceDate !== null && serviceDate < wallClock(now, serviceTimeZone).day;
 }
 
-function when({ serviceDate, serviceTime, serviceTimeZone: timeZone, locale }: Visit): Html | undefined {
+function when(visit: Visit): Html | undefined {
+  const { serviceDate, serviceTime, serviceTimeZone: timeZone, locale } = visit;
   if (!serviceDate) return undefined;
+  // Only those who join from afar need it. "New York time" would puzzle someone going to a chapel in Ohio.
+  const zone = (visit.livestreamUrl || !placeOf(visit)) && `, ${placeOfZone(timeZone)} time`;
   const time =
     serviceTime &&
     instantOf(serviceDate, serviceTime, timeZone).toLocaleTimeString(locale, {
@@ -28,7 +31,7 @@ function when({ serviceDate, serviceTime, serviceTimeZone: timeZone, locale }: V
   return html`<div>
     <dt>When</dt>
     <dd class="fact">${formatDay(serviceDate, { dateStyle: 'full' }, locale)}</dd>
-    ${time && html`<dd>${time}, ${placeOfZone(timeZone)} time</dd>`}
+    ${time && html`<dd>${time}${zone}</dd>`}
   </div>`;
 }
 

@@ -181,6 +181,7 @@ label {
   font: 600 1.0625rem/1.4 var(--sans);
 }
 input,
+select,
 textarea {
   display: block;
   width: 100%;
@@ -223,5 +224,6 @@ footer {
   text-align: center;
 }
 footer a {
+  display: inline-block;
   padding: 12px;
 }

@@ -70,14 +70,13 @@
 }
 
 .contents {
-  display: flex;
-  flex-wrap: wrap;
-  justify-content: center;
-  gap: 0 8px;
   padding: 0 12px;
   font: 1.0625rem/1.5 var(--sans);
+  text-align: center;
+  text-wrap: balance;
 }
 .contents a {
+  display: inline-block;
   padding: 12px 10px;
   text-decoration-color: var(--gilt);
 }

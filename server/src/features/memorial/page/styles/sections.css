@@ -43,13 +43,6 @@ h2 {
   color: var(--memory);
   font-style: italic;
 }
-@supports (initial-letter: 2) {
-  .dropped > p:first-child::first-letter {
-    initial-letter: 2;
-    margin-inline-end: 10px;
-    color: var(--memory);
-  }
-}
 
 .notice,
 .giving {
@@ -91,6 +84,7 @@ h2 {
   color: var(--text);
   font-size: 1.4rem;
   line-height: 1.35;
+  text-wrap: balance;
 }
 .actions {
   display: flex;
@@ -136,18 +130,9 @@ h2 {
   line-height: 1;
 }
 .quotations figcaption {
-  display: flex;
-  flex-wrap: wrap;
-  align-items: center;
-  justify-content: space-between;
-  gap: 0 16px;
   margin-top: 16px;
   color: var(--memory);
   font-style: italic;
-}
-.quotations figcaption a {
-  margin: -12px -8px;
-  padding: 12px 8px;
 }
 
 .visitors {

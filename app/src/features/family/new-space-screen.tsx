@@ -1,12 +1,8 @@
-import { SpaceFields, usualTitle, type Space } from '@grief/shared/contract/spaces';
+import type { SpaceFields } from '@grief/shared/contract/spaces';
 import { newId } from '@grief/shared/ids';
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useApi } from '../../data/app-services';
 import { blankPerson, nameOf, usePeople } from '../../data/people';
-import { changedFields } from '../../data/shared-edits';
-import { WithSpace } from '../../data/space-gate';
-import { useSpace, useSpaces } from '../../data/spaces';
 import { useUserData } from '../../data/user-data';
 import type { ScreenProps } from '../../routes';
 import { Button } from '../../ui/button';
@@ -58,41 +54,6 @@ export function NewSpaceScreen({ navigation }: ScreenProps<'NewSpace'>): ReactNo
         onSave={create}
       />
       <Button kind="quiet" label="I have an invitation code" onPress={() => navigation.replace('Join')} />
-    </Screen>
-  );
-}
-
-const TITLE = 'Name, dates and photo';
-
-export function SpaceDetailsScreen({ route }: ScreenProps<'SpaceDetails'>): ReactNode {
-  return (
-    <WithSpace spaceId={route.params.spaceId} title={TITLE} needs="manageSpace">
-      {(space) => <Details space={space} />}
-    </WithSpace>
-  );
-}
-
-function Details({ space }: { space: Space }): ReactNode {
-  const api = useApi();
-  const { dispatch } = useNavigation();
-  const spaces = useSpaces();
-  const { mutate } = useSpace(space.id);
-  const [from] = useState(() =>
-    SpaceFields.parse({ ...space, title: space.title === usualTitle(space.name) ? '' : space.title }),
-  );
-
-  async function save(fields: SpaceFields): Promise<() => void> {
-    await mutate(await api.spaces.update({ spaceId: space.id, ...changedFields(from, fields) }));
-    void spaces.mutate();
-    return () => dispatch(StackActions.popTo('Space', { spaceId: space.id }));
-  }
-
-  return (
-    <Screen
-      title={TITLE}
-      intro="Everyone in the space sees these. Your own private details of them stay as they are."
-    >
-      <SpaceForm from={from} spaceId={space.id} action="Save" onSave={save} />
     </Screen>
   );
 }

@@ -1,11 +1,14 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Printer from 'lucide-react-native/icons/printer';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactNode } from 'react';
 import { useOnline } from '../../data/app-services';
 import { useToday } from '../../data/locale';
+import { SpaceGate } from '../../data/space-gate';
 import { useAction } from '../../data/use-action';
 import { useDevice } from '../../device/context';
+import type { ScreenProps } from '../../routes';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { optionsOf } from '../../ui/choice';
@@ -16,6 +19,8 @@ import { Tabs } from '../../ui/tabs';
 import { Text } from '../../ui/text';
 import { useIsWide } from '../../ui/theme';
 import { CostList } from './cost-list';
+import { MemorialNotice } from './memorial-notice';
+import { WithPlan } from './plan-gate';
 import type { Planning } from './planning';
 import { printedPlan } from './printed-plan';
 import { ServiceCard } from './service-card';
@@ -25,7 +30,22 @@ import { Timeline } from './timeline';
 const TABS = { tasks: 'Tasks', timeline: 'Timeline', costs: 'Costs' };
 const PANELS = { tasks: TaskList, timeline: Timeline, costs: CostList };
 
-export function Overview(planning: Planning): ReactNode {
+export function FuneralScreen({ route }: ScreenProps<'Funeral'>): ReactNode {
+  const title = 'Funeral plan';
+  const about =
+    'Keep the date, the tasks and the costs in one place, where the whole family can see who is doing what.';
+  return (
+    <SpaceGate spaceId={route.params?.spaceId} title={title} icon={CalendarDays} about={about}>
+      {(space) => (
+        <WithPlan space={space} title={title}>
+          {(planning) => <Overview {...planning} />}
+        </WithPlan>
+      )}
+    </SpaceGate>
+  );
+}
+
+function Overview(planning: Planning): ReactNode {
   const { space, mayEdit, refusal } = planning;
   const wide = useIsWide();
   const online = useOnline();
@@ -39,10 +59,11 @@ export function Overview(planning: Planning): ReactNode {
       title="Funeral plan"
       intro={mayEdit ? undefined : 'You can read the plan. The owner and editors can change it.'}
     >
-      <Notice icon={WifiOff} text={!online && "You're offline. This is the plan as you last saw it."} />
+      <Notice icon={CloudOff} text={!online && "You're offline. This is the plan as you last saw it."} />
       <Stack gap={wide ? 32 : 24} style={wide && { flexDirection: 'row' }}>
         <Stack gap={16} style={wide && { flex: 2 }}>
           <ServiceCard {...planning} />
+          {mayEdit && <MemorialNotice {...planning} />}
           {wide && <NotesAndPaper {...planning} />}
         </Stack>
         <Stack gap={16} style={wide && { flex: 3 }}>

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { Controller, useForm, useWatch, type Resolver } from 'react-hook-form';
 import { FormDateField } from '../../data/form-date-field';
 import { changedFields } from '../../data/shared-edits';
+import type { ScreenProps } from '../../routes';
 import { Choice, optionsOf } from '../../ui/choice';
 import { Field } from '../../ui/field';
 import { FormField } from '../../ui/form-field';
@@ -11,6 +12,7 @@ import { Screen } from '../../ui/screen';
 import { updatePlan } from './edits';
 import { FormButtons } from './form-buttons';
 import { amountText, typedAmount } from './money';
+import { Editing } from './plan-gate';
 import type { Planning } from './planning';
 import { TimeZoneField } from './time-zone-field';
 
@@ -31,7 +33,15 @@ const resolver: Resolver<Typed, unknown, PlanDetails> = (typed, ...rest) => {
   return zodResolver(PlanDetails.extend({ budget: typedAmount(currency) }))(typed, ...rest);
 };
 
-export function DetailsForm(planning: Planning): ReactNode {
+export function DetailsScreen({ route }: ScreenProps<'FuneralDetails'>): ReactNode {
+  return (
+    <Editing spaceId={route.params.spaceId} title="Funeral details">
+      {(planning) => <DetailsForm {...planning} />}
+    </Editing>
+  );
+}
+
+function DetailsForm(planning: Planning): ReactNode {
   const [from] = useState<PlanDetails>(planning.plan);
   const form = useForm({ resolver, defaultValues: { ...from, budget: amountText(from.budget) } });
   const { control } = form;

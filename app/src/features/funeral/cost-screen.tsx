@@ -4,6 +4,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { changedFields } from '../../data/shared-edits';
+import type { ScreenProps } from '../../routes';
 import { Checkbox, Choice } from '../../ui/choice';
 import { FormField } from '../../ui/form-field';
 import { Stack } from '../../ui/layout';
@@ -11,6 +12,7 @@ import { Screen } from '../../ui/screen';
 import { createCost, deleteCost, updateCost } from './edits';
 import { FormButtons } from './form-buttons';
 import { amountText, typedAmount } from './money';
+import { Editing, WithLine } from './plan-gate';
 import type { Planning } from './planning';
 
 const USUAL_COSTS = [
@@ -34,7 +36,19 @@ const USUAL_COSTS = [
 ];
 const SUGGESTIONS = 6;
 
-export function CostForm({ cost, ...planning }: Planning & { cost: Cost | undefined }): ReactNode {
+export function CostScreen({ route: { params } }: ScreenProps<'FuneralCost'>): ReactNode {
+  return (
+    <Editing spaceId={params.spaceId} title="Cost">
+      {(planning) => (
+        <WithLine key={params.id} id={params.id} among={planning.costs}>
+          {(cost) => <CostForm {...planning} cost={cost} />}
+        </WithLine>
+      )}
+    </Editing>
+  );
+}
+
+function CostForm({ cost, ...planning }: Planning & { cost: Cost | undefined }): ReactNode {
   const { costs, plan, space } = planning;
   const [from] = useState<Cost>(
     () => cost ?? { id: newId(), title: '', quote: null, actual: null, paidBy: '', repaid: false },

@@ -5,15 +5,29 @@ import { useState, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { FormDateField } from '../../data/form-date-field';
 import { changedFields } from '../../data/shared-edits';
+import type { ScreenProps } from '../../routes';
 import { Choice, optionsOf, type Option } from '../../ui/choice';
 import { FormField } from '../../ui/form-field';
 import { Screen } from '../../ui/screen';
 import { createTask, deleteTask, updateTask } from './edits';
 import { FormButtons } from './form-buttons';
+import { Editing, WithLine } from './plan-gate';
 import type { Planning } from './planning';
 import { STATUSES } from './words';
 
-export function TaskForm({ task, ...planning }: Planning & { task: Task | undefined }): ReactNode {
+export function TaskScreen({ route: { params } }: ScreenProps<'FuneralTask'>): ReactNode {
+  return (
+    <Editing spaceId={params.spaceId} title="Task">
+      {(planning) => (
+        <WithLine key={params.id} id={params.id} among={planning.tasks}>
+          {(task) => <TaskForm {...planning} task={task} />}
+        </WithLine>
+      )}
+    </Editing>
+  );
+}
+
+function TaskForm({ task, ...planning }: Planning & { task: Task | undefined }): ReactNode {
   const [from] = useState<Task>(
     () => task ?? { id: newId(), title: '', assigneeId: null, due: null, status: 'todo' },
   );
