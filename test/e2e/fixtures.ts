@@ -1,10 +1,13 @@
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { join } from 'node:path';
-import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
 import { LAPTOP, newDevice, PHONE, WEB_DIR } from '../support/browser';
 import { spawnServer } from '../support/server';
 
 export { expect };
+
+const AXE = readFileSync(createRequire(import.meta.url).resolve('axe-core/axe.min.js'), 'utf8');
 
 export const test = base.extend({
   server: [
@@ -66,8 +69,13 @@ export async function checkScreen(page, name) {
     if (process.env.SCREENSHOTS)
       await page.screenshot({ path: join(process.env.SCREENSHOTS, `${name}.${look}.png`) });
   }
-  async function expectAccessible(axe) {
-    const { violations } = await axe.setLegacyMode().analyze();
+  async function expectAccessible(runOnly) {
+    if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(`${AXE};0`);
+    const violations = await page.evaluate(async (options) => (await window.axe.run(options)).violations, {
+      runOnly,
+      resultTypes: ['violations'],
+      iframes: false,
+    });
     expect(
       violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)} ${nodes[0].failureSummary}`),
       name,
@@ -76,11 +84,9 @@ export async function checkScreen(page, name) {
 
   const tall = { ...PHONE, height: 1400 };
   await show('light', tall, 'light');
-  await expectAccessible(
-    new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa']),
-  );
+  await expectAccessible(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa']);
   await show('dark', PHONE, 'dark');
-  await expectAccessible(new AxeBuilder({ page }).withRules('color-contrast'));
+  await expectAccessible(['color-contrast']);
   await show('large-text', { width: 320, height: 568 }, 'light', '200%');
   await expect.poll(() => page.evaluate(overflowing), `${name} at 200% text`).toEqual([]);
   if (process.env.SCREENSHOTS) await show('laptop', LAPTOP, 'light');

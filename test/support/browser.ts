@@ -18,8 +18,14 @@ function findChromium() {
 
 export const launchOptions = {
   executablePath: findChromium(),
-  // No name but localhost resolves, so a test can never reach the network.
-  args: ['--disable-quic', '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1'],
+  args: [
+    // No name but localhost resolves, so a test can never reach the network.
+    '--disable-quic',
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
+    // An emulated GPU, and two hidden pages for each window's address bar, would cost more than the app does.
+    '--disable-gpu',
+    '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,SpareRendererForSitePerProcess,PaintHolding',
+  ],
 };
 
 export const PHONE = { width: 390, height: 844 };
