@@ -50,3 +50,12 @@ export function formatDay(
 ): string {
   return new Date(day).toLocaleDateString(locale, { ...parts, timeZone: 'UTC' });
 }
+
+/** HH:mm as the user's own clock would show it. */
+export function formatTime(time: string): string {
+  return new Date(`2000-01-01T${time}Z`).toLocaleTimeString(undefined, {
+    hour: 'numeric',
+    minute: '2-digit',
+    timeZone: 'UTC',
+  });
+}

@@ -1,4 +1,3 @@
-import { formatDay } from '@grief/shared/dates';
 import { RELATIONSHIPS, type Person } from '@grief/shared/records/person';
 import { useMemo } from 'react';
 import { useRecords } from './records/hooks';
@@ -28,20 +27,6 @@ export function blankPerson(): Person {
 export function nameOf({ name, relationship }: Person): string {
   if (name) return name;
   return relationship && relationship !== 'other' ? RELATIONSHIPS[relationship] : 'Someone I remember';
-}
-
-/** Their dates in words. A baby who died at or before birth has the one date. */
-export function datesOf({
-  birthDate,
-  deathDate,
-}: Pick<Person, 'birthDate' | 'deathDate'>): string | undefined {
-  if (birthDate && deathDate) {
-    return deathDate <= birthDate
-      ? formatDay(birthDate)
-      : `${formatDay(birthDate)} to ${formatDay(deathDate)}`;
-  }
-  if (deathDate) return `Died ${formatDay(deathDate)}`;
-  return birthDate ? `Born ${formatDay(birthDate)}` : undefined;
 }
 
 export function mostRecentLoss(people: Saved<'person'>[]): Saved<'person'> | undefined {

@@ -1,4 +1,4 @@
-import { formatDay, localDay } from '@grief/shared/dates';
+import { formatDay, formatTime, localDay } from '@grief/shared/dates';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
@@ -22,8 +22,7 @@ const MODES = {
     icon: Clock,
     toDate: (time: string) => new Date(`2000-01-01T${time}`),
     fromDate: (date: Date) => date.toTimeString().slice(0, 5),
-    show: (time: string) =>
-      new Date(`2000-01-01T${time}`).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' }),
+    show: formatTime,
   },
 };
 

@@ -1,5 +1,5 @@
 import { REMINDER_WORDS } from '@grief/shared/contract/profile';
-import { localDay, TimeOfDay } from '@grief/shared/dates';
+import { formatTime, localDay, TimeOfDay } from '@grief/shared/dates';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useState, type ReactNode } from 'react';
@@ -15,7 +15,6 @@ import { Card } from '../../ui/card';
 import { Notice } from '../../ui/notice';
 import { Point } from '../../ui/point';
 import { Screen } from '../../ui/screen';
-import { clockTime } from './clock-time';
 import { scheduleDaily } from './daily-reminder';
 import { useSaveProfile } from './save-profile';
 
@@ -58,7 +57,7 @@ export function ReminderScreen(): ReactNode {
       <Card tone={reminderTime ? 'primary' : undefined} aria-live="polite">
         <Point
           icon={Bell}
-          title={reminderTime ? `Every day at ${clockTime(reminderTime)}` : 'The reminder is off'}
+          title={reminderTime ? `Every day at ${formatTime(reminderTime)}` : 'The reminder is off'}
           text={`It ${reminderTime ? 'says' : 'would say'}: “${REMINDER_WORDS}”`}
         />
       </Card>

@@ -1,3 +1,4 @@
+import { formatTime } from '@grief/shared/dates';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import Download from 'lucide-react-native/icons/download';
@@ -14,7 +15,6 @@ import { useProfile } from '../../data/user-data';
 import { Stack } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { useIsWide } from '../../ui/theme';
-import { clockTime } from './clock-time';
 import { Group, LinkLine } from './group';
 import { SignOut } from './sign-out';
 import { ThisApp } from './this-app';
@@ -57,7 +57,7 @@ export function SettingsScreen(): ReactNode {
             <LinkLine
               icon={Bell}
               title="Daily reminder"
-              hint={reminderTime ? `At ${clockTime(reminderTime)}` : 'Off'}
+              hint={reminderTime ? `At ${formatTime(reminderTime)}` : 'Off'}
               to={{ screen: 'Reminder' }}
             />
           </Group>
