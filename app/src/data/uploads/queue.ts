@@ -58,6 +58,8 @@ export function createUploadQueue<Details>(
 ): UploadQueue<Details> {
   const uploads = createSignal<Upload<Details>[]>([]);
   const attempts = new Map<string, Attempt>();
+  /** Files that set off from memory while they were still being stored. */
+  const headStarts = new Map<string, Promise<void>>();
   const inTurn = oneAtATime();
   const keyOf = (id: string): string => `${kind.name}/${id}`;
   let waiting: Waiting<Details>[] = [];
@@ -88,16 +90,33 @@ export function createUploadQueue<Details>(
     await reload();
   }
 
+  const isSignedIn = (): boolean => session.get().profile?.id === userId;
+
   /** While one is being sent, another may be discarded, or someone else may sign in. */
   function isWanted(id: string): boolean {
-    return session.get().profile?.id === userId && waiting.some((upload) => upload.id === id);
+    return isSignedIn() && waiting.some((upload) => upload.id === id);
+  }
+
+  function sendBytes(id: string, file: FileLabel, bytes: Bytes): Promise<void> {
+    return sendFile(device, session, file, bytes, (progress) => note(id, { progress }));
+  }
+
+  async function sendStored(id: string, file: FileLabel | null): Promise<void> {
+    note(id, { progress: 0 });
+    const bytes = await bytesOf(id);
+    if (file && bytes && isWanted(id)) await sendBytes(id, file, bytes);
+  }
+
+  /** Only into an empty queue, so that of many files just one is in memory. */
+  function startEarly(id: string, file: FileLabel, bytes: Bytes): void {
+    if (waiting.length > 0 || !device.network.isOnline() || !isSignedIn()) return;
+    const sending = sendBytes(id, file, bytes);
+    sending.catch(() => headStarts.delete(id));
+    headStarts.set(id, sending);
   }
 
   async function send({ id, file, details }: Waiting<Details>): Promise<void> {
-    note(id, { progress: 0 });
-    const bytes = await bytesOf(id);
-    if (file && bytes && isWanted(id))
-      await sendFile(device, session, file, bytes, (progress) => note(id, { progress }));
+    await (headStarts.get(id) ?? sendStored(id, file)).finally(() => headStarts.delete(id));
     if (!isWanted(id)) return;
     await kind.finish(session.api, details);
     if (kind.refreshes) await refresh(kind.refreshes(details));
@@ -125,11 +144,13 @@ export function createUploadQueue<Details>(
     bytesOf,
     reload: () => reload().catch(() => undefined),
     async add(upload, bytes) {
+      if (upload.file && bytes) startEarly(upload.id, upload.file, bytes);
       const storing = database.write(async (writer) => {
         await writer.put('uploads', keyOf(upload.id), { ...upload, queuedAt: Date.now() });
         if (bytes) await writer.put('bytes', keyOf(upload.id), bytes);
       });
       await storing.catch(() => {
+        headStarts.delete(upload.id);
         throw new PlainError(
           `There isn't room for this on your ${device.noun}. Please free some space and try again.`,
         );
