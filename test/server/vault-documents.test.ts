@@ -104,7 +104,7 @@ test('a document is renamed, moved, exported and deleted, and finishing twice ma
 
   await device.describe(await device.find(longest.name), { name: ' وصية  🌹 ', folder: '../Will' });
   const second = await device.add('وصية 🌹', pdfOf(['Second']), '../Will');
-  const { documents, unopened } = await ownDocuments({ load: async () => device });
+  const { documents, unopened } = await ownDocuments(device);
   expect(documents.map(({ path }) => path)).toEqual(['-Will/وصية 🌹.pdf', '-Will/وصية 🌹 (2).pdf']);
   expect([Buffer.from(await documents[0].read()), unopened]).toEqual([pdfOf(['Second']), 0]);
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { fingerprintOf } from '@grief/shared/vault/wraps';
 import { afterAll, expect, test } from 'vitest';
 import { asHolder } from '../../app/src/data/vault/flows/user-key';
 import { addMember, createSpace } from '../support/family';
@@ -11,7 +12,7 @@ afterAll(server.close);
 async function ask(device, toContact) {
   await device.requestKey(await device.keyId(), toContact);
   const { id, publicKey } = (await device.keyring.read()).request;
-  return { id, fingerprint: await device.fingerprintOf(publicKey) };
+  return { id, fingerprint: await fingerprintOf(publicKey) };
 }
 
 async function nameContact(device, spaceId, relative) {

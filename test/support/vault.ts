@@ -1,10 +1,19 @@
-import { createVault } from '../../app/src/data/vault/flows/vault';
+import * as documents from '../../app/src/data/vault/flows/documents';
+import * as recovery from '../../app/src/data/vault/flows/recovery';
+import * as requests from '../../app/src/data/vault/flows/requests';
+import * as rewrap from '../../app/src/data/vault/flows/rewrap';
+import * as sharing from '../../app/src/data/vault/flows/sharing';
+import { tend } from '../../app/src/data/vault/flows/tend';
+import * as uploads from '../../app/src/data/vault/flows/uploads';
+import { startAgain } from '../../app/src/data/vault/flows/user-key';
 import { createKeyring } from '../../app/src/data/vault/keyring';
 import { isLocked } from '../../app/src/data/vault/standing';
 import { memoryKeyStore } from '../stand-ins/memory-key-store';
 import { createFamily } from './family';
 import { uploadFile } from './files';
 import { pdfOf } from './pdf';
+
+const FLOWS = { ...documents, ...recovery, ...requests, ...rewrap, ...sharing, ...uploads, startAgain, tend };
 
 export const chosenFile = (name, bytes) => ({
   name,
@@ -15,7 +24,10 @@ export const chosenFile = (name, bytes) => ({
 /** The app's own flows, without its screens, on a device with a key store of its own. */
 export function vaultDevice(user, keyStore = memoryKeyStore()) {
   const keyring = createKeyring(keyStore, null, user.id);
-  const vault = createVault({ userId: user.id, api: user.api, fetch: user.fetch, keyring });
+  const client = { userId: user.id, api: user.api, fetch: user.fetch, keyring };
+  const vault = Object.fromEntries(
+    Object.entries(FLOWS).map(([name, flow]) => [name, flow.bind(null, client)]),
+  );
   const state = () => user.api.vault.state();
   const find = async (name) => (await vault.fetchShelf()).documents.find((each) => each.name === name);
 
@@ -27,10 +39,10 @@ export function vaultDevice(user, keyStore = memoryKeyStore()) {
   }
 
   return {
+    ...client,
     ...vault,
     user,
     keyStore,
-    keyring,
     state,
     find,
     send,

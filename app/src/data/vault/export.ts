@@ -1,6 +1,7 @@
 import type { Bytes } from '@grief/shared/vault/crypto';
 import { fileNameOf, safeName } from '@grief/shared/vault/details';
-import type { UserVault } from './hooks';
+import type { VaultClient } from './client';
+import { download, fetchShelf } from './flows/documents';
 
 interface OwnDocuments {
   /** `path` is "Folder/Name.pdf", safe to unpack and never the same twice. `read` fetches and decrypts. */
@@ -10,9 +11,8 @@ interface OwnDocuments {
 }
 
 /** The user's own documents, to be read one at a time. */
-export async function ownDocuments({ load }: UserVault): Promise<OwnDocuments> {
-  const vault = await load();
-  const { documents, locked, damaged } = await vault.fetchShelf();
+export async function ownDocuments(client: VaultClient): Promise<OwnDocuments> {
+  const { documents, locked, damaged } = await fetchShelf(client);
   const taken = new Set<string>();
   return {
     documents: documents
@@ -23,7 +23,7 @@ export async function ownDocuments({ load }: UserVault): Promise<OwnDocuments> {
         for (let copy = 2; taken.has(path.toLowerCase()); copy++)
           path = first.replace(/\.\w+$/, ` (${copy})$&`);
         taken.add(path.toLowerCase());
-        return { path, uploadedAt: document.uploadedAt, read: () => vault.download(document) };
+        return { path, uploadedAt: document.uploadedAt, read: () => download(client, document) };
       }),
     unopened: [...locked, ...damaged].filter(({ own }) => own).length,
   };

@@ -9,31 +9,25 @@ import { useAction, type Attempt } from '../use-action';
 import { useServerData, type ServerData } from '../use-server-data';
 import { useProfile, useUserData } from '../user-data';
 import type { VaultClient } from './client';
-import type { QueuedDocument } from './flows/uploads';
-import { createVault, type Vault } from './flows/vault';
-import { createKeyring, type Kept, type Keyring } from './keyring';
+import { finishUpload, type QueuedDocument } from './flows/uploads';
+import { createKeyring, type Kept } from './keyring';
 
 const STATE = 'vault/state';
 export const DOCUMENTS = 'vault/documents';
 
-export interface UserVault {
-  keyring: Keyring;
+export interface UserVault extends VaultClient {
   uploads: UploadKind<QueuedDocument>;
-  /** Fetches the cryptography, the first time that it is needed. */
-  load(): Promise<Vault>;
   refresh(): Promise<unknown>;
 }
 
 function createUserVault(client: VaultClient, mutate: ScopedMutator): UserVault {
-  const load = async (): Promise<Vault> => createVault(client);
   return {
-    keyring: client.keyring,
+    ...client,
     uploads: {
       name: 'vault',
-      finish: async (_api, queued) => (await load()).finishUpload(queued),
+      finish: (_api, queued) => finishUpload(client, queued),
       refreshes: () => DOCUMENTS,
     },
-    load,
     refresh: () => Promise.all([mutate(STATE), mutate(DOCUMENTS)]),
   };
 }
@@ -67,12 +61,12 @@ export function useKeyring(): { data: Kept | undefined; error: unknown; mutate()
 
 /** A `useAction` that runs a flow, fetches what it changed, and only then calls `onDone`. */
 export function useVaultAction<Args extends unknown[], Result>(
-  work: (vault: Vault, ...args: Args) => Promise<Result>,
+  work: (vault: VaultClient, ...args: Args) => Promise<Result>,
   onDone?: (result: Result) => unknown,
 ): Attempt<Args> {
-  const { load, refresh } = useVault();
+  const vault = useVault();
   return useAction(async (...args: Args) => {
-    const result = await work(await load(), ...args).finally(refresh);
+    const result = await work(vault, ...args).finally(vault.refresh);
     await onDone?.(result);
   });
 }

@@ -7,7 +7,7 @@ import {
 } from '@grief/shared/vault/stored';
 import type { HeldKey, Kept } from './keyring';
 
-// What follows from the server's state and the keys on this device. No cryptography, so any screen can ask.
+// What follows from the server's state and the keys on this device.
 
 export function heldCurrentKey(state: VaultState, held: HeldKey[]): HeldKey | undefined {
   return held.find(({ id }) => id === currentKeyOf(state)?.id);

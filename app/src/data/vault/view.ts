@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { messageOf } from '../api';
 import { useOnline } from '../app-services';
 import { useServerData, type ServerData } from '../use-server-data';
-import type { Shelf } from './flows/documents';
+import { openShelf, type Shelf } from './flows/documents';
 import { DOCUMENTS, useKeyring, useVault, useVaultState, type UserVault } from './hooks';
 import type { Kept } from './keyring';
 
@@ -25,7 +25,7 @@ async function openView(
 ): Promise<VaultView> {
   const last = lastViews.get(vault);
   if (last?.state === state && last.stored === stored && last.kept === kept) return last;
-  return { state, stored, kept, ...(await (await vault.load()).openShelf(state, stored, last?.documents)) };
+  return { state, stored, kept, ...(await openShelf(state, stored, kept.keys, last?.documents)) };
 }
 
 export function useVaultView(): Omit<ServerData<VaultView>, 'mutate'> & { mutate(): void } {

@@ -8,6 +8,7 @@ import { useState, type ReactNode } from 'react';
 import { checked, messageOf, PlainError } from '../../data/api';
 import { useUploads } from '../../data/uploads/hooks';
 import { useAction } from '../../data/use-action';
+import { lockFile } from '../../data/vault/flows/uploads';
 import { useVault } from '../../data/vault/hooks';
 import { heldCurrentKey, isLocked } from '../../data/vault/standing';
 import { countOf, type VaultView } from '../../data/vault/view';
@@ -77,13 +78,13 @@ function Steps({ view, onDone }: Props): ReactNode {
 
 function Chooser({ view: { state, documents }, onDone }: Props): ReactNode {
   const { noun, chooseFiles, choosePhotos, takePhoto } = useDevice();
-  const { load, uploads } = useVault();
-  const queue = useUploads(uploads);
+  const vault = useVault();
+  const queue = useUploads(vault.uploads);
   const [choice, setChoice] = useState({ name: USUAL_FOLDER, isNew: false });
   const [{ added, refused }, setOutcome] = useState({ added: [] as ChosenFile[], refused: [] as string[] });
 
   async function store(file: ChosenFile, folder: string): Promise<void> {
-    const { queued, bytes } = await (await load()).lockFile(state, file, folder);
+    const { queued, bytes } = await lockFile(vault, state, file, folder);
     const { id } = queued;
     const label = { id, purpose: 'vault', spaceId: null, mime: 'application/octet-stream' } as const;
     await queue.add({ id, details: queued, file: label }, bytes);

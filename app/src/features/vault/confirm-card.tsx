@@ -1,5 +1,6 @@
 import type { MemberKey } from '@grief/shared/vault/stored';
 import type { ReactNode } from 'react';
+import { confirmMember } from '../../data/vault/flows/sharing';
 import { useVaultAction } from '../../data/vault/hooks';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -14,7 +15,7 @@ export function ConfirmCard({
   spaceId: string;
   member: MemberKey;
 }): ReactNode {
-  const confirm = useVaultAction((vault) => vault.confirmMember(spaceId, keyId));
+  const confirm = useVaultAction((vault) => confirmMember(vault, spaceId, keyId));
   return (
     <Card tone="primary">
       <Text variant="heading" level={2}>

@@ -1,5 +1,6 @@
 import type { MemberKey, VaultState } from '@grief/shared/vault/stored';
 import type { ReactNode } from 'react';
+import { nameContact } from '../../data/vault/flows/recovery';
 import { useVaultAction } from '../../data/vault/hooks';
 import { Choice } from '../../ui/choice';
 import { Section } from '../../ui/layout';
@@ -16,7 +17,7 @@ export function relativesOf({ spaces, keys }: VaultState): MemberKey[] {
 export function ContactChoice({ state }: { state: VaultState }): ReactNode {
   const relatives = relativesOf(state);
   const choose = useVaultAction((vault, userId: string | null) =>
-    vault.nameContact(relatives.find((relative) => relative.userId === userId) ?? null),
+    nameContact(vault, relatives.find((relative) => relative.userId === userId) ?? null),
   );
   const options = relatives.map(({ userId, name }) => ({ value: userId, label: name, serif: true }));
   return (

@@ -10,7 +10,7 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { useApi } from '../../data/app-services';
 import { useAction } from '../../data/use-action';
-import type { VaultDocument } from '../../data/vault/flows/documents';
+import { download, type VaultDocument } from '../../data/vault/flows/documents';
 import { useVaultAction, useVault } from '../../data/vault/hooks';
 import type { Viewer } from '../../device/abilities/vault';
 import { useDevice } from '../../device/context';
@@ -51,14 +51,14 @@ export function DocumentScreen({ route: { params }, navigation }: ScreenProps<'V
 function Preview(props: Props): ReactNode {
   const { document } = props;
   const { loadViewer } = useDevice();
-  const { load } = useVault();
+  const vault = useVault();
   const margins = usePageMargins();
   // In no cache, so that the decrypted bytes go when the screen does.
   const [opened, setOpened] = useState<{ bytes: Bytes; viewer: Viewer | null }>();
 
   const open = useAction(async () => {
     const loading = loadViewer(document.type).catch(() => null);
-    setOpened({ bytes: await (await load()).download(document), viewer: await loading });
+    setOpened({ bytes: await download(vault, document), viewer: await loading });
   });
   const onShown = useEffectEvent(open.run);
   useEffect(() => void onShown(), []);

@@ -4,6 +4,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useEffect, type ReactNode } from 'react';
 import { useApi } from '../../data/app-services';
 import { useProfile } from '../../data/user-data';
+import { restartSharing } from '../../data/vault/flows/sharing';
 import { useVaultAction } from '../../data/vault/hooks';
 import { waitingFor } from '../../data/vault/standing';
 import { Button } from '../../ui/button';
@@ -33,7 +34,7 @@ function explain({ title }: VaultSpace, who: string, trusted: boolean): string {
 function Waiting({ space, self: { userId, trusted } }: { space: VaultSpace; self: MemberKey }): ReactNode {
   const api = useApi();
   const confirm = useConfirm();
-  const restart = useVaultAction((vault) => vault.restartSharing(space.id));
+  const restart = useVaultAction((vault) => restartSharing(vault, space.id));
 
   // The server sends at most one a day, and refuses the rest.
   useEffect(

@@ -3,6 +3,7 @@ import { useId, useState, type ReactNode } from 'react';
 import useSWRImmutable from 'swr/immutable';
 import { messageOf } from '../../data/api';
 import { useProfile } from '../../data/user-data';
+import { draftSheet, saveSheet } from '../../data/vault/flows/recovery';
 import { useVault, useVaultAction } from '../../data/vault/hooks';
 import { useDevice } from '../../device/context';
 import { Button } from '../../ui/button';
@@ -26,21 +27,19 @@ interface Props {
 export function NewSheet({ replaces, onPrint, onDone, children }: Props): ReactNode {
   const { print, serverUrl } = useDevice();
   const { colors } = useTheme();
-  const { load } = useVault();
+  const vault = useVault();
   const profile = useProfile();
   const [printed, setPrinted] = useState(false);
-  const { data: groups, error } = useSWRImmutable(['vault/sheet', useId()], async () =>
-    (await load()).draftSheet(),
-  );
+  const { data: groups, error } = useSWRImmutable(['vault/sheet', useId()], () => draftSheet(vault));
 
   // It is saved first, so that no sheet is ever printed that would not work.
   const printSheet = useVaultAction(async (vault, code: string[]) => {
     onPrint?.();
-    await vault.saveSheet(code);
+    await saveSheet(vault, code);
     await print(recoverySheet(code, profile, serverUrl));
     setPrinted(true);
   });
-  const finish = useVaultAction((vault, code: string[]) => vault.saveSheet(code), onDone);
+  const finish = useVaultAction(saveSheet, onDone);
 
   if (!groups) return error ? <Notice tone="danger" text={messageOf(error, true)} /> : <Loading />;
   const tile = {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import useSWRImmutable from 'swr/immutable';
 import type { Upload, UploadQueue } from '../../data/uploads/queue';
 import { UploadStatus } from '../../data/uploads/upload-status';
-import type { QueuedDocument } from '../../data/vault/flows/uploads';
+import { queuedDetails, type QueuedDocument } from '../../data/vault/flows/uploads';
 import { useVault } from '../../data/vault/hooks';
 import { Card } from '../../ui/card';
 import { Text } from '../../ui/text';
@@ -12,11 +12,9 @@ interface Props extends Pick<UploadQueue<QueuedDocument>, 'retry' | 'discard'> {
 }
 
 export function QueuedCard(props: Props): ReactNode {
-  const { load } = useVault();
+  const vault = useVault();
   const { id, details: queued } = props.upload;
-  const { data: details } = useSWRImmutable(`vault/queued/${id}`, async () =>
-    (await load()).queuedDetails(queued),
-  );
+  const { data: details } = useSWRImmutable(`vault/queued/${id}`, () => queuedDetails(vault, queued));
   return (
     <Card>
       <Text variant="name">{details?.name ?? 'A document'}</Text>

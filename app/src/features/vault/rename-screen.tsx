@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import type { VaultDocument } from '../../data/vault/flows/documents';
+import { describe, type VaultDocument } from '../../data/vault/flows/documents';
 import { useVaultAction } from '../../data/vault/hooks';
 import type { ScreenProps } from '../../routes';
 import { Button } from '../../ui/button';
@@ -24,7 +24,7 @@ function Form({ document, documents }: { document: VaultDocument; documents: Vau
   const folder = folderNamed(choice, documents);
   const leave = useLeaveGuard(name !== document.name || folder !== document.folder);
   const save = useVaultAction(
-    (vault) => vault.describe(document, { name, folder }),
+    (vault) => describe(vault, document, { name, folder }),
     () => leave(),
   );
   return (

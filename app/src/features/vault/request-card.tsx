@@ -4,6 +4,7 @@ import useSWRImmutable from 'swr/immutable';
 import { messageOf } from '../../data/api';
 import { useApi, useOnline } from '../../data/app-services';
 import { useProfile } from '../../data/user-data';
+import { reviewRequest } from '../../data/vault/flows/requests';
 import { useVault, useVaultAction } from '../../data/vault/hooks';
 import { useDevice } from '../../device/context';
 import { Button } from '../../ui/button';
@@ -16,12 +17,10 @@ import { Fingerprint } from './fingerprint';
 export function RequestCard({ request: { id, userId, name } }: { request: KeyRequest }): ReactNode {
   const api = useApi();
   const online = useOnline();
-  const { load } = useVault();
+  const vault = useVault();
   const { toast } = useDevice();
   const own = useProfile().id === userId;
-  const { data: review, error } = useSWRImmutable(`vault/requests/${id}`, async () =>
-    (await load()).reviewRequest(id),
-  );
+  const { data: review, error } = useSWRImmutable(`vault/requests/${id}`, () => reviewRequest(vault, id));
   const approve = useVaultAction(
     async () => review?.approve(),
     () => toast(own ? 'Your vault will now open on the other device.' : `${name} can now open their vault.`),

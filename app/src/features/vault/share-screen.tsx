@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useApi } from '../../data/app-services';
 import { useSpaces } from '../../data/spaces';
 import type { VaultDocument } from '../../data/vault/flows/documents';
+import { share } from '../../data/vault/flows/sharing';
 import { useVaultAction } from '../../data/vault/hooks';
 import type { ScreenProps } from '../../routes';
 import { Button } from '../../ui/button';
@@ -61,7 +62,7 @@ function SpaceSharing({
   const change = useVaultAction(async (vault) =>
     shared
       ? api.vault.spaces.unshare({ spaceId: space.id, id: document.id })
-      : vault.share(document, space.id),
+      : share(vault, document, space.id),
   );
 
   return (

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { unlockWithSheet } from '../../data/vault/flows/recovery';
 import { useVaultAction } from '../../data/vault/hooks';
 import type { ScreenProps } from '../../routes';
 import { Button } from '../../ui/button';
@@ -9,7 +10,7 @@ export function SheetScreen({ navigation }: ScreenProps<'VaultSheet'>): ReactNod
   // Unlike other typed words, a recovery code is never put in the device's database.
   const [typed, setTyped] = useState('');
   const unlock = useVaultAction(
-    (vault) => vault.unlockWithSheet(typed),
+    (vault) => unlockWithSheet(vault, typed),
     () => navigation.popTo('Vault'),
   );
   return (

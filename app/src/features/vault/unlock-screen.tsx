@@ -1,11 +1,14 @@
 import { currentKeyOf, isPrivate } from '@grief/shared/vault/stored';
+import { fingerprintOf } from '@grief/shared/vault/wraps';
 import { useIsFocused } from '@react-navigation/native';
 import FileKey from 'lucide-react-native/icons/file-key';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import { useEffect, type ReactNode } from 'react';
 import useSWRImmutable from 'swr/immutable';
-import { useVault, useVaultAction, useVaultState } from '../../data/vault/hooks';
+import { requestKey, withdrawRequest } from '../../data/vault/flows/requests';
+import { startAgain } from '../../data/vault/flows/user-key';
+import { useVaultAction, useVaultState } from '../../data/vault/hooks';
 import { isLocked } from '../../data/vault/standing';
 import { countOf, type VaultView } from '../../data/vault/view';
 import type { ScreenProps } from '../../routes';
@@ -47,8 +50,10 @@ function Steps({
 function Ways({ view: { state, kept, locked } }: { view: VaultView }): ReactNode {
   const confirm = useConfirm();
   const key = currentKeyOf(state);
-  const ask = useVaultAction(async (vault, toContact: boolean) => key && vault.requestKey(key.id, toContact));
-  const startAgain = useVaultAction((vault) => vault.startAgain(state));
+  const ask = useVaultAction(
+    async (vault, toContact: boolean) => key && requestKey(vault, key.id, toContact),
+  );
+  const restart = useVaultAction((vault) => startAgain(vault, state));
 
   async function askToStartAgain(): Promise<void> {
     const own = locked.filter(isPrivate);
@@ -70,7 +75,7 @@ function Ways({ view: { state, kept, locked } }: { view: VaultView }): ReactNode
         danger: true,
       })
     )
-      await startAgain.run();
+      await restart.run();
   }
 
   return (
@@ -107,18 +112,15 @@ function Ways({ view: { state, kept, locked } }: { view: VaultView }): ReactNode
           />
         )}
       </Stack>
-      <Notice tone="danger" text={ask.error ?? startAgain.error} />
-      <Button kind="quiet" label="I have none of these" busy={startAgain.busy} onPress={askToStartAgain} />
+      <Notice tone="danger" text={ask.error ?? restart.error} />
+      <Button kind="quiet" label="I have none of these" busy={restart.busy} onPress={askToStartAgain} />
     </Screen>
   );
 }
 
 function Waiting({ publicKey, contact }: { publicKey: string; contact: string | undefined }): ReactNode {
-  const { load } = useVault();
-  const { data: digits } = useSWRImmutable(['vault/fingerprint', publicKey], async () =>
-    (await load()).fingerprintOf(publicKey),
-  );
-  const withdraw = useVaultAction((vault) => vault.withdrawRequest());
+  const { data: digits } = useSWRImmutable(['vault/fingerprint', publicKey], () => fingerprintOf(publicKey));
+  const withdraw = useVaultAction(withdrawRequest);
   return (
     <Screen
       title={contact ? `Now speak to ${contact}` : 'Now pick up your other device'}

@@ -2,6 +2,7 @@ import { currentKeyOf, isPrivate, type StoredDocument } from '@grief/shared/vaul
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import type { ReactNode } from 'react';
 import { useApi } from '../../data/app-services';
+import { bringBack } from '../../data/vault/flows/rewrap';
 import { useVaultAction } from '../../data/vault/hooks';
 import { isLocked } from '../../data/vault/standing';
 import { countOf, type VaultView } from '../../data/vault/view';
@@ -36,7 +37,7 @@ function DeleteAll({ documents }: { documents: StoredDocument[] }): ReactNode {
 /** The user's documents from before they started again: those that this device can bring back, and the rest. */
 export function OlderDocuments({ view: { state, kept, documents, locked } }: { view: VaultView }): ReactNode {
   const { noun } = useDevice();
-  const bringBack = useVaultAction((vault) => vault.bringBack());
+  const recover = useVaultAction(bringBack);
   const retired = kept.keys.filter(({ id }) => id !== currentKeyOf(state)?.id);
   const found = documents.filter(({ own }) => retired.some(({ id }) => id === own?.keyId));
   const lost = locked.filter(isPrivate);
@@ -52,9 +53,9 @@ export function OlderDocuments({ view: { state, kept, documents, locked } }: { v
   return (
     <>
       <Notice tone="primary" text={onlyHere}>
-        <Button label="Bring back my older documents" busy={bringBack.busy} onPress={bringBack.run} />
+        <Button label="Bring back my older documents" busy={recover.busy} onPress={recover.run} />
       </Notice>
-      <Notice tone="danger" text={bringBack.error} />
+      <Notice tone="danger" text={recover.error} />
       <Notice
         icon={LockKeyhole}
         text={

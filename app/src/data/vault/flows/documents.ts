@@ -34,20 +34,21 @@ async function openFileKey(
   }
 }
 
-/** Needs no network. `known` saves opening again the file keys of an earlier list, which never change. */
+/** Needs no network. What `known` holds from an earlier list is opened again only if it has changed. */
 export async function openShelf(
-  { keyring }: VaultClient,
   state: VaultState,
   stored: StoredDocument[],
+  keys: HeldKey[],
   known: VaultDocument[] = [],
 ): Promise<Shelf> {
-  const { keys } = await keyring.read();
-  const fileKeys = new Map(known.map(({ id, fileKey }) => [id, fileKey]));
+  const earlier = new Map(known.map((document) => [document.id, document]));
   const spaceKeys = new Map<string, SpaceKeys>();
   for (const space of state.spaces) spaceKeys.set(space.id, await openSpaceKeys(space, keys));
 
   async function open(document: StoredDocument): Promise<VaultDocument | 'locked'> {
-    const fileKey = fileKeys.get(document.id) ?? (await openFileKey(document, keys, spaceKeys));
+    const before = earlier.get(document.id);
+    if (before?.details === document.details) return { ...before, ...document };
+    const fileKey = before?.fileKey ?? (await openFileKey(document, keys, spaceKeys));
     if (!fileKey) return 'locked';
     return { ...document, ...(await openDetails(document.id, fileKey, document.details)), fileKey };
   }
@@ -62,7 +63,7 @@ export async function openShelf(
 export async function fetchShelf(client: VaultClient): Promise<Shelf> {
   // In this order, so that no share names an epoch newer than the state.
   const stored = await client.api.vault.documents.list();
-  return openShelf(client, await client.api.vault.state(), stored);
+  return openShelf(await client.api.vault.state(), stored, (await client.keyring.read()).keys);
 }
 
 export async function download(client: VaultClient, { id, fileKey, type }: VaultDocument): Promise<Bytes> {

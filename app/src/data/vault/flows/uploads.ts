@@ -1,6 +1,7 @@
 import { newId } from '@grief/shared/ids';
 import { newSecretKey, type Bytes } from '@grief/shared/vault/crypto';
 import { Details } from '@grief/shared/vault/details';
+import type { DocumentType } from '@grief/shared/vault/document-type';
 import { nameFrom, sizeProblem, typeOf, typeProblem } from '@grief/shared/vault/file-check';
 import type { VaultState } from '@grief/shared/vault/stored';
 import { closeDetails, openDetails, wraps } from '@grief/shared/vault/wraps';
@@ -26,13 +27,7 @@ async function sealedTo(key: HeldKey, id: string, fileKey: Bytes): Promise<Omit<
   };
 }
 
-/** Checks a file and encrypts it. Needs no network. */
-export async function lockFile(
-  client: VaultClient,
-  state: VaultState,
-  file: ChosenFile,
-  folder: string,
-): Promise<{ queued: QueuedDocument; bytes: Bytes }> {
+async function readChecked(file: ChosenFile): Promise<{ plain: Bytes; type: DocumentType }> {
   function requireSize(size: number): void {
     const problem = sizeProblem(file.name, size);
     if (problem) throw new PlainError(problem);
@@ -45,18 +40,28 @@ export async function lockFile(
   requireSize(plain.length);
   const type = typeOf(plain);
   if (!type) throw new PlainError(typeProblem(file.name, plain));
+  return { plain, type };
+}
 
-  await testCryptography();
+/** Checks a file and encrypts it. Needs no network. */
+export async function lockFile(
+  client: VaultClient,
+  state: VaultState,
+  file: ChosenFile,
+  folder: string,
+): Promise<{ queued: QueuedDocument; bytes: Bytes }> {
+  const [{ plain, type }, key] = await Promise.all([
+    readChecked(file),
+    requireKey(client, state),
+    testCryptography(),
+  ]);
   const [id, fileKey] = [newId(), newSecretKey()];
-  const details = await closeDetails(
-    id,
-    fileKey,
-    checked(Details, { name: nameFrom(file.name), folder, type }),
-  );
-  return {
-    queued: { ...(await sealedTo(await requireKey(client, state), id, fileKey)), details },
-    bytes: await wraps.contents(id).close(fileKey, plain),
-  };
+  const [details, sealed, bytes] = await Promise.all([
+    closeDetails(id, fileKey, checked(Details, { name: nameFrom(file.name), folder, type })),
+    sealedTo(key, id, fileKey),
+    wraps.contents(id).close(fileKey, plain),
+  ]);
+  return { queued: { ...sealed, details }, bytes };
 }
 
 async function fileKeyOf({ keyring }: VaultClient, { id, keyId, sealedKey }: QueuedDocument): Promise<Bytes> {
