@@ -14,6 +14,17 @@ const Push = z.object({ message: z.object({ data: z.string() }) });
 const About = z.object({ purchaseToken: z.string() }).optional();
 const Notification = z.object({ subscriptionNotification: About, voidedPurchaseNotification: About });
 
+/** A push that cannot be read is about no purchase. Refusing it would only have Pub/Sub send it again. */
+function purchaseNamedIn(body: unknown): string | null {
+  try {
+    const { data } = Push.parse(body).message;
+    const notice = Notification.parse(JSON.parse(Buffer.from(data, 'base64').toString()));
+    return (notice.subscriptionNotification ?? notice.voidedPurchaseNotification)?.purchaseToken ?? null;
+  } catch {
+    return null;
+  }
+}
+
 /** A subscription's id is its purchase token, which proves nothing until Google has been asked about it. */
 export function playStore(config: ConfigWith<typeof PLAY_STORE_SETTINGS>, send: Fetch): PurchaseVerifier {
   const packageName = config.PHONE_APP_ID;
@@ -38,11 +49,7 @@ export function playStore(config: ConfigWith<typeof PLAY_STORE_SETTINGS>, send: 
       // Google signs such a token for any customer, so it matters whose it is.
       const sender = await readToken(authorization.replace(/^Bearer /i, ''));
       if (sender?.email !== config.PLAY_PUSH_EMAIL || sender.email_verified !== true) return null;
-      const { data } = Push.parse(body).message;
-      const notice = Notification.parse(JSON.parse(Buffer.from(data, 'base64').toString()));
-      return {
-        id: (notice.subscriptionNotification ?? notice.voidedPurchaseNotification)?.purchaseToken ?? null,
-      };
+      return { id: purchaseNamedIn(body) };
     },
 
     async lookUp(token) {
