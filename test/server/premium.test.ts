@@ -5,8 +5,8 @@ import { createChain } from '../support/vendors/apple-certificates';
 import { startWithVendors } from '../support/vendors/start';
 
 const DAY = 86_400_000;
-let server, appStore, play, outage;
-beforeAll(async () => void ({ server, appStore, play, outage } = await startWithVendors()));
+let server, appStore, play, failing;
+beforeAll(async () => void ({ server, appStore, play, failing } = await startWithVendors()));
 afterAll(() => server.close());
 
 const hasPremium = async (user) => (await user.api.profile.get()).premium;
@@ -115,13 +115,20 @@ describe('the App Store', () => {
     expect(await hasPremium(user)).toBe(false);
   });
 
-  test('while the store is down nobody loses premium, and the message says that the payment is safe', async () => {
-    const user = await server.signUp();
-    await claim(user, appStore.sell(user));
-    outage.now = true;
-    await expect(user.api.premium.refresh().finally(() => (outage.now = false))).rejects.toThrow('is safe');
-    expect(await hasPremium(user)).toBe(true);
-  });
+  test.each([
+    ['is down', { status: 503 }],
+    ['says to ask again later', { status: 404, body: { errorCode: 4040006 } }],
+  ])(
+    'while the store %s nobody loses premium, and the message says that the payment is safe',
+    async (_state, answer) => {
+      const user = await server.signUp();
+      await claim(user, appStore.sell(user));
+      await expect(failing({ at: 'storekit', ...answer }, () => user.api.premium.refresh())).rejects.toThrow(
+        'is safe',
+      );
+      expect(await hasPremium(user)).toBe(true);
+    },
+  );
 });
 
 describe('Google Play', () => {
@@ -165,6 +172,15 @@ describe('Google Play', () => {
     await expect(claim(user, play.sell(user, { productId: 'other' }))).rejects.toThrow('does not recognise');
     await expect(claim(user, play.sell(await server.signUp()))).rejects.toThrow('another account');
     expect(await hasPremium(user)).toBe(false);
+  });
+
+  test("nobody loses premium when Google refuses the server's own key", async () => {
+    const user = await server.signUp();
+    await claim(user, play.sell(user));
+    await jobsDone();
+    const refusal = { at: 'oauth2.googleapis.com', status: 400, body: { error: 'invalid_grant' } };
+    await expect(failing(refusal, () => user.api.premium.refresh())).rejects.toThrow('is safe');
+    expect(await hasPremium(user)).toBe(true);
   });
 
   test('a purchase that was replaced never counts again, though Google still calls it active', async () => {

@@ -1,4 +1,5 @@
 import {
+  APIError,
   APIException,
   AppStoreServerAPIClient,
   AutoRenewStatus,
@@ -25,6 +26,13 @@ const HOSTS = {
   [Environment.PRODUCTION]: 'https://api.storekit.apple.com',
   [Environment.SANDBOX]: 'https://api.storekit-sandbox.apple.com',
 };
+
+/** Apple's other 404s mean "ask again later" or a wrong setting, and must not end anyone's premium. */
+const NO_SUCH_PURCHASE: unknown[] = [
+  APIError.ACCOUNT_NOT_FOUND,
+  APIError.ORIGINAL_TRANSACTION_ID_NOT_FOUND,
+  APIError.TRANSACTION_ID_NOT_FOUND,
+];
 
 const Notification = z.object({ signedPayload: z.string() });
 
@@ -56,7 +64,8 @@ function connect(config: Settings, send: Fetch, environment: keyof typeof HOSTS)
     async lookUp(id) {
       const statuses = await client.getAllSubscriptionStatuses(id).catch((error: unknown) => {
         if (!(error instanceof APIException)) throw error;
-        if (error.httpStatusCode !== 404) throw Object.assign(error, { code: error.httpStatusCode });
+        if (!NO_SUCH_PURCHASE.includes(error.apiError))
+          throw Object.assign(error, { code: error.apiError ?? error.httpStatusCode });
       });
       const latest = statuses?.data
         ?.flatMap((group) => group.lastTransactions ?? [])

@@ -28,15 +28,13 @@ function purchaseNamedIn(body: unknown): string | null {
 /** A subscription's id is its purchase token, which proves nothing until Google has been asked about it. */
 export function playStore(config: ConfigWith<typeof PLAY_STORE_SETTINGS>, send: Fetch): PurchaseVerifier {
   const packageName = config.PHONE_APP_ID;
-  const { purchases } = androidpublisher({
-    version: 'v3',
-    auth: new auth.JWT({
-      email: config.PLAY_SERVICE_ACCOUNT.client_email,
-      key: config.PLAY_SERVICE_ACCOUNT.private_key,
-      scopes: ['https://www.googleapis.com/auth/androidpublisher'],
-      transporterOptions: { fetchImplementation: send },
-    }),
+  const serviceAccount = new auth.JWT({
+    email: config.PLAY_SERVICE_ACCOUNT.client_email,
+    key: config.PLAY_SERVICE_ACCOUNT.private_key,
+    scopes: ['https://www.googleapis.com/auth/androidpublisher'],
+    transporterOptions: { fetchImplementation: send },
   });
+  const { purchases } = androidpublisher({ version: 'v3', auth: serviceAccount });
   const readToken = tokenReader(send, 'https://www.googleapis.com/oauth2/v3/certs', {
     issuer: ['https://accounts.google.com', 'accounts.google.com'],
     audience: `${config.PUBLIC_URL}/api/premium/notifications/google`,
@@ -53,6 +51,8 @@ export function playStore(config: ConfigWith<typeof PLAY_STORE_SETTINGS>, send: 
     },
 
     async lookUp(token) {
+      // Google refuses a revoked key with a 400 too, which must not be read as the end of everyone's purchase.
+      await serviceAccount.getAccessToken();
       const answer = await purchases.subscriptionsv2
         .get({ packageName, token })
         .catch((error: { status: number }) => {

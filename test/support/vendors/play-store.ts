@@ -13,7 +13,8 @@ export async function fakePlayStore({ http, appId: packageName, saveFile }) {
 
   http.post('/oauth2.googleapis.com/token', async ({ body }) => {
     const { payload } = await jwtVerify(body.assertion, accountKey.publicKey, { issuer: SERVICE_ACCOUNT });
-    return { access_token: payload.scope.endsWith('/androidpublisher') && accessToken, expires_in: 3600 };
+    // So short that the library asks for a new one each time.
+    return { access_token: payload.scope.endsWith('/androidpublisher') && accessToken, expires_in: 60 };
   });
 
   const withSubscription =

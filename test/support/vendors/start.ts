@@ -18,8 +18,17 @@ import { fakePlayStore } from './play-store';
  */
 export async function startWithVendors(more = {}) {
   const http = Fastify().register(forms);
-  const outage = { now: false };
-  http.addHook('onRequest', async (_request, reply) => outage.now && reply.code(503).send());
+  let fault;
+  http.addHook(
+    'onRequest',
+    async ({ url }, reply) => fault && url.includes(fault.at) && reply.code(fault.status).send(fault.body),
+  );
+
+  /** While `work` runs, every address that holds `at` answers with `status` and `body`. */
+  function failing(answer, work) {
+    fault = answer;
+    return work().finally(() => (fault = undefined));
+  }
 
   const folder = mkdtempSync(join(tmpdir(), 'grief-vendors-'));
   const saveFile = (name, contents) => (writeFileSync(join(folder, name), contents), join(folder, name));
@@ -47,5 +56,5 @@ export async function startWithVendors(more = {}) {
   );
   const server = await startServer({ settings, ports });
   server.stops.push(() => http.close().then(() => rmSync(folder, { recursive: true })));
-  return { server, appStore, appleId, play, outage };
+  return { server, appStore, appleId, play, failing };
 }
