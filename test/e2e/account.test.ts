@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
+import { derivedId } from '@grief/shared/ids';
 import { unzipSync } from 'fflate';
 import { addPerson, saveRecords } from '../support/clients';
 import { addMember, createSpace } from '../support/family';
@@ -25,7 +26,18 @@ test('the export holds everything of the user, and says what it had to leave out
   const { id: spaceId } = await createSpace(user);
   const anna = await addMember(user, spaceId, await server.signUp({ displayName: 'Anna' }), 'editor');
   const [portraitId, photoId] = [await uploadPhoto(user), await uploadPhoto(user, spaceId)];
-  await addPerson(user, { photoId: portraitId });
+  const tom = await addPerson(user, { photoId: portraitId });
+  const checklistId = derivedId(tom.id, 'checklist');
+  const answers = {
+    diedIn: 'scotland',
+    livedIn: 'scotland',
+    circumstances: [],
+    days: {},
+    hiddenFromHome: false,
+  };
+  await saveRecords(user, 'checklist', [{ id: checklistId, ...answers }]);
+  await saveRecords(user, 'checklistTick', [{ checklistId, stepId: 'confirm', done: true }]);
+  await saveRecords(user, 'hardDate', [{ label: 'Our wedding day', date: '1975-06-14', yearly: true }]);
   await addPerson(anna, { name: 'Only hers' });
   await user.api.memories.add({ spaceId, id: randomUUID(), text: 'His roses', photoId });
   await user.api.funeral.createTask({ spaceId, id: randomUUID(), title: 'Order flowers' });
@@ -99,14 +111,16 @@ test('the export holds everything of the user, and says what it had to leave out
   const pages = {
     'Journal 2026': WORDS,
     'People you remember': 'Unsynced Ada',
-    'Obituaries and eulogies': 'His shed',
+    'Obituaries and eulogies': 'What did they love?</p><p>His shed',
+    Checklist: /Tom · Scotland.*Have the death confirmed · Done/s,
+    'Hard dates': 'Our wedding day',
     'Care plan': 'Ring Anna · Done',
     Conversations: 'A quiet house',
     Memories: 'His roses',
     'Family spaces': 'Order flowers',
   };
   for (const [name, words] of Object.entries(pages)) {
-    expect(String(files[`${name}.html`])).toContain(words);
+    expect(String(files[`${name}.html`])).toMatch(words);
     expect(String(files['Start here.html'])).toContain(`href="${encodeURIComponent(name)}.html"`);
   }
   expect(String(files['Journal 2026.html'])).not.toContain('<script');

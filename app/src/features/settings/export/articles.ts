@@ -1,36 +1,29 @@
 import { localDay } from '@grief/shared/dates';
 import { html, richTextHtml, type Html } from '@grief/shared/html';
+import { derivedId } from '@grief/shared/ids';
 import { datesOf } from '@grief/shared/life-dates';
 import type { DataOf } from '@grief/shared/records/kinds';
+import type { AnswerId } from '@grief/shared/records/tribute-draft';
 import { MOODS } from '@grief/shared/records/writing';
+import { QUESTIONS } from '@grief/shared/tributes/questions';
+import { GUIDES } from '../../../data/checklist-guides';
+import { planSteps } from '../../../data/checklist-plan';
 import { nameOf } from '../../../data/people';
 import { promptById } from '../../../data/prompts';
 import type { Gathered } from './gather';
-import { photoPath } from './page';
-
-type Fact = string | false | null | undefined;
-
-// `formatDay` makes a formatter for each call, which over a long journal takes longer than writing its pages.
-const days = new Intl.DateTimeFormat(undefined, {
-  day: 'numeric',
-  month: 'long',
-  year: 'numeric',
-  timeZone: 'UTC',
-});
-const inWords = (day: string): string => days.format(new Date(day));
-const dayOf = (instant: string): string => inWords(localDay(new Date(instant)));
-const joined = (...facts: Fact[]): string => facts.filter(Boolean).join(' · ');
-const heading = (text: string): Html => html`<h2>${text}</h2>`;
-const subheading = (text: string): Html => html`<h3>${text}</h3>`;
-const words = (text: Fact): Html => html`${text && html`<p>${text}</p>`}`;
-const aside = (text: Fact): Html => html`${text && html`<p class="soft">${text}</p>`}`;
-const photo = (id: string | null): Html =>
-  html`${id && html`<img src="${photoPath(id)}" alt="Photo" loading="lazy" />`}`;
-const list = (lines: string[]): Html =>
-  html`<ul>
-    ${lines.map((line) => html`<li>${line}</li>`)}
-  </ul>`;
-const all = (...parts: Html[]): Html => html`${parts}`;
+import {
+  all,
+  aside,
+  dayOf,
+  heading,
+  inWords,
+  joined,
+  list,
+  photo,
+  subheading,
+  words,
+  type Fact,
+} from './parts';
 
 export function person(data: DataOf<'person'>): Html {
   return all(heading(nameOf(data)), aside(datesOf(data)), photo(data.photoId));
@@ -69,7 +62,9 @@ export function tribute({ type, createdAt, body, answers, earlier }: DataOf<'tri
     aside(dayOf(createdAt)),
     richTextHtml(body),
     subheading('Your answers'),
-    ...Object.values(answers).map(words),
+    ...Object.entries(answers).map(([id, answer]) =>
+      all(aside(answer && QUESTIONS[id as AnswerId].label), words(answer)),
+    ),
     ...earlier.map((draft) => all(subheading('An earlier draft'), richTextHtml(draft.body))),
   );
 }
@@ -77,6 +72,18 @@ export function tribute({ type, createdAt, body, answers, earlier }: DataOf<'tri
 export function carePlanWeek(week: number, items: DataOf<'carePlanItem'>[]): Html {
   const steps = items.filter((item) => item.week === week).sort((a, b) => a.order - b.order);
   return all(heading(`Week ${week}`), list(steps.map(({ text, done }) => joined(text, done && 'Done'))));
+}
+
+export function checklist(
+  answers: Gathered['records']['checklist'][number],
+  records: Gathered['records'],
+): Html {
+  const about = records.person.find(({ id }) => derivedId(id, 'checklist') === answers.id);
+  const ticks = records.checklistTick.filter(({ checklistId, done }) => done && checklistId === answers.id);
+  const steps = planSteps(answers, localDay()).map(({ id, title }) =>
+    joined(title, ticks.some(({ stepId }) => stepId === id) && 'Done'),
+  );
+  return all(heading(joined(about && nameOf(about), GUIDES[answers.diedIn].name)), list(steps));
 }
 
 export function hardDate({ label, date, yearly }: DataOf<'hardDate'>): Html {
@@ -95,7 +102,13 @@ export function memory({ about, createdAt, text, photoId }: Gathered['memories']
   return all(heading(joined(about, dayOf(createdAt))), photo(photoId), words(text));
 }
 
-export function space({ title, members, funeral, memorial }: Gathered['spaces'][number]): Html {
+export function space({
+  title,
+  members,
+  funeral,
+  memorial,
+  visitorMemories,
+}: Gathered['spaces'][number]): Html {
   const { plan, tasks, costs } = funeral;
   const amount = (label: string, hundredths: number | null): Fact =>
     hundredths !== null && `${label} ${(hundredths / 100).toFixed(2)} ${plan.currency ?? ''}`.trim();
@@ -127,5 +140,8 @@ export function space({ title, members, funeral, memorial }: Gathered['spaces'][
     aside(memorial.headline),
     words(memorial.bio),
     ...memorial.stories.map((story) => all(words(story.text), aside(story.author))),
+    ...memorial.photos.map(({ caption }) => aside(caption)),
+    words(memorial.serviceNotes),
+    ...visitorMemories.map(({ text, name }) => all(words(text), aside(`${name}, a visitor`))),
   );
 }

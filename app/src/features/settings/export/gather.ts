@@ -1,8 +1,9 @@
 import type { OwnThings } from '@grief/shared/contract/account';
 import type { Funeral } from '@grief/shared/contract/funeral';
-import type { MemorialContent } from '@grief/shared/contract/memorial';
+import type { MemorialContent, VisitorMemory } from '@grief/shared/contract/memorial';
 import type { Space } from '@grief/shared/contract/spaces';
 import { KINDS, type DataOf, type Kind } from '@grief/shared/records/kinds';
+import { can } from '@grief/shared/roles';
 import type { Api } from '../../../data/api';
 import type { Session } from '../../../data/session';
 import type { Upload } from '../../../data/uploads/queue';
@@ -21,7 +22,7 @@ type Records = { [K in Kind]: (DataOf<K> & { id: string })[] };
 /** All that an export holds, but for the bytes of photos and documents. */
 export interface Gathered extends OwnThings {
   records: Records;
-  spaces: (Space & { funeral: Funeral; memorial: MemorialContent })[];
+  spaces: (Space & { funeral: Funeral; memorial: MemorialContent; visitorMemories: VisitorMemory[] })[];
   documents: Awaited<ReturnType<typeof ownDocuments>>['documents'];
   account: object;
   /** Words that were typed on this device and not yet sent. */
@@ -43,6 +44,9 @@ async function readSpaces(api: Api): Promise<Gathered['spaces']> {
     ...space,
     funeral: await api.funeral.get({ spaceId: space.id }),
     memorial: (await api.memorial.get({ spaceId: space.id })).draft,
+    visitorMemories: can(space.role, 'publishMemorial')
+      ? await api.memorial.visitorMemories({ spaceId: space.id })
+      : [],
   }));
   return Promise.all(spaces);
 }

@@ -37,6 +37,7 @@ export function readablePages({ records, conversations, memories, spaces }: Gath
     ),
     pageOf('Obituaries and eulogies', oldestFirst(records.tributeDraft), article.tribute),
     pageOf('Care plan', weeks, (week) => article.carePlanWeek(week, records.carePlanItem)),
+    pageOf('Checklist', records.checklist, (answers) => article.checklist(answers, records)),
     pageOf('Hard dates', oldestFirst(records.hardDate), article.hardDate),
     pageOf('Conversations', conversations, article.conversation),
     pageOf('Memories', memories, article.memory),
