@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { Button } from '../../app/src/ui/button';
+import { accountAbilities } from '../stand-ins/phone-accounts';
 import { createAuthenticator } from '../support/authenticator';
 import { addPerson } from '../support/clients';
 import { openApp, press, server, type } from './phone';
@@ -72,6 +73,24 @@ test('the profile and the reminder are saved, and signing out ends the reminders
   expect(reminders.cancelAll).not.toHaveBeenCalled();
   await press('Sign out');
   await waitFor(() => expect(reminders.cancelAll).toHaveBeenCalled());
+});
+
+test('a reminder set elsewhere can be allowed here, and signing out asks before erasing unsent words', async () => {
+  const user = await server.signUp();
+  await user.api.profile.update({ reminderTime: '08:00' });
+  const { reminders } = accountAbilities();
+  reminders.isAllowed.mockResolvedValue(false);
+  await openApp(user, '/settings', { reminders });
+  await press(/Daily reminder/);
+  await press('Allow reminders');
+  await waitFor(() => expect(reminders.allow).toHaveBeenCalled());
+
+  await press('Back');
+  await press(/Care plan/);
+  await type('Something of your own', 'Walk to the allotment');
+  await press('Back');
+  await press('Sign out');
+  await see('Something you began is not finished');
 });
 
 test('a passkey and Apple are added to an account, and each then opens it', async () => {

@@ -44,9 +44,17 @@ export function ReminderScreen(): ReactNode {
   const [time, setTime] = useState<string | null>(reminderTime ?? USUAL_TIME);
   const permission = useSWR(reminders && 'reminders-allowed', () => reminders?.isAllowed());
 
+  async function askToRemindAt(at: string | null): Promise<boolean> {
+    if (!reminders || !(await permission.mutate(reminders.allow()))) return false;
+    await scheduleDaily(reminders, at);
+    return true;
+  }
+
+  // A reminder set on another device has never been asked about here, and until then iOS has no switch for it.
+  const allow = useAction(async () => (await askToRemindAt(reminderTime)) || Linking.openSettings());
   const save = useAction(async (on: boolean) => {
     await saveProfile({ reminderTime: on ? checked(TimeOfDay, time ?? '') : null });
-    if (on && reminders && (await permission.mutate(reminders.allow()))) await scheduleDaily(reminders, time);
+    if (on) await askToRemindAt(time);
   });
 
   return (
@@ -61,12 +69,18 @@ export function ReminderScreen(): ReactNode {
           text={`It ${reminderTime ? 'says' : 'would say'}: “${REMINDER_WORDS}”`}
         />
       </Card>
-      <DateField mode="time" label="Reminder time" value={time} onChange={setTime} error={save.error} />
+      <DateField
+        mode="time"
+        label="Reminder time"
+        value={time}
+        onChange={setTime}
+        error={save.error ?? allow.error}
+      />
       <Button kind="main" label="Remind me at this time" busy={save.busy} onPress={() => save.run(true)} />
       {reminderTime ? (
         <>
           <Notice text={permission.data === false && 'This phone is not letting the app show reminders yet.'}>
-            <Button label="Open phone settings" onPress={() => Linking.openSettings()} />
+            <Button label="Allow reminders" busy={allow.busy} onPress={allow.run} />
           </Notice>
           {!reminders && <CalendarOffer time={reminderTime} />}
           <Button kind="quiet" label="Turn the reminder off" onPress={() => save.run(false)} />

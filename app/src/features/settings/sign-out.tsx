@@ -23,13 +23,23 @@ export function SignOut(): ReactNode {
   const confirm = useConfirm();
   const [askingWhose, setAskingWhose] = useState(false);
 
+  async function mayEraseUnsent(): Promise<boolean> {
+    if (!(await database.read((reader) => reader.all('forms'))).some(Boolean)) return true;
+    return confirm({
+      title: 'Something you began is not finished',
+      text: `It may be a message, a memory or a note that you have not sent or saved yet. It is only on this ${noun}.`,
+      action: 'Discard it and sign out',
+      ...OR_STAY,
+    });
+  }
+
   async function mayErase(): Promise<boolean> {
     await syncer.syncNow();
     // The first round may only have finished what was already under way.
     if (await records.countUnsynced()) await syncer.syncNow();
     const writing = await records.countUnsynced();
     const uploads = await database.read((reader) => reader.all('uploads'));
-    if (writing + uploads.length === 0) return true;
+    if (writing + uploads.length === 0) return mayEraseUnsent();
     return confirm({
       title: writing
         ? 'Some of your writing is not backed up yet'
