@@ -81,7 +81,11 @@ const config: ExpoConfig = {
       action: 'VIEW',
       autoVerify: true,
       category: ['BROWSABLE', 'DEFAULT'],
-      data: [{ scheme: 'https', host, pathPrefix: '/join' }],
+      // The vault's emails must open the app, because the phone's browser does not hold its keys.
+      data: [
+        { scheme: 'https', host, pathPrefix: '/join' },
+        { scheme: 'https', host, path: '/vault' },
+      ],
     })),
   },
   plugins: [

@@ -60,9 +60,9 @@ describe('passkeys', () => {
 
   test('the phone apps are vouched for, and the Android app signs in under its certificate', async () => {
     const read = async (name) => (await fetch(`${server.url}/.well-known/${name}`)).json();
-    expect((await read('apple-app-site-association')).webcredentials.apps).toEqual([
-      'TEAM123456.org.example.companion',
-    ]);
+    const { webcredentials, applinks } = await read('apple-app-site-association');
+    expect(webcredentials.apps).toEqual(['TEAM123456.org.example.companion']);
+    expect(applinks.details[0].components).toEqual([{ '/': '/join*' }, { '/': '/vault' }]);
     expect((await read('assetlinks.json'))[0].target.sha256_cert_fingerprints).toEqual([fingerprint]);
     const { user, answer } = await withPasskey(`android:apk-key-hash:${certificate.toString('base64url')}`);
     expect((await signIn(await answer())).profile.id).toBe(user.id);
@@ -174,4 +174,15 @@ test("the reminder's calendar entry repeats daily at the time on the user's own 
     expect.arrayContaining(['DTSTART:20270313T023000', 'RRULE:FREQ=DAILY', 'TRIGGER:PT0S']),
   );
   expect(calendar).not.toContain('Margaret');
+});
+
+test('someone at the wrong address is told so before a code is sent or spent', async () => {
+  const email = 'astray@example.com';
+  const astray = server.client({ origin: 'https://elsewhere.example' }).auth;
+  await expect(astray.startEmail({ email })).rejects.toThrow('Please open the app at');
+  expect(server.mailTo(email)).toEqual([]);
+
+  const answer = { ...(await server.client().auth.startEmail({ email })), code: server.codeFor(email) };
+  await expect(astray.verifyEmail(answer)).rejects.toThrow('Please open the app at');
+  expect((await server.client().auth.verifyEmail(answer)).profile.email).toBe(email);
 });

@@ -12,11 +12,14 @@ const COOKIE = 'refresh';
 export const SIGN_IN_SECONDS = 180 * 86_400;
 
 /** Only browsers send an Origin. One from another site may neither set nor spend the cookie. */
-function isBrowser({ request, appUrl, config }: RequestContext): boolean {
-  const { origin } = request.headers;
-  if (origin === undefined) return false;
-  if (origin === appUrl || origin === config.PUBLIC_URL) return true;
+export function refuseOtherSites({ request, appUrl, config }: RequestContext): void {
+  if ([undefined, appUrl, config.PUBLIC_URL].includes(request.headers.origin)) return;
   throw new ORPCError('FORBIDDEN', { message: `Please open the app at ${appUrl}.` });
+}
+
+function isBrowser(context: RequestContext): boolean {
+  refuseOtherSites(context);
+  return context.request.headers.origin !== undefined;
 }
 
 /** Sets the refresh cookie, or clears it with an empty token. */

@@ -5,7 +5,7 @@ import type { BaseServices } from '../../core/base-services';
 import { describeError } from '../../core/logging';
 import { open } from '../../core/procedures';
 import { keyedHash } from '../../core/secrets';
-import { beginSignIn, userWithEmail } from '../../core/sign-ins';
+import { beginSignIn, refuseOtherSites, userWithEmail } from '../../core/sign-ins';
 import type { Mail } from '../../ports';
 
 const TRIES_PER_CODE = 5;
@@ -27,6 +27,7 @@ function spent(): Error {
 /** Never looks the address up, so the answer cannot tell who has an account. */
 export const startEmail = open.auth.startEmail.handler(async ({ context, input: { email } }) => {
   const { db, limits, config, clock, mailer, log } = context;
+  refuseOtherSites(context);
   await limits.spend(CODES_PER_IP, context.request.ip);
   await limits.spend(CODES_PER_ADDRESS, email);
 
@@ -75,6 +76,7 @@ export async function spendCode(
 }
 
 export const verifyEmail = open.auth.verifyEmail.handler(async ({ context, input }) => {
+  refuseOtherSites(context);
   const email = await spendCode(context, input);
   return beginSignIn(context, await userWithEmail(context.db, email, context.clock.now()));
 });

@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import type { Services } from '../../core/services';
 
-/** Tells iOS and Android which app may use this site's passkeys and open its invitations. */
+/** Tells iOS and Android which app may use this site's passkeys and open the links in its invitations and vault emails. */
 export function passkeysPlugin(http: FastifyInstance, { config }: Services): void {
   const { PHONE_APP_ID, APPLE_TEAM_ID, ANDROID_CERTIFICATES } = config;
   if (!PHONE_APP_ID) return;
@@ -10,7 +10,7 @@ export function passkeysPlugin(http: FastifyInstance, { config }: Services): voi
     const apps = [`${APPLE_TEAM_ID}.${PHONE_APP_ID}`];
     http.get('/.well-known/apple-app-site-association', () => ({
       webcredentials: { apps },
-      applinks: { details: [{ appIDs: apps, components: [{ '/': '/join*' }] }] },
+      applinks: { details: [{ appIDs: apps, components: [{ '/': '/join*' }, { '/': '/vault' }] }] },
     }));
   }
 
