@@ -33,7 +33,8 @@ const HELD = [
     icon: Archive,
     title: 'Documents in the vault',
     kept: 'Each is locked on your device before it is sent. The server knows only its size, its date and who it is shared with.',
-    readers: 'You, and any family space you share it with. We cannot.',
+    readers:
+      'You, and everyone in a family space you share it with, including people who join later. We cannot.',
   },
   {
     icon: Users,
@@ -44,14 +45,16 @@ const HELD = [
   {
     icon: Globe,
     title: 'A memorial page',
-    kept: 'Only what the family chooses to put on it. Search engines are asked not to list it.',
-    readers: 'Anyone with the link, for as long as it is published.',
+    kept: 'Only what the family chooses to put on it, and any memories that visitors send. Search engines are asked not to list it.',
+    readers:
+      "Anyone with the link, for as long as it is published. A visitor's memory shows only once the owner approves it.",
   },
   {
     icon: Mail,
     title: 'Contact details',
-    kept: 'Your email address, the name you gave, whether you are over 18, and the kinds of device you sign in on. The app never reads your contacts.',
-    readers: 'You, those who run the server, and the service that delivers our emails.',
+    kept: 'Your email address, the name you gave, whether you are 18 or over, and the kinds of device you sign in on. The app never reads your contacts.',
+    readers:
+      'You, those who run the server, and the service that delivers our emails. Your family sees only your name.',
   },
   {
     icon: MapPin,
@@ -97,10 +100,11 @@ export function PrivacyScreen(): ReactNode {
         <Text>
           We keep these things because you agreed to it, and only until you delete them. In Settings you can
           turn the AI off, download a copy of everything, or take your agreement back by deleting your
-          account.
+          account. What you added to a funeral plan or a memorial page then stays with your family.
         </Text>
         <Text>
-          A copy of your writing stays on your device, so that it works offline. Signing out erases that copy.
+          A copy of your writing stays on your device, so that it works offline. Signing out on that device
+          erases the copy.
         </Text>
         {operator && <Text selectable>With any question or complaint, write to {operator.email}.</Text>}
         <Button kind="quiet" label="What happens if you may be in danger" to={{ screen: 'CrisisProtocol' }} />
