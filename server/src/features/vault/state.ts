@@ -1,87 +1,79 @@
 import { usualTitle } from '@grief/shared/contract/spaces';
 import type { MemberKey, VaultSpace } from '@grief/shared/vault/stored';
+import { sql, type RawBuilder } from 'kysely';
+import { noSuchSpace } from '../../core/access';
 import { signedIn } from '../../core/procedures';
 import type { Db } from '../../db/connect';
 import { inUse } from './keys';
 import { openRequests } from './requests';
 
+// Each of these is about the row of `spaces` that its query is on, so that one query can read any number of spaces.
+
+const members = sql<MemberKey[]>`array(
+  select json_build_object(
+    'userId', user_id, 'name', display_name, 'keyId', key_id, 'publicKey', public_key,
+    'trusted', trusted, 'granted', granted
+  )
+  from vault_member_keys join users on users.id = user_id
+  where space_id = spaces.id and not retired order by display_name
+)`;
+
+const epochs = sql<VaultSpace['epochs']>`array(
+  select json_build_object('epoch', epoch, 'checkValue', check_value, 'previousKey', previous_key, 'closed', closed)
+  from vault_epochs where space_id = spaces.id order by epoch desc
+)`;
+
+const anyShares = sql<boolean>`exists (select from vault_shares where space_id = spaces.id and not lapsed)`;
+
+function toReclaim(userId: string): RawBuilder<boolean> {
+  return sql`exists (
+    select from vault_keys
+    join vault_documents on key_id = vault_keys.id
+    join vault_shares on document_id = vault_documents.id
+    where user_id = ${userId} and retired and space_id = spaces.id and not lapsed
+  )`;
+}
+
+function grantsTo(userId: string): RawBuilder<VaultSpace['grants']> {
+  return sql`array(
+    select json_build_object('keyId', key_id, 'epoch', epoch, 'sealedKey', sealed_key, 'trusted', trusted)
+    from vault_grants join vault_member_keys using (space_id, user_id, key_id)
+    where space_id = spaces.id and user_id = ${userId} order by epoch desc, retired
+  )`;
+}
+
+async function ofSpace<Fact>(db: Db, spaceId: string, fact: RawBuilder<Fact>): Promise<Fact> {
+  const row = await db
+    .selectFrom('spaces')
+    .select(fact.as('fact'))
+    .where('id', '=', spaceId)
+    .executeTakeFirstOrThrow(noSuchSpace);
+  return row.fact as Fact;
+}
+
 export function memberKeysOf(db: Db, spaceId: string): Promise<MemberKey[]> {
-  return db
-    .selectFrom('vaultMemberKeys')
-    .innerJoin('users', 'users.id', 'userId')
-    .select(['userId', 'displayName as name', 'keyId', 'publicKey', 'trusted', 'granted'])
-    .where((row) => row.and({ spaceId, retired: false }))
-    .orderBy('displayName')
-    .execute();
+  return ofSpace(db, spaceId, members);
 }
 
 /** Newest first. */
 export function epochsOf(db: Db, spaceId: string): Promise<VaultSpace['epochs']> {
-  return db
-    .selectFrom('vaultEpochs')
-    .select(['epoch', 'checkValue', 'previousKey', 'closed'])
-    .where('spaceId', '=', spaceId)
-    .orderBy('epoch', 'desc')
-    .execute();
+  return ofSpace(db, spaceId, epochs);
 }
 
-export async function hasShares(db: Db, spaceId: string): Promise<boolean> {
-  const share = await db
-    .selectFrom('vaultShares')
-    .select('documentId')
-    .where((row) => row.and({ spaceId, lapsed: false }))
-    .limit(1)
-    .executeTakeFirst();
-  return share !== undefined;
-}
-
-async function toReclaim(db: Db, spaceId: string, userId: string): Promise<boolean> {
-  const share = await db
-    .selectFrom('vaultKeys')
-    .innerJoin('vaultDocuments', 'keyId', 'vaultKeys.id')
-    .innerJoin('vaultShares', 'documentId', 'vaultDocuments.id')
-    .select('documentId')
-    .where((row) => row.and({ userId, retired: true, spaceId, lapsed: false }))
-    .limit(1)
-    .executeTakeFirst();
-  return share !== undefined;
-}
-
-function grantsOf(db: Db, spaceId: string, userId: string): Promise<VaultSpace['grants']> {
-  return db
-    .selectFrom('vaultGrants as given')
-    .innerJoin('vaultMemberKeys as member', (join) =>
-      join.onRef('member.keyId', '=', 'given.keyId').onRef('member.spaceId', '=', 'given.spaceId'),
-    )
-    .select(['given.keyId', 'epoch', 'sealedKey', 'trusted'])
-    .where('given.spaceId', '=', spaceId)
-    .where('given.userId', '=', userId)
-    .orderBy('epoch', 'desc')
-    .orderBy('retired')
-    .execute();
+export function hasShares(db: Db, spaceId: string): Promise<boolean> {
+  return ofSpace(db, spaceId, anyShares);
 }
 
 async function spacesOf(db: Db, userId: string): Promise<VaultSpace[]> {
-  const joined = await db
+  const spaces = await db
     .selectFrom('memberships')
     .innerJoin('spaces', 'spaces.id', 'spaceId')
-    .select(['id', 'title', 'name', 'role'])
+    .select(['id', 'title', 'name', 'role', members.as('members'), epochs.as('epochs')])
+    .select([anyShares.as('hasShares'), toReclaim(userId).as('toReclaim'), grantsTo(userId).as('grants')])
     .where('userId', '=', userId)
     .orderBy('joinedAt')
     .execute();
-  const spaces: VaultSpace[] = [];
-  for (const space of joined) {
-    spaces.push({
-      ...space,
-      title: space.title || usualTitle(space.name),
-      hasShares: await hasShares(db, space.id),
-      toReclaim: await toReclaim(db, space.id, userId),
-      epochs: await epochsOf(db, space.id),
-      grants: await grantsOf(db, space.id, userId),
-      members: await memberKeysOf(db, space.id),
-    });
-  }
-  return spaces;
+  return spaces.map((space) => ({ ...space, title: space.title || usualTitle(space.name) }));
 }
 
 /** Read as one snapshot: a device that saw half of a rotation would think that it had lost its grant. */
