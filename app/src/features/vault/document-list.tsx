@@ -1,6 +1,6 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import Picture from 'lucide-react-native/icons/image';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import type { VaultView } from '../../data/vault/view';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/card';
@@ -15,7 +15,8 @@ import { folded, foldersOf, readersOf } from './labels';
 const FEW = 8;
 const PAGE = 40;
 
-export function DocumentList({ view: { documents, state } }: { view: VaultView }): ReactNode {
+/** Not drawn again at each step of an upload's progress. */
+export const DocumentList = memo(function DocumentList({ view: { documents, state } }: { view: VaultView }): ReactNode {
   const [search, setSearch] = useState('');
   const [chosen, setChosen] = useState<string | null>(null);
   const [most, setMost] = useState(PAGE);
@@ -68,4 +69,4 @@ export function DocumentList({ view: { documents, state } }: { view: VaultView }
       {found.length > most && <Button label="Show more" onPress={() => setMost(most + PAGE)} />}
     </>
   );
-}
+});
