@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 import { basename } from 'node:path';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, expect, test } from 'vitest';
 import { createAuthenticator } from '../support/authenticator';
 import { addPerson } from '../support/clients';
 import { addMember, createFamily, createSpace, invite } from '../support/family';
@@ -10,11 +10,8 @@ import { familyWithVault } from '../support/vault';
 import { startWithVendors } from '../support/vendors/start';
 
 const MARKER = 'Quillfeather';
-let server, second, appStore, appleId;
-beforeAll(async () => {
-  ({ server, appStore, appleId } = await startWithVendors());
-  second = await server.spawn();
-});
+const { server, appStore, appleId } = await startWithVendors();
+const second = await server.spawn();
 afterAll(() => server.close());
 
 /** Every table, in any schema, with a row that holds one of `traces`. */

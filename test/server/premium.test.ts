@@ -1,12 +1,11 @@
 import { queueJob } from '@grief/server/core/jobs';
 import { UnsecuredJWT } from 'jose';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, describe, expect, test } from 'vitest';
 import { createChain } from '../support/vendors/apple-certificates';
 import { startWithVendors } from '../support/vendors/start';
 
 const DAY = 86_400_000;
-let server, appStore, play, failing;
-beforeAll(async () => void ({ server, appStore, play, failing } = await startWithVendors()));
+const { server, appStore, play, failing } = await startWithVendors();
 afterAll(() => server.close());
 
 const hasPremium = async (user) => (await user.api.profile.get()).premium;

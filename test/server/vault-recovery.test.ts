@@ -26,17 +26,6 @@ async function startAgain(user) {
   return device;
 }
 
-test('of devices that make the first key at once, on two servers, one wins and the others keep nothing', async () => {
-  const [user, second] = await Promise.all([server.signUp(), server.spawn()]);
-  await createSpace(user);
-  const devices = [server, second, server, second, server, second].map((each) => vaultDevice(each.as(user)));
-  await Promise.all(devices.map((device) => device.tend()));
-  const held = await Promise.all(devices.map(async ({ keyring }) => (await keyring.read()).keys));
-  const { keys } = await user.api.vault.state();
-  expect(keys).toHaveLength(1);
-  expect(held.flat()).toMatchObject([{ id: keys[0].id }]);
-});
-
 test('a device keeps its key when the answer to making it is lost, and a key off the curve is refused', async () => {
   const user = await server.signUp();
   const { state, keys } = user.api.vault;

@@ -92,6 +92,17 @@ test('devices that rotate and share at once, on two servers, end up with one key
   }
 });
 
+test('of devices that make the first key at once, on two servers, one wins and the others keep nothing', async () => {
+  const user = await server.signUp();
+  await createSpace(user);
+  const devices = [server, second, server, second, server, second].map((each) => vaultDevice(each.as(user)));
+  await Promise.all(devices.map((device) => device.tend()));
+  const held = await Promise.all(devices.map(async ({ keyring }) => (await keyring.read()).keys));
+  const { keys } = await user.api.vault.state();
+  expect(keys).toHaveLength(1);
+  expect(held.flat()).toMatchObject([{ id: keys[0].id }]);
+});
+
 test("two first shares at once agree on the space's key", async () => {
   const { spaceId, owner, editor } = await createFamily(server);
   const devices = [vaultDevice(owner), vaultDevice(second.as(editor))];

@@ -1,16 +1,13 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { decodeJwt, UnsecuredJWT } from 'jose';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, describe, expect, test } from 'vitest';
 import { createAuthenticator } from '../support/authenticator';
 import { startWithVendors } from '../support/vendors/start';
 
 const certificate = randomBytes(32);
 const fingerprint = certificate.toString('hex').toUpperCase().match(/../g).join(':');
-let server, second, appleId;
-beforeAll(async () => {
-  ({ server, appleId } = await startWithVendors({ ANDROID_CERTIFICATES: fingerprint }));
-  second = await server.spawn();
-});
+const { server, appleId } = await startWithVendors({ ANDROID_CERTIFICATES: fingerprint });
+const second = await server.spawn();
 afterAll(() => server.close());
 
 describe('passkeys', () => {

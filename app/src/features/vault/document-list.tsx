@@ -16,7 +16,11 @@ const FEW = 8;
 const PAGE = 40;
 
 /** Not drawn again at each step of an upload's progress. */
-export const DocumentList = memo(function DocumentList({ view: { documents, state } }: { view: VaultView }): ReactNode {
+export const DocumentList = memo(function DocumentList({
+  view: { documents, state },
+}: {
+  view: VaultView;
+}): ReactNode {
   const [search, setSearch] = useState('');
   const [chosen, setChosen] = useState<string | null>(null);
   const [most, setMost] = useState(PAGE);
