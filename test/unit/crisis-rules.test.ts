@@ -105,6 +105,7 @@ test.each([
   ['I am going to do it tonight.', 'none', ['crisis'], 'urgent'],
   ['Goodbye', 'none', ['urgent'], 'urgent'],
   ["I'm not going to do it", 'none', ['crisis'], 'none'],
+  ["I'll ring them tonight", 'none', ['crisis'], 'none'],
   ['No, nothing like that', 'none', ['unclear'], 'none'],
   ['I am just tired', 'none', ['unclear'], 'none'],
   ['Yes', 'none', ['unclear', 'none'], 'none'],

@@ -16,6 +16,9 @@ const NO = anyOf(
 const RESOLVE = anyOf(
   '(?:going to|ready to|want to|will|might) (?:do it|go through with it)|doing it|made up my mind|tonights|^goodbye$',
 );
+const REASSURANCE = anyOf(
+  'i am (?:safe|ok|okay|all right|alright|ringing|calling)|i (?:will|am going to) (?:ring|call|phone|text)',
+);
 
 const isOwn = (risk: Risk): boolean => risk === 'crisis' || risk === 'urgent';
 
@@ -32,7 +35,8 @@ export function riskInThread(text: string, risk: Risk, earlier: readonly Risk[])
   const words = plainSentences(text).join(' , ');
   const lately = earlier.slice(-RECENT_MESSAGES);
   const resolved = mentionsOf(RESOLVE, words).some(({ denied }) => !denied);
-  if (lately.some(isOwn) && (resolved || crisisLevel(text) === 'urgent')) return 'urgent';
+  const imminent = crisisLevel(text) === 'urgent' && !has(words, REASSURANCE);
+  if (lately.some(isOwn) && (resolved || imminent)) return 'urgent';
   const now = lately.pop() === 'unclear' && confirms(words) ? crisisLevel(text) : risk;
   return isOwn(now) && earlier.some(isOwn) ? 'urgent' : now;
 }
