@@ -1,13 +1,13 @@
 import type { Funeral, Plan, Task } from '@grief/shared/contract/funeral';
 import type { Member, Space } from '@grief/shared/contract/spaces';
-import { formatDay } from '@grief/shared/dates';
+import { formatDay, formatTime } from '@grief/shared/dates';
 import { html, type Html } from '@grief/shared/html';
 import { placeOfZone } from '@grief/shared/zoned-time';
 import { paper } from '../../ui/paper';
 import { PALETTES } from '../../ui/tokens';
 import { formatMoney } from './money';
 import { againstBudget, totalsOf } from './totals';
-import { assigneeOf, timeOfDay, fullDay, shortDay, STATUSES } from './words';
+import { assigneeOf, fullDay, shortDay, STATUSES } from './words';
 
 const { line, outline, textSoft } = PALETTES.light;
 
@@ -58,7 +58,7 @@ const STYLES = html`<style>
 function service({ date, time, timeZone, venue, officiant }: Plan): Html {
   const facts = {
     Date: date ? fullDay(date) : 'Not yet decided',
-    Time: time && `${timeOfDay(time)}, ${placeOfZone(timeZone)} time`,
+    Time: time && `${formatTime(time)}, ${placeOfZone(timeZone)} time`,
     Venue: venue,
     'Led by': officiant,
   };

@@ -1,3 +1,4 @@
+import { formatTime } from '@grief/shared/dates';
 import { placeOfZone } from '@grief/shared/zoned-time';
 import Clock from 'lucide-react-native/icons/clock';
 import Globe from 'lucide-react-native/icons/globe';
@@ -13,7 +14,7 @@ import { Icon, type Glyph } from '../../ui/icon';
 import { Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import type { Planning } from './planning';
-import { timeOfDay, fullDay, howSoon, ownTime } from './words';
+import { fullDay, howSoon, ownTime } from './words';
 
 function Fact({ icon, text }: { icon: Glyph; text: string | null | undefined }): ReactNode {
   if (!text) return null;
@@ -46,7 +47,7 @@ export function ServiceCard({ space, plan, mayEdit }: Planning): ReactNode {
           {date ? fullDay(date) : 'No date yet'}
         </Text>
       </Stack>
-      <Fact icon={Clock} text={time && timeOfDay(time) + (own ? ` ${placeOfZone(timeZone)} time` : '')} />
+      <Fact icon={Clock} text={time && formatTime(time) + (own ? ` ${placeOfZone(timeZone)} time` : '')} />
       <Fact icon={Globe} text={own} />
       <Fact icon={MapPin} text={venue} />
       <Fact icon={UserRound} text={officiant && `Led by ${officiant}`} />

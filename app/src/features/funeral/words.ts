@@ -1,6 +1,6 @@
 import type { Plan, Task } from '@grief/shared/contract/funeral';
 import type { Member } from '@grief/shared/contract/spaces';
-import { daysBetween, formatDay } from '@grief/shared/dates';
+import { daysBetween, formatDay, formatTime } from '@grief/shared/dates';
 import { instantOf, wallClock } from '@grief/shared/zoned-time';
 import { dayName } from '../../data/day-name';
 
@@ -16,14 +16,6 @@ export function shortDay(day: string, today: string): string {
   return formatDay(day, { weekday: 'short', day: 'numeric', month: 'short', year });
 }
 
-export function timeOfDay(time: string): string {
-  return new Date(`2000-01-01T${time}:00Z`).toLocaleTimeString(undefined, {
-    hour: 'numeric',
-    minute: '2-digit',
-    timeZone: 'UTC',
-  });
-}
-
 /** Nothing for a day that has passed. */
 export function howSoon(day: string, today: string): string | undefined {
   const days = daysBetween(today, day);
@@ -36,7 +28,7 @@ export function ownTime({ date, time, timeZone }: Plan, readerZone: string): str
   const own = wallClock(instantOf(date, time, timeZone), readerZone);
   if (own.day === date && own.time === time) return undefined;
   const otherDay = own.day === date ? '' : ` on ${dayName(own.day)}`;
-  return `${timeOfDay(own.time)}${otherDay} where you are`;
+  return `${formatTime(own.time)}${otherDay} where you are`;
 }
 
 export function assigneeOf({ assigneeId }: Task, members: Member[]): string | undefined {
