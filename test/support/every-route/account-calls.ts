@@ -5,15 +5,18 @@ import { anyone, callerFor } from './callers';
 async function signInCalls({ server }, { owner }) {
   const member = callerFor(owner);
   const email = `${randomUUID()}@example.com`;
-  const answer = { ...(await server.client().auth.startEmail({ email })), code: server.codeFor(email) };
+  const codeSentTo = async (address) => ({
+    ...(await server.client().auth.startEmail({ email: address })),
+    code: server.codeFor(address),
+  });
   await server.signIn(owner.email);
   const [, otherDevice] = await owner.api.auth.devices();
   return {
     'auth.startEmail': anyone({ email }),
-    'auth.verifyEmail': anyone(answer),
+    'auth.verifyEmail': anyone(await codeSentTo(owner.email)),
     'auth.refresh': anyone({ refreshToken: owner.refreshToken }),
     'auth.signOut': anyone({ refreshToken: owner.refreshToken }),
-    'auth.changeEmail': member(answer),
+    'auth.changeEmail': member(await codeSentTo(email)),
     'auth.devices': member(),
     'auth.signOutDevice': member({ id: otherDevice.id }),
   };

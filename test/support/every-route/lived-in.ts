@@ -9,7 +9,7 @@ import { publishMemorial } from '../memories';
 import { checkIn, entry } from '../writing';
 
 /** What is taken to be usual, a few months after a death. */
-export const USUAL = {
+const USUAL = {
   person: { entries: 40, checkIns: 60, conversations: 5, messages: 20 },
   family: { members: 4, tasks: 15, costs: 10, memories: 30, visitors: 8, documents: 10 },
 };
