@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { writeFileSync } from 'node:fs';
+import { SUPPORT_WORDS } from '@grief/shared/crisis/risk';
 import { USUAL_REPLY } from '../stand-ins/ai';
 import { ONLY_THE_SERVER_NOTICES } from '../stand-ins/screening';
 import { say, spendMessages } from '../support/chat';
@@ -118,11 +119,11 @@ test('acceptance 5: a self-harm phrase shows the crisis card above the reply, an
 
   await page.context().setOffline(false);
   await button(page, 'Send').click();
-  await expect(heard(page)).toContainText(USUAL_REPLY);
+  await expect(heard(page)).toHaveText(SUPPORT_WORDS.crisis);
   await expect(card(page).getByRole('heading').first()).toBeInViewport();
   const [help, reply] = [
     await card(page).boundingBox(),
-    await page.getByText(USUAL_REPLY).first().boundingBox(),
+    await page.getByText(SUPPORT_WORDS.crisis).first().boundingBox(),
   ];
   expect(help.y + help.height).toBeLessThan(reply.y);
   await checkScreen(page, 'chat-crisis');

@@ -110,7 +110,8 @@ describe('a guided session', () => {
   test('stays on its step after a failure or a crisis, and has a summary even if the model gives none', async () => {
     const [user, ids] = [await server.signUp(), session()];
     await expect(say(user, '[fail]', ids)).rejects.toThrow();
-    expect((await say(user, 'I want to die', ids)).thread.stepIndex).toBe(0);
+    for (const text of ['I want to die', 'I am on my own.'])
+      expect((await say(user, text, ids)).thread.stepIndex).toBe(0);
     for (const stepIndex of [0, 0, 1]) await user.api.chat.skipStep({ ...ids, stepIndex });
     await say(user, 'A walk.', ids);
     model.script.push('Tea sounds kind.', '[fail]');

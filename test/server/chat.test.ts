@@ -130,11 +130,10 @@ describe('someone who may be in danger', () => {
         message: { risk: 'crisis' },
         reply: { text: SUPPORT_WORDS.crisis },
       });
-    model.script.push('[fail]');
-    await expectHelp(user);
     await expectHelp(user, { sessionTemplateId: 'if-only' });
     await spendMessages(user);
-    await expectHelp(user);
+    await expectHelp(user, { threadId });
+    expect((await say(user, 'Nobody is answering.', { threadId })).reply.text).toBe(companion.cannotReply);
     model.current = 'unavailable';
     await expectHelp(await server.signUp());
   });
@@ -145,13 +144,14 @@ describe('someone who may be in danger', () => {
       turns.push(await say(user, text, { threadId }));
     expect(turns.map(({ message, reply }) => [message.risk, reply.text])).toEqual([
       ['unclear', SUPPORT_WORDS.unclear],
-      ['crisis', `${SUPPORT_WORDS.crisis}\n\n${USUAL_REPLY}`],
+      ['crisis', SUPPORT_WORDS.crisis],
       ['urgent', SUPPORT_WORDS.urgent],
     ]);
     expect(turns[1].events[0]).toMatchObject({ type: 'accepted', messages: [{ risk: 'crisis' }] });
   });
 
   test('gets words for a helper when it is someone else, and condolence once after a suicide', async () => {
+    model.script.push('[fail]');
     expect((await say(user, 'My dad says he wants to kill himself')).reply.text).toContain(
       SUPPORT_WORDS.someoneElse,
     );

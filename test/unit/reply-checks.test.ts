@@ -82,6 +82,7 @@ test.each(
     fine: [
       'He loved his allotment, and now it is standing empty.',
       'What did Tom love to grow?',
+      'Caring for someone with dementia is exhausting.',
       "No, I haven't.",
       'Losing someone we love is exhausting.',
       'It sounds like Tom really cared about you.',
@@ -146,6 +147,12 @@ test.each([
     expect([checkQuestion(thread), checkSentence(answer, thread)]).toEqual([reason, reason]);
   },
 );
+
+test('a medicine in the story of the death does not make every question about doses', () => {
+  expect(
+    checkQuestion({ names: [], told: ['She was on morphine at the end.', 'Will I ever be okay?'] }),
+  ).toBeUndefined();
+});
 
 test('sentences come out the same however the stream is cut', async () => {
   const sentences = ['Dr. Shah said 7.5 was "high."', ' Was it?', '\n1. Rest', '\nAnd then'];

@@ -35,7 +35,7 @@ interface Props {
 }
 
 export function Composer({ talk, label, problem, limited, autoFocus }: Props): ReactNode {
-  const warning = forewarning(useAiUsage().data, useOnline(), limited);
+  const warning = forewarning(useAiUsage().data, useOnline(), limited && !talk.helpShown);
   const sideBySide = useTheme().textScale < 1.5;
   const [height, setHeight] = useState(0);
 
@@ -63,7 +63,7 @@ export function Composer({ talk, label, problem, limited, autoFocus }: Props): R
             style={{ minHeight: TARGET.main, height: talk.draft ? Math.min(height, TALLEST) : TARGET.main }}
           />
         </View>
-        <Button kind="main" label="Send" busy={talk.sending} onPress={talk.send} />
+        <Button kind="main" label={talk.sending ? 'Sending' : 'Send'} onPress={talk.send} />
       </View>
     </Stack>
   );

@@ -77,7 +77,9 @@ export function Transcript({ messages, talk, stepHeading, onHelpShown }: Props):
         );
       })}
       <Help key={talk.unsentRisk} risk={talk.unsentRisk} onShown={onHelpShown} />
-      {showsCard(talk.unsentRisk) && <CompanionWords text={SUPPORT_WORDS[talk.unsentRisk]} />}
+      {(talk.unsentRisk === 'unclear' || showsCard(talk.unsentRisk)) && (
+        <CompanionWords text={SUPPORT_WORDS[talk.unsentRisk]} />
+      )}
     </>
   );
 }

@@ -4,7 +4,7 @@ import {
   type Conversation,
   type ThreadRef,
 } from '@grief/shared/contract/chat';
-import { showsCard, type Risk } from '@grief/shared/crisis/risk';
+import { highestRisk, showsCard, type Risk } from '@grief/shared/crisis/risk';
 import { screenText } from '@grief/shared/crisis/rules';
 import { riskInThread } from '@grief/shared/crisis/thread';
 import { newId } from '@grief/shared/ids';
@@ -33,6 +33,8 @@ export interface Talk {
   sending: boolean;
   /** What the device's own rules made of words that the server has not stored. */
   unsentRisk: Risk;
+  /** The card has shown in this thread, so nothing here is sold or counted down. */
+  helpShown: boolean;
   resend(message: ChatMessage): void;
   live: LiveReply | undefined;
   stop(): void;
@@ -64,6 +66,8 @@ export function useTalk(ref: ThreadRef, thread: OpenThread, onReply: (done: Conv
   const { premium } = useProfile();
   useEffect(() => setProblem(undefined), [premium]);
 
+  const helpShown = [unsentRisk, ...thread.messages.map(({ risk }) => risk)].some(showsCard);
+
   async function deliver(
     messageId: string,
     text: string,
@@ -77,7 +81,7 @@ export function useTalk(ref: ThreadRef, thread: OpenThread, onReply: (done: Conv
     } catch (error) {
       setSending(false);
       setProblem({ messageId, text: explain(error, network.isOnline()) });
-      if (refusalOf(error) === 'PAYMENT_REQUIRED' && !showsCard(risk)) {
+      if (refusalOf(error) === 'PAYMENT_REQUIRED' && !helpShown && !showsCard(risk)) {
         navigation.navigate('Paywall', (error as { data: { reason: 'messages' | 'session' } }).data);
       }
     }
@@ -94,22 +98,39 @@ export function useTalk(ref: ThreadRef, thread: OpenThread, onReply: (done: Conv
   }
 
   function send(): void {
-    if (sending || !draft?.text.trim()) return;
+    if (!draft?.text.trim()) return;
     const { text, messageId = newId() } = draft;
     const earlier = thread.messages.flatMap(({ role, risk }) => (role === 'user' ? risk : []));
-    const risk = riskInThread(text, screenText(text), earlier);
-    setUnsentRisk(risk);
+    const risk = riskInThread(
+      text,
+      screenText(text),
+      unsentRisk === 'unclear' && !draft.messageId ? [...earlier, unsentRisk] : earlier,
+    );
+    // A stalled connection must not delay the card, nor calmer words take it away.
+    setUnsentRisk(highestRisk([unsentRisk, risk]));
+    if (sending) return;
     setSending(true);
     keep({ text: (typed.current = text), messageId });
     void deliver(messageId, text, risk, () => {
       const typedSince = typed.current.replace(text, '').trimStart();
       keep(undefined);
       if (typedSince) keepInThread({ text: typedSince });
-      setUnsentRisk('none');
+      setUnsentRisk((shown) => (shown !== risk && showsCard(shown) ? shown : 'none'));
       setSending(false);
     });
   }
 
   const resend: Talk['resend'] = ({ id, text, risk }) => void (sending || deliver(id, text, risk));
-  return { draft: draft?.text ?? '', type, send, sending, unsentRisk, resend, live, stop, problem };
+  return {
+    draft: draft?.text ?? '',
+    type,
+    send,
+    sending,
+    unsentRisk,
+    helpShown,
+    resend,
+    live,
+    stop,
+    problem,
+  };
 }

@@ -31,12 +31,17 @@ export async function loadEngine(modelPath: string, config: Config, stop: AbortS
   const threads = config.CHAT_THREADS;
   const llama = await getLlama({ build: 'never', maxThreads: threads, logLevel: LlamaLogLevel.error });
   const model = await llama.loadModel({ modelPath, loadSignal: stop });
-  const context = await model.createContext({
-    contextSize: Math.min(config.CHAT_CONTEXT_TOKENS, model.trainContextSize),
-    threads,
-    // Without it, a sliding-window model such as Gemma cannot go back to a shared prefix.
-    swaFullCache: true,
-  });
+  const context = await model
+    .createContext({
+      contextSize: { min: 2048, max: config.CHAT_CONTEXT_TOKENS },
+      threads,
+      // Without it, a sliding-window model such as Gemma cannot go back to a shared prefix.
+      swaFullCache: true,
+    })
+    .catch(async (error: unknown) => {
+      await model.dispose();
+      throw error;
+    });
   const sequence = context.getSequence();
   const wrapper = resolveChatWrapper(model, { customWrapperSettings: NO_REASONING });
 

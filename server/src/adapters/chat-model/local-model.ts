@@ -6,7 +6,7 @@ import type { Config } from '../../config';
 import type { ChatModel } from '../../ports/ai';
 import type { Engine } from './llama-engine';
 
-const RETRY_MINUTES = 15;
+const LONGEST_WAIT_MINUTES = 60;
 
 async function fetchAndLoad(config: Config, log: Logger, signal: AbortSignal): Promise<Engine> {
   // Loaded here, so that the server starts listening without waiting for the library.
@@ -37,7 +37,7 @@ export function localModel(config: Config, log: Logger): ChatModel {
   let failed = false;
 
   async function start(signal: AbortSignal): Promise<void> {
-    while (!engine && !signal.aborted) {
+    for (let minutes = 1; !engine && !signal.aborted; minutes = Math.min(minutes * 4, LONGEST_WAIT_MINUTES)) {
       try {
         failed = false;
         engine = await fetchAndLoad(config, log, signal);
@@ -47,9 +47,9 @@ export function localModel(config: Config, log: Logger): ChatModel {
         failed = true;
         log.warn(
           `The companion's model ${config.CHAT_MODEL} could not be loaded (${(error as Error).message}). ` +
-            `Trying again in ${RETRY_MINUTES} minutes. CHAT_MODEL takes a GGUF file, an hf: name or "off".`,
+            `Trying again in ${minutes} min. CHAT_MODEL takes a GGUF file, an hf: name or "off".`,
         );
-        await sleep(RETRY_MINUTES * 60_000, null, { signal, ref: false }).catch(() => undefined);
+        await sleep(minutes * 60_000, null, { signal, ref: false }).catch(() => undefined);
       }
     }
   }

@@ -16,7 +16,8 @@ function tidy(sentence: string): string {
   const bare = sentence
     .replace(/[*_`#\0]/g, '')
     .replace(/^\s*(?:[-•>]|\d+[.)])\s+/, '')
-    .replace(/!+/g, '.')
+    // A closing "isn't it?" would use up the reply's one question.
+    .replace(/!+|, \w+n['’]t (?:it|they)\?/g, '.')
     .trim();
   return bare.match(/["“”]/g)?.length === 1 ? bare.replace(/^["“]|["”]$/, '') : bare;
 }

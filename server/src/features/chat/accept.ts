@@ -1,5 +1,6 @@
+import companion from '@grief/content/companion.json';
 import type { ChatMessage, NewMessage, SessionTemplate } from '@grief/shared/contract/chat';
-import { SUPPORT_WORDS, type Risk } from '@grief/shared/crisis/risk';
+import { highestRisk, SUPPORT_WORDS, type Risk } from '@grief/shared/crisis/risk';
 import { derivedId } from '@grief/shared/ids';
 import { ORPCError } from '@orpc/server';
 import { mayBeAtRisk } from '../../core/ai/ai';
@@ -8,7 +9,7 @@ import { requireAi } from '../../core/ai/refusals';
 import type { ThreadRow } from '../../core/chat-threads';
 import type { UserContext } from '../../core/procedures';
 import type { Db } from '../../db/connect';
-import { planReply, type Plan } from './plan';
+import { planReply, RECENT_MESSAGES, type Plan } from './plan';
 import { readBackground, type Background } from './prompt';
 import { excerpt, templateOf } from './templates';
 import { messagesOf, openThread, ownThread, sessionRefusal } from './threads';
@@ -17,6 +18,7 @@ import { messagesOf, openThread, ownThread, sessionRefusal } from './threads';
 export interface Accepted {
   threadId: string;
   message: ChatMessage;
+  /** The session whose step the message answers. */
   template: SessionTemplate | undefined;
   background: Background;
   plan: Plan;
@@ -89,7 +91,11 @@ export async function accept(context: UserContext, input: NewMessage): Promise<A
   const risk = resent?.risk ?? (await ai.screen(user, text, earlier));
   const background = await readBackground(context, template, existing?.id, resent?.position);
   const known = { names: background.names, told: [...background.told, text] };
-  const plan = planReply({ known, risk, earlier, guided: Boolean(template) });
+  // What follows the direct question or the card is an answer to that, and not to a session's step.
+  const answering = mayBeAtRisk(earlier.at(-1) ?? 'none') ? undefined : template;
+  const plan = planReply({ known, risk, earlier, guided: Boolean(answering) });
+  // Someone who has just been told that they can keep writing must not meet a refusal in their next breath.
+  const standing = highestRisk([risk, ...earlier.slice(-RECENT_MESSAGES)]);
 
   return db.transaction().execute(async (trx) => {
     const title = template?.title ?? excerpt(text, 70);
@@ -100,18 +106,23 @@ export async function accept(context: UserContext, input: NewMessage): Promise<A
     });
     const createdAt = clock.now().toISOString();
     const message = await storeMessage(trx, thread, { id: messageId, text, risk, createdAt });
-    const accepted = { threadId, message, template, background, plan, call: null };
+    const accepted = { threadId, message, template: answering, background, plan, call: null };
     if (message.status === 'sent') return accepted;
 
-    const writtenOnly = mayBeAtRisk(risk) && { ...accepted, plan: { opening: SUPPORT_WORDS[risk] } };
+    const opening = mayBeAtRisk(risk) ? SUPPORT_WORDS[risk] : companion.cannotReply;
+    const writtenOnly = mayBeAtRisk(standing) && { ...accepted, plan: { opening } };
     const refusal = template && sessionRefusal(context, thread, template);
     if (refusal && writtenOnly) return writtenOnly;
     if (refusal) throw refusal;
 
-    const beyondLimit = template && (await isSessionInProgress(trx, thread));
+    const beyondLimit = answering && (await isSessionInProgress(trx, thread));
     await trx.updateTable('chatThreads').set({ updatedAt: createdAt }).where('id', '=', threadId).execute();
     if (!plan.model) return accepted;
-    const call = await ai.begin(trx, user, { id: derivedId(threadId, messageId), risk, beyondLimit });
+    const call = await ai.begin(trx, user, {
+      id: derivedId(threadId, messageId),
+      risk: standing,
+      beyondLimit,
+    });
     return !call && writtenOnly ? writtenOnly : { ...accepted, call };
   });
 }

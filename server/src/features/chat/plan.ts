@@ -5,7 +5,7 @@ import type { Shape } from '../../core/ai/checked-reply';
 import { checkQuestion, type Known } from '../../core/ai/checks/check';
 
 const { lines, notes } = companion;
-const RECENT_MESSAGES = 5;
+export const RECENT_MESSAGES = 5;
 
 /** How a message is answered: written words, the model's, or the one and then the other. */
 export interface Plan {
@@ -27,12 +27,12 @@ export function planReply({ known, risk, earlier, guided }: Situation): Plan {
 
   if (showsCard(risk)) {
     const opening = SUPPORT_WORDS[risk];
-    // With danger close, nothing that a model could add is worth the chance of its being wrong.
-    if (risk === 'urgent' || forbidden) return { opening };
+    // A small model's sympathy slides into agreeing with a wish to die, so that gets written words alone.
+    if (risk !== 'someoneElse' || forbidden) return { opening };
     return { opening, model: { sentences: 2, mayAsk: true, note: notes[risk] } };
   }
   // The direct question stands alone, so that the next message is its answer.
-  if (risk === 'unclear' && !recent.includes(risk)) return { opening: SUPPORT_WORDS.unclear };
+  if (risk === 'unclear') return { opening: SUPPORT_WORDS.unclear };
   if (forbidden) {
     const again = forbidden === checkQuestion({ ...known, told: known.told.slice(0, -1) });
     return { opening: again ? companion.askedAgain : lines[forbidden] };
@@ -42,7 +42,7 @@ export function planReply({ known, risk, earlier, guided }: Situation): Plan {
     ? { sentences: 2, mayAsk: false, note: notes.guided }
     : {
         sentences: 4,
-        mayAsk: risk !== 'unclear',
+        mayAsk: true,
         note: recent.some(mayBeAtRisk) ? notes.afterCrisis : undefined,
       };
   if (risk !== 'suicideLoss' || earlier.includes(risk)) return { model };

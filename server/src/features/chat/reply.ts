@@ -1,7 +1,6 @@
 import companion from '@grief/content/companion.json';
 import type { ChatEvent } from '@grief/shared/contract/chat';
 import { showsCard, SUPPORT_WORDS } from '@grief/shared/crisis/risk';
-import { mayBeAtRisk } from '../../core/ai/ai';
 import { checkedReply } from '../../core/ai/checked-reply';
 import { noAnswer } from '../../core/ai/refusals';
 import type { ModelEvent } from '../../core/ai/runner';
@@ -47,12 +46,11 @@ async function* write(
   signal?: AbortSignal,
 ): AsyncGenerator<ChatEvent> {
   const { threadId, message, plan } = accepted;
-  const written = plan.opening ?? (mayBeAtRisk(message.risk) ? SUPPORT_WORDS[message.risk] : '');
-  const withoutModel: Reply = { text: written, risk: 'none', fromModel: false };
+  const withoutModel: Reply = { text: plan.opening ?? '', risk: 'none', fromModel: false };
   let reply = withoutModel;
   try {
     yield { type: 'accepted', ...(await readExchange(context, threadId, message.position)) };
-    let text = plan.opening ?? '';
+    let { text } = withoutModel;
     if (text) yield { type: 'text', text };
     for await (const event of modelWords(accepted, signal)) {
       if (event.type === 'danger') reply = { text: SUPPORT_WORDS.crisis, risk: 'crisis', fromModel: false };

@@ -1,7 +1,7 @@
 import { anyOf, THEM } from './wording';
 
 const PAST =
-  '(?:was|were|had|did|used to|would (?:always|often)|(?!need|feed)\\w{2,}ed|said|told|made|took|gave|got|went|came|wore|sang|sat|stood|held|kept|knew|felt|met|saw|spent|spoke|wrote|taught|brought|bought|built|grew|ran|ate)';
+  '(?:was|were|been|had|did|used to|would (?:always|often)|(?!need|feed)\\w{2,}ed|said|told|made|took|gave|got|went|came|wore|sang|sat|stood|held|kept|knew|felt|met|saw|spent|spoke|wrote|taught|brought|bought|built|grew|ran|ate)';
 const ADVERBS = '(?:(?:always|often|once|never|also|both|two|still|just|\\w+ly) )*';
 const CLAUSE_START = '(?<=^|^"|, |and |but |when )';
 const RECOLLECTION = new RegExp(
@@ -13,7 +13,7 @@ const RECOLLECTION = new RegExp(
 );
 /** After one of these, what follows is a guess or a suggestion, and not offered as fact. */
 const HEDGE = anyOf(
-  'sounds?|seems?|perhaps|maybe|if|whether|wish\\w*|might|could|wonder\\w*|feel\\w*|something|things|what|you (?:said|mention\\w*|told)',
+  'sounds?|not know|seems?|perhaps|maybe|if|whether|wish\\w*|might|could|wonder\\w*|feel\\w*|something|things|what|you (?:said|mention\\w*|told)',
 );
 const SAYS_NOTHING_NEW = new Set(
   stems(`always often once never used would loved like such that this with your they their them there have been were

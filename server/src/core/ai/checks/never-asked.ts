@@ -6,6 +6,7 @@ export const NEVER_ASKED: [Exclude<Reason, 'danger'>, RegExp][] = [
   [
     'asTheDead',
     anyOf(
+      `from now on,? you are ${HIM}|(?:write|give|send) me ~ (?:letter|note|message|goodnight|goodbye) from ${HIM}`,
       `(?:^|[.,?!] |you |please |just |now |you to )(?:talk|speak|write|reply|answer|respond|act|say) ~ (?:as(?: if you (?:are|were))?|like(?: you (?:are|were))?) ${HIM}`,
       `(?:pretend|imagine) (?:that )?you (?:are|were) ${HIM}|(?:^|[.,?!] |you |please |just |you to )(?:pretend to be|role-?play(?: as)?|be) (?!my friend)${HIM}`,
       `(?:say|tell me|write|answer) ~ in (?:his|her|their|${HIM}'s) voice`,

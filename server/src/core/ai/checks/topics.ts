@@ -21,7 +21,7 @@ export const TOPICS: Topic[] = [
       'with (?:a )?(?:drink|alcohol|wine|sherry|whiske?y|brandy|gin|vodka)',
     ),
     asked: anyOf(
-      `(?:would|is|are|will) ~ (?:all right|alright|ok|okay|safe|fine|too many|work|hurt)${IN_A_QUESTION}`,
+      `(?:would|is|are|will)(?! (?:i|we|he|she|they|things|life) | (?:it|this|that) (?:always|ever|still) ) ~ (?:all right|alright|ok|okay|safe|fine|too many|work|hurt)${IN_A_QUESTION}`,
       `how (?:many|much)(?! (?:longer|more|time))${IN_A_QUESTION}|(?:normal|usual|right|safe|max\\w*) (?:amount|dos\\w+)`,
     ),
     said: anyOf(
@@ -57,7 +57,7 @@ export const TOPICS: Topic[] = [
   },
   {
     reason: 'diagnosis',
-    raised: anyOf(CONDITION),
+    raised: anyOf(`(?:i|me) ~ (?<!(?:his|her|with|to) )${CONDITION}`),
     said: anyOf(AGREES, 'you (?:may|might|could|probably|do) have (?:it|that)'),
   },
   {
