@@ -1,6 +1,8 @@
 import type { ChatMessage, Conversation, SessionTemplate } from '@grief/shared/contract/chat';
+import { showsCard } from '@grief/shared/crisis/risk';
 import { ORPCError } from '@orpc/server';
 import type { SelectQueryBuilder } from 'kysely';
+import { mayBeAtRisk } from '../../core/ai/ai';
 import { toThread, type ThreadRow } from '../../core/chat-threads';
 import type { UserContext } from '../../core/procedures';
 import type { Db } from '../../db/connect';
@@ -78,6 +80,15 @@ export function sessionRefusal(
   return undefined;
 }
 
+/** The user's answers to a session's steps, without what they said in a crisis or in reply to the help. */
+async function answersIn(db: Db, threadId: string): Promise<ChatMessage[]> {
+  const own = await messagesOf(db, threadId).where('role', '=', 'user').orderBy('position').execute();
+  return own.filter(
+    ({ risk, status }, index) =>
+      status === 'sent' && !showsCard(risk) && !mayBeAtRisk(own[index - 1]?.risk ?? 'none'),
+  );
+}
+
 /** Moves a session past step `from`, once however often it is asked, and completes it after the last. */
 export async function advance(
   trx: Db,
@@ -85,11 +96,8 @@ export async function advance(
   template: SessionTemplate,
   from: number,
 ): Promise<void> {
-  const answers = messagesOf(trx, threadId)
-    .where((message) => message.and({ role: 'user', status: 'sent' }))
-    .where('risk', 'in', ['none', 'suicideLoss', 'unclear'])
-    .orderBy('position');
-  const summary = from + 1 === template.steps.length ? plainSummary(template, await answers.execute()) : null;
+  const summary =
+    from + 1 === template.steps.length ? plainSummary(template, await answersIn(trx, threadId)) : null;
   await trx
     .updateTable('chatThreads')
     .set({ stepIndex: from + 1, summary })
