@@ -1,7 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { open } from './core/procedures';
 import type { Services } from './core/services';
-import { accountPlugin } from './features/account/plugin';
 import { account } from './features/account/router';
 import { applePlugin } from './features/apple/plugin';
 import { apple } from './features/apple/router';
@@ -60,7 +59,6 @@ export const router = open.router({
 
 /** What features add beside the contract: pages, file routes, jobs and work at start-up. */
 export const plugins: ((http: FastifyInstance, services: Services) => void | Promise<void>)[] = [
-  accountPlugin,
   applePlugin,
   audioPlugin,
   authPlugin,

@@ -1,7 +1,7 @@
 import { getLocales } from 'expo-localization';
 import { usePreference, useSessionState } from './app-services';
 
-export function deviceRegion(): string | null {
+function deviceRegion(): string | null {
   // Some regions are not countries, such as 419 for Latin America.
   return getLocales().find(({ regionCode }) => /^[A-Z]{2}$/.test(regionCode ?? ''))?.regionCode ?? null;
 }

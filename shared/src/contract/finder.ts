@@ -28,7 +28,6 @@ const Search = z
     ({ place, lat, lon }) => place !== undefined || (lat !== undefined && lon !== undefined),
     'Please give a place, or both lat and lon.',
   );
-export type Search = z.input<typeof Search>;
 
 const Place = z.object({ name: z.string(), lat: z.number(), lon: z.number() });
 export type Place = z.infer<typeof Place>;

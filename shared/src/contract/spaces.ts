@@ -87,7 +87,6 @@ const InvitePreview = z.object({
   /** The space's id, if the reader is in it already. */
   memberOf: Id.nullable(),
 });
-export type InvitePreview = z.infer<typeof InvitePreview>;
 
 /** Says only that something changed. What changed is read through the usual routes, which check the role. */
 const Hint = z.object({
