@@ -51,6 +51,11 @@ export function formatDay(
   return new Date(day).toLocaleDateString(locale, { ...parts, timeZone: 'UTC' });
 }
 
+/** The day on which an instant fell, by this device's calendar. */
+export function formatDayOf(instant: string, parts?: Intl.DateTimeFormatOptions): string {
+  return formatDay(localDay(new Date(instant)), parts);
+}
+
 /** HH:mm as the user's own clock would show it. */
 export function formatTime(time: string): string {
   return new Date(`2000-01-01T${time}Z`).toLocaleTimeString(undefined, {

@@ -1,5 +1,5 @@
 import { PAGE_SIZE, type Board, type Memory } from '@grief/shared/contract/memories';
-import { formatDay, localDay } from '@grief/shared/dates';
+import { formatDayOf } from '@grief/shared/dates';
 import { useSWRConfig } from 'swr';
 import type { Api } from './api';
 import { useApi } from './app-services';
@@ -45,5 +45,5 @@ export function useBoard(spaceId: string): ServerData<Board> & { earlier: Attemp
 }
 
 export function dayOf({ createdAt }: Pick<Memory, 'createdAt'>): string {
-  return formatDay(localDay(new Date(createdAt)));
+  return formatDayOf(createdAt);
 }

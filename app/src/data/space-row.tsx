@@ -2,11 +2,12 @@ import type { Space } from '@grief/shared/contract/spaces';
 import type { ReactNode } from 'react';
 import { Row } from '../ui/card';
 import type { Action } from '../ui/tappable';
+import { counted } from './counted';
 import { Portrait } from './portrait';
 
 export function SpaceRow({ space, ...action }: Action & { space: Space }): ReactNode {
   const others = space.members.length - 1;
-  const company = others === 1 ? 'You and 1 other' : `You and ${others} others`;
+  const company = `You and ${counted(others, 'other')}`;
   return (
     <Row
       {...action}

@@ -35,7 +35,10 @@ export async function requireRole(
   throw new ORPCError('FORBIDDEN', { message: whyNotAllowed(action) });
 }
 
-/** Always taken before any space's lock. It refuses an account that has been deleted meanwhile. */
+/**
+ * Always taken before any space's lock. It refuses an account that has been deleted meanwhile.
+ * A stronger lock could deadlock with a relative's write that holds a space and refers to this user.
+ */
 export async function lockUser(trx: Db, userId: string): Promise<void> {
   await trx
     .selectFrom('users')

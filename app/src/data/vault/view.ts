@@ -2,6 +2,7 @@ import type { StoredDocument, VaultState } from '@grief/shared/vault/stored';
 import { useEffect, useState } from 'react';
 import { messageOf } from '../api';
 import { useOnline } from '../app-services';
+import { counted } from '../counted';
 import { useServerData, type ServerData } from '../use-server-data';
 import { openShelf, type Shelf } from './flows/documents';
 import { DOCUMENTS, useKeyring, useVault, useVaultState, type UserVault } from './hooks';
@@ -61,5 +62,5 @@ export function useVaultView(): Omit<ServerData<VaultView>, 'mutate'> & { mutate
 }
 
 export function countOf({ length }: unknown[]): string {
-  return length === 1 ? '1 document' : `${length.toLocaleString('en')} documents`;
+  return counted(length, 'document');
 }

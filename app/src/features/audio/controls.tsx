@@ -5,6 +5,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useOnline } from '../../data/app-services';
+import { counted } from '../../data/counted';
 import type { Recording } from '../../device/abilities/audio';
 import { useDevice } from '../../device/context';
 import { clockTime } from '../../ui/clock-time';
@@ -20,8 +21,7 @@ import { usePlayer } from './use-player';
 const SKIP_SEC = 15;
 
 function inWords(seconds: number): string {
-  const count = (amount: number, unit: string): string => `${amount} ${unit}${amount === 1 ? '' : 's'}`;
-  return `${count(Math.floor(seconds / 60), 'minute')} ${count(Math.floor(seconds % 60), 'second')}`;
+  return `${counted(Math.floor(seconds / 60), 'minute')} ${counted(Math.floor(seconds % 60), 'second')}`;
 }
 
 interface KeyProps {

@@ -1,5 +1,5 @@
 import type { Invite } from '@grief/shared/contract/spaces';
-import { formatDay, localDay } from '@grief/shared/dates';
+import { formatDayOf } from '@grief/shared/dates';
 
 /** In two halves, for reading out over the phone. */
 export function spacedCode({ code }: Invite): string {
@@ -7,7 +7,7 @@ export function spacedCode({ code }: Invite): string {
 }
 
 export function expiryDay({ expiresAt }: Invite): string {
-  return formatDay(localDay(new Date(expiresAt)), { day: 'numeric', month: 'long' });
+  return formatDayOf(expiresAt, { day: 'numeric', month: 'long' });
 }
 
 export function inviteMessage(invite: Invite, spaceTitle: string): string {

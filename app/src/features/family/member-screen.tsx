@@ -1,5 +1,5 @@
 import type { GuestRole } from '@grief/shared/contract/spaces';
-import { formatDay, localDay } from '@grief/shared/dates';
+import { formatDayOf } from '@grief/shared/dates';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useApi } from '../../data/app-services';
@@ -51,7 +51,7 @@ function Manage(who: { spaceId: string; userId: string }): ReactNode {
   }
 
   return (
-    <Screen title={member.name} intro={`Joined on ${formatDay(localDay(new Date(member.joinedAt)))}`}>
+    <Screen title={member.name} intro={`Joined on ${formatDayOf(member.joinedAt)}`}>
       <Choice
         label="Their role"
         options={GUEST_ROLES}

@@ -1,6 +1,7 @@
 import type { Task } from '@grief/shared/contract/funeral';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type TextStyle } from 'react-native';
+import { counted } from '../../data/counted';
 import { Tappable } from '../../ui/tappable';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
@@ -69,7 +70,7 @@ export function TimelineDay({ day, today, serviceDay, tasks, chosen, onChoose }:
   const numerals = useCalendarType(18);
   const [isToday, isService] = [day === today, day === serviceDay];
   const onTheWay = serviceDay !== null && today <= day && day <= serviceDay;
-  const count = tasks.length === 1 ? '1 task' : `${tasks.length} tasks`;
+  const count = counted(tasks.length, 'task');
   const spoken = [fullDay(day), isToday && 'today', isService && 'the service', tasks.length > 0 && count];
 
   return (

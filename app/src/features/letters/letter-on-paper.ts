@@ -1,4 +1,4 @@
-import { formatDay, localDay } from '@grief/shared/dates';
+import { formatDayOf } from '@grief/shared/dates';
 import { html, richTextHtml } from '@grief/shared/html';
 import type { Letter } from '@grief/shared/records/writing';
 import { paper } from '../../ui/paper';
@@ -24,7 +24,7 @@ const STYLES = html`<style>
 
 export function letterOnPaper({ title, body, createdAt }: Letter, address: string | undefined): string {
   const heading = title.trim() || address;
-  const day = formatDay(localDay(new Date(createdAt)));
+  const day = formatDayOf(createdAt);
   const page = html`<header>
       ${heading && html`<h1>${heading}</h1>`}
       ${address && address !== heading && html`<p class="soft">${address}</p>`}

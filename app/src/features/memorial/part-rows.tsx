@@ -6,20 +6,28 @@ import MessageSquareHeart from 'lucide-react-native/icons/message-square-heart';
 import Quote from 'lucide-react-native/icons/quote';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
+import { counted } from '../../data/counted';
 import { useKept } from '../../data/use-kept';
 import { Row } from '../../ui/card';
 import { IconBadge, type Glyph } from '../../ui/icon';
 import { Tag } from '../../ui/notice';
 import { editsKey, PART_TITLES, type Part } from './parts';
 
-const counted = ({ length }: unknown[], one: string, many: string): string =>
-  length > 0 ? `${length} ${length === 1 ? one : many}` : '';
-
 function partsOf({ photos, stories }: MemorialContent): [Part, Glyph, hint: string][] {
   return [
     ['about', UserRound, 'Name, headline, dates and biography'],
-    ['photos', Images, counted(photos, 'photo', 'photos') || 'Your own, or from the memory board'],
-    ['stories', Quote, counted(stories, 'story', 'stories') || 'Written here, or from the memory board'],
+    [
+      'photos',
+      Images,
+      photos.length > 0 ? counted(photos.length, 'photo') : 'Your own, or from the memory board',
+    ],
+    [
+      'stories',
+      Quote,
+      stories.length > 0
+        ? counted(stories.length, 'story', 'stories')
+        : 'Written here, or from the memory board',
+    ],
     ['service', CalendarDays, 'When and where, a livestream, a cause'],
   ];
 }

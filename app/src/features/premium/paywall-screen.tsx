@@ -1,6 +1,6 @@
 import { DAILY_MESSAGES } from '@grief/shared/contract/chat';
 import type { PremiumStatus } from '@grief/shared/contract/premium';
-import { formatDay, localDay } from '@grief/shared/dates';
+import { formatDayOf } from '@grief/shared/dates';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Linking } from 'react-native';
@@ -44,7 +44,7 @@ function WayToBuy({ stores, productIds }: PremiumStatus): ReactNode {
 function Subscription({ store, until, renews }: NonNullable<PremiumStatus['subscription']>): ReactNode {
   const { name, subscriptionsUrl } = STORES[store];
   const state = until
-    ? `Your subscription ${renews ? 'renews' : 'ends'} on ${formatDay(localDay(new Date(until)))}.`
+    ? `Your subscription ${renews ? 'renews' : 'ends'} on ${formatDayOf(until)}.`
     : 'Your subscription is paused, or its last payment did not go through.';
   return (
     <Notice text={`${state} You can change or cancel it in ${name}.`}>

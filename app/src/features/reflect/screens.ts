@@ -1,5 +1,6 @@
 import type { Screens } from '../../routes';
-import { CategoryScreen, ReflectScreen } from './reflect-screen';
+import { CategoryScreen } from './category-screen';
+import { ReflectScreen } from './reflect-screen';
 
 declare module '../../routes' {
   interface Routes {

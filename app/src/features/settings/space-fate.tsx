@@ -3,13 +3,13 @@ import type { Space } from '@grief/shared/contract/spaces';
 import { heirOf } from '@grief/shared/roles';
 import type { ReactNode } from 'react';
 import { useApi } from '../../data/app-services';
+import { counted } from '../../data/counted';
 import { useSpaces } from '../../data/spaces';
 import { useAction } from '../../data/use-action';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
-import { counted } from './counted';
 
 function lossOf({ memories, documents }: Contribution): string {
   const losses = [

@@ -1,4 +1,4 @@
-import { formatDay, localDay } from '@grief/shared/dates';
+import { formatDayOf } from '@grief/shared/dates';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import Plus from 'lucide-react-native/icons/plus';
@@ -14,8 +14,6 @@ import { Section } from '../../ui/layout';
 import { Loaded } from '../../ui/loaded';
 import { Notice } from '../../ui/notice';
 import { Point } from '../../ui/point';
-
-const dayOf = (instant: string): string => formatDay(localDay(new Date(instant)));
 
 export function PasskeyList(): ReactNode {
   const api = useApi();
@@ -38,7 +36,7 @@ export function PasskeyList(): ReactNode {
               <Point
                 icon={KeyRound}
                 title={name}
-                text={usedAt ? `Last used ${dayOf(usedAt)}` : `Added ${dayOf(createdAt)}`}
+                text={usedAt ? `Last used ${formatDayOf(usedAt)}` : `Added ${formatDayOf(createdAt)}`}
               />
               <Button
                 label="Remove"
@@ -83,7 +81,7 @@ export function DeviceList(): ReactNode {
               <Point
                 icon={MonitorSmartphone}
                 title={name}
-                text={current ? 'The one you are using now' : `Last used ${dayOf(seenAt)}`}
+                text={current ? 'The one you are using now' : `Last used ${formatDayOf(seenAt)}`}
               />
               {!current && (
                 <Button label="Sign out" spokenLabel={`Sign out ${name}`} onPress={() => signOut.run(id)} />

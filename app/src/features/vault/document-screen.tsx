@@ -1,4 +1,4 @@
-import { formatDay, localDay } from '@grief/shared/dates';
+import { formatDayOf } from '@grief/shared/dates';
 import type { Bytes } from '@grief/shared/vault/crypto';
 import { fileNameOf } from '@grief/shared/vault/details';
 import { MIME_TYPES } from '@grief/shared/vault/document-type';
@@ -112,7 +112,7 @@ function Heading({ document, state, bytes, onDeleted }: Props & { bytes: Bytes |
       await remove.run();
   }
 
-  const facts = `Added ${formatDay(localDay(new Date(uploadedAt)))}, ${formatSize(sizeBytes)}`;
+  const facts = `Added ${formatDayOf(uploadedAt)}, ${formatSize(sizeBytes)}`;
   return (
     <>
       <Title eyebrow={folder} title={name} intro={`${readersOf(document, state)}.\n${facts}.`} />

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { lockUser } from '../../core/access';
 import { leaveAllSpaces } from '../../core/memberships';
 import { beforeConsent, signedIn } from '../../core/procedures';
 
@@ -21,8 +22,7 @@ export const contributions = signedIn.account.contributions.handler(({ context: 
 /** The rest goes by cascade. Triggers queue the removal of files and Apple's revocation in this transaction. */
 export const deleteAccount = beforeConsent.account.delete.handler(({ context: { db, user } }) =>
   db.transaction().execute(async (trx) => {
-    // A stronger lock could deadlock with a relative's write that holds a space and refers to this user.
-    await trx.selectFrom('users').select('id').where('id', '=', user.id).forNoKeyUpdate().execute();
+    await lockUser(trx, user.id);
     await leaveAllSpaces(trx, user.id);
     await trx.deleteFrom('emailChallenges').where('email', '=', user.email).execute();
     await trx.deleteFrom('users').where('id', '=', user.id).execute();

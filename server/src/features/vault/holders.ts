@@ -2,8 +2,9 @@ import type { Holder } from '@grief/shared/contract/vault';
 import { isPublicKey } from '@grief/shared/vault/crypto';
 import { verifierOf } from '@grief/shared/vault/wraps';
 import { ORPCError } from '@orpc/server';
+import { lockUser } from '../../core/access';
 import { announce } from '../../core/events';
-import { signedOut, type UserContext } from '../../core/procedures';
+import type { UserContext } from '../../core/procedures';
 import type { Db } from '../../db/connect';
 
 /** A user's keys and private documents belong to no space, so hints about them name none. */
@@ -25,12 +26,7 @@ export function tellDevicesOf(trx: Db, userId: string): Promise<void> {
 /** One transaction under the user's lock, so that nothing is stored under a key while it is being retired. */
 export function writeOwnVault<T>({ db, user }: UserContext, work: (trx: Db) => Promise<T>): Promise<T> {
   return db.transaction().execute(async (trx) => {
-    await trx
-      .selectFrom('users')
-      .select('id')
-      .where('id', '=', user.id)
-      .forNoKeyUpdate()
-      .executeTakeFirstOrThrow(signedOut);
+    await lockUser(trx, user.id);
     const result = await work(trx);
     await tellDevicesOf(trx, user.id);
     return result;

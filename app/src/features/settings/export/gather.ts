@@ -5,12 +5,12 @@ import type { Space } from '@grief/shared/contract/spaces';
 import { KINDS, type DataOf, type Kind } from '@grief/shared/records/kinds';
 import { can } from '@grief/shared/roles';
 import type { Api } from '../../../data/api';
+import { counted } from '../../../data/counted';
 import type { Session } from '../../../data/session';
 import type { Upload } from '../../../data/uploads/queue';
 import type { UserData } from '../../../data/user-data';
 import { ownDocuments } from '../../../data/vault/export';
 import type { UserVault } from '../../../data/vault/hooks';
-import { counted } from '../counted';
 
 export interface Sources extends UserData {
   session: Session;

@@ -1,7 +1,7 @@
 import { localDay } from '@grief/shared/dates';
+import { counted } from '../../../data/counted';
 import { loadPhoto } from '../../../data/photo-cache';
 import type { AccountAbilities } from '../../../device/abilities/accounts';
-import { counted } from '../counted';
 import { createArchive, type Contents } from './archive';
 import { gather, type Sources } from './gather';
 import { photoPath } from './page';
