@@ -1,4 +1,5 @@
 import { fileURLToPath } from 'node:url';
+import { screeningAdapters } from '@grief/server/adapters/screening';
 import { readConfig, readDatabaseUrl, type Config } from '@grief/server/config';
 import { loadGazetteer } from '@grief/server/core/places/gazetteer';
 import { createServer, type Server } from '@grief/server/server';
@@ -9,7 +10,6 @@ import { devAccountPorts } from './stand-ins/accounts';
 import { devAiPorts } from './stand-ins/ai';
 import { logMailer } from './stand-ins/log-mailer';
 import { sampleDirectory } from './stand-ins/sample-directory';
-import { devScreeningPorts } from './stand-ins/screening';
 
 export function devConfig(defaults: Record<string, string> = {}): Config {
   return readConfig({
@@ -38,7 +38,8 @@ export async function createDevServer(config: Config): Promise<Server> {
     mailer: logMailer,
     clock: { now: () => new Date() },
     ...devAiPorts(config, log),
-    ...devScreeningPorts(config, log),
+    // The classifier is small enough for a laptop, so development uses the real one.
+    ...screeningAdapters(config, log),
     ...devAccountPorts(config, log),
     spareDirectory: sampleDirectory,
   };

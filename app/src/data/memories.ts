@@ -1,5 +1,4 @@
-import { PAGE_SIZE, type Board, type Memory } from '@grief/shared/contract/memories';
-import { formatDayOf } from '@grief/shared/dates';
+import { PAGE_SIZE, type Board } from '@grief/shared/contract/memories';
 import { useSWRConfig } from 'swr';
 import type { Api } from './api';
 import { useApi } from './app-services';
@@ -42,8 +41,4 @@ export function useBoard(spaceId: string): ServerData<Board> & { earlier: Attemp
     });
   });
   return { ...board, earlier };
-}
-
-export function dayOf({ createdAt }: Pick<Memory, 'createdAt'>): string {
-  return formatDayOf(createdAt);
 }

@@ -1,10 +1,10 @@
 import type { VisitorMemory } from '@grief/shared/contract/memorial';
+import { formatDayOf } from '@grief/shared/dates';
 import Check from 'lucide-react-native/icons/check';
 import MessageSquareHeart from 'lucide-react-native/icons/message-square-heart';
 import type { ReactNode } from 'react';
 import { useApi } from '../../data/app-services';
 import { useMemorial } from '../../data/memorial';
-import { dayOf } from '../../data/memories';
 import { useEdits } from '../../data/shared-edits';
 import { WithSpace } from '../../data/space-gate';
 import { useServerData } from '../../data/use-server-data';
@@ -121,7 +121,7 @@ function VisitorCard({ spaceId, memory, edit }: CardProps): ReactNode {
       <Stack gap={0}>
         <Text variant="name">{name}</Text>
         <Text variant="small" color="textSoft">
-          {dayOf(memory)}
+          {formatDayOf(memory.createdAt)}
         </Text>
       </Stack>
       <Inline gap={20}>

@@ -1,8 +1,8 @@
 import type { Memory } from '@grief/shared/contract/memories';
 import type { Space } from '@grief/shared/contract/spaces';
+import { formatDayOf } from '@grief/shared/dates';
 import { html, type Html } from '@grief/shared/html';
 import { datesOf } from '@grief/shared/life-dates';
-import { dayOf } from '../../data/memories';
 import { paper } from '../../ui/paper';
 import { PALETTES } from '../../ui/tokens';
 import { inGroupsOf } from './masonry';
@@ -98,7 +98,7 @@ export function volumesOf(newestFirst: Memory[]): Memory[][] {
 function entry(memory: Memory, uri: string | undefined): Html {
   const { text, authorName } = memory;
   const length = text.length > 240 && 'long';
-  const byline = html`<i><bdi>${authorName}</bdi></i> · ${dayOf(memory)}`;
+  const byline = html`<i><bdi>${authorName}</bdi></i> · ${formatDayOf(memory.createdAt)}`;
   return html`<article>
     ${uri && html`<img src="${uri}" alt="" />`} ${text && html`<p class="words ${length}">${text}</p>`}
     <div class="soft">${byline}</div>

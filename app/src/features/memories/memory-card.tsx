@@ -1,9 +1,9 @@
 import type { Memory } from '@grief/shared/contract/memories';
+import { formatDayOf } from '@grief/shared/dates';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Quote from 'lucide-react-native/icons/quote';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { dayOf } from '../../data/memories';
 import { Photo } from '../../data/photo';
 import { useCardStyle } from '../../ui/card';
 import { Icon } from '../../ui/icon';
@@ -63,7 +63,7 @@ export const MemoryCard = memo(function MemoryCard({ spaceId, memory, near }: Pr
             {authorName}
           </Text>
           <Text variant="small" color="textSoft">
-            {dayOf(memory)}
+            {formatDayOf(memory.createdAt)}
           </Text>
         </View>
       </Stack>

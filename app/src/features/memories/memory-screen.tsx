@@ -1,7 +1,8 @@
 import type { Memory } from '@grief/shared/contract/memories';
 import type { Space } from '@grief/shared/contract/spaces';
+import { formatDayOf } from '@grief/shared/dates';
 import { useState, type ReactNode } from 'react';
-import { boardKey, dayOf, useBoard } from '../../data/memories';
+import { boardKey, useBoard } from '../../data/memories';
 import { WithSpace } from '../../data/space-gate';
 import { useServerData } from '../../data/use-server-data';
 import type { ScreenProps } from '../../routes';
@@ -48,7 +49,7 @@ function OneMemory({ space, id, toBoard }: { space: Space; id: string; toBoard()
 
   return (
     <Screen
-      eyebrow={memory && dayOf(memory)}
+      eyebrow={memory && formatDayOf(memory.createdAt)}
       title={memory ? (editing ? 'Change this memory' : `From ${memory.authorName}`) : 'A memory'}
     >
       <Loaded from={{ ...fetched, data: memory }}>

@@ -1,7 +1,8 @@
 import type { Memory } from '@grief/shared/contract/memories';
+import { formatDayOf } from '@grief/shared/dates';
 import Images from 'lucide-react-native/icons/images';
 import { useState, type ReactNode } from 'react';
-import { dayOf, useBoard } from '../../../data/memories';
+import { useBoard } from '../../../data/memories';
 import { Button } from '../../../ui/button';
 import { Checkbox } from '../../../ui/choice';
 import { Dialog } from '../../../ui/dialog';
@@ -41,7 +42,9 @@ function Choices<Item extends { id: string }>({
         <Checkbox
           serif
           label={`From ${memory.authorName}`}
-          hint={full ? `The page already has ${most}. Untick one to make room.` : dayOf(memory)}
+          hint={
+            full ? `The page already has ${most}. Untick one to make room.` : formatDayOf(memory.createdAt)
+          }
           value={others.length < items.length}
           onChange={(chosen) => onChange(chosen && !full ? [...others, item] : others)}
         />
