@@ -51,9 +51,22 @@ function overflowing() {
     .map((element) => element.textContent.slice(0, 60) || element.outerHTML.slice(0, 120));
 }
 
+/** Whatever looks as if it can be pressed, but cannot be reached with Tab. */
+function outOfKeyboardReach() {
+  return [...document.querySelectorAll('#root *, [role="dialog"] *')]
+    .filter((element) => element.checkVisibility() && getComputedStyle(element).cursor === 'pointer')
+    .filter(
+      (element) =>
+        !element.closest(
+          '[aria-hidden="true"], [aria-disabled="true"], [tabindex="0"], :is(a[href], button, input, summary):not([tabindex="-1"])',
+        ),
+    )
+    .map((element) => element.outerHTML.slice(0, 120));
+}
+
 /**
- * Checks the screen as it stands: WCAG 2.2 AA in light and dark, and nothing off the side at 320 by 568 with
- * 200% text. With SCREENSHOTS set to a folder, it also saves pictures there.
+ * Checks the screen as it stands: WCAG 2.2 AA in light and dark, every control within the keyboard's reach, and
+ * nothing off the side at 320 by 568 with 200% text. With SCREENSHOTS set to a folder, it also saves pictures.
  */
 export async function checkScreen(page, name) {
   const viewport = page.viewportSize();
@@ -85,6 +98,7 @@ export async function checkScreen(page, name) {
   const tall = { ...PHONE, height: 1400 };
   await show('light', tall, 'light');
   await expectAccessible(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa']);
+  expect(await page.evaluate(outOfKeyboardReach), `${name} by keyboard`).toEqual([]);
   await show('dark', PHONE, 'dark');
   await expectAccessible(['color-contrast']);
   await show('large-text', { width: 320, height: 568 }, 'light', '200%');
