@@ -1,7 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
-import { FlatList, View, type CellRendererProps } from 'react-native';
+import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, type NativeScrollEvent } from 'react-native';
 import { Stack } from './layout';
 import { Frame, Title, usePageMargins } from './screen';
+
+const AT_A_TIME = 15;
 
 interface Props<Item> {
   title: string;
@@ -12,44 +14,44 @@ interface Props<Item> {
   children: ReactNode;
 }
 
-/** A browser measures a covered screen's rows as nothing. A list that believed it would lose the reader's place. */
-function Cell({ children, onLayout }: CellRendererProps<unknown>): ReactNode {
-  return (
-    <View
-      style={{ paddingTop: 12 }}
-      onLayout={(event) => event.nativeEvent.layout.height > 0 && onLayout?.(event)}
-    >
-      {children}
-    </View>
-  );
-}
-
-/** A `Screen` that ends in a list of any length. Only the rows near the window are drawn. */
+/**
+ * A `Screen` that ends in a list of any length, whose rows are drawn as they are scrolled to. `FlatList` loses the
+ * reader's place in a browser, where a covered screen measures as nothing.
+ */
 export function ListScreen<Item extends { id: string }>({
   items,
   row,
   children,
   ...title
 }: Props<Item>): ReactNode {
+  const [count, setCount] = useState(AT_A_TIME);
+
+  function drawMore({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void {
+    const nearEnd = contentSize.height - contentOffset.y < 3 * layoutMeasurement.height;
+    if (nearEnd && count < items.length) setCount(count + AT_A_TIME);
+  }
+
   return (
     <Frame>
-      <FlatList
-        data={items}
-        renderItem={({ item }) => row(item)}
-        CellRendererComponent={Cell}
-        initialNumToRender={6}
-        windowSize={7}
-        // On Android, clipping takes the focus from a field in the header.
-        removeClippedSubviews={false}
+      <ScrollView
+        onScroll={({ nativeEvent }) => drawMore(nativeEvent)}
+        scrollEventThrottle={100}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[usePageMargins(), { paddingTop: 16, paddingBottom: 48 }]}
-        ListHeaderComponent={
-          <Stack gap={20} style={{ paddingBottom: 8 }}>
-            <Title {...title} />
-            {children}
-          </Stack>
-        }
-      />
+        // However tall the window, a list with more to come can be scrolled.
+        contentContainerStyle={[
+          usePageMargins(),
+          { gap: 12, paddingTop: 16, paddingBottom: 48 },
+          count < items.length && { minHeight: '110%' },
+        ]}
+      >
+        <Stack gap={20} style={{ paddingBottom: 8 }}>
+          <Title {...title} />
+          {children}
+        </Stack>
+        {items.slice(0, count).map((item) => (
+          <Fragment key={item.id}>{row(item)}</Fragment>
+        ))}
+      </ScrollView>
     </Frame>
   );
 }
