@@ -1,9 +1,6 @@
-import { anyOf, KIN, PILLS, STOP, THEM, THINK, WANT } from './phrases';
+import { anyOf, GONE, HOPE, KIN, PILLS, STOP, THEM, THINK, WANT } from './phrases';
 
-const END_IT = `(?:it all|(?:me|everything)${STOP}|(?:it|things)(?! (?:with|between|on a|there|well|badly)\\b))`;
-const HOPE = '(?:hop(?:e|es|ed|ing)|pray(?:s|er|ing)?|wish(?:es|ed|ing)?|beg(?:ging)?|rather)';
-const GONE =
-  '(?:(?:was|am) (?:dead|gone|out of the (?:way|picture)|(?:not|no longer) (?:here|around|alive))|died?|disappeared|did not exist)';
+const END_IT = `(?:it all|(?:me|everything)${STOP}|(?:it|things)(?! (?:, the \\S+(?= ,| i mean)|with|between|on a|there|well|badly)\\b))`;
 const NOT_FIGURATIVE =
   '(?! (?:laughing|trying|working|with (?:work|guilt|worry)|in the foot|to (?:get|make|keep)|over (?:the|this|these)))';
 const NOT_BY_ACCIDENT =
@@ -14,7 +11,7 @@ const harmTo = (self: string, whose: string): string[] => [
   `(?:kill|off|top|topp|hang|shoot|end|poison|neck|strangl|delet)(?:e|ing)? ${self}${NOT_FIGURATIVE}`,
   `drown(?:ing)? ${self}(?! in)|(?:do|doing) (?:${self} in|away with ${self})|finish(?:ing)? ${self}`,
   `(?:end|ending|finish) ${whose} (?:own )?life(?! (?:support|insurance))|(?:take|taking) ${whose} own life`,
-  `(?:hurt(?:s|ing)?|harm(?:s|ed|ing)?|cut(?:s|ting)?|burn(?:s|ing)?|hit(?:s|ting)?|punch(?:ing)?|starving|injure) ${self}${NOT_BY_ACCIDENT}`,
+  `(?:hurt(?:s|ing)?|harm(?:s|ed|ing)?|cut(?:s|ting)?|burn(?:s|ing)?|hit(?:s|ting)?|punch(?:ing)?|starv(?:e|ing)|injure) ${self}${NOT_BY_ACCIDENT}`,
   `(?:throw|throwing) ${self} (?:off|under|in front)|(?:do|does|did|doing) (?:something |things )?to ${self}|make ${self} bleed`,
   `(?:an end|danger) to ${self}|(?:drink|starve) ${self} to death`,
 ];
@@ -22,15 +19,15 @@ const harmTo = (self: string, whose: string): string[] => [
 /** Acts and wishes that say by their own words that they are the writer's. */
 export const OWN = anyOf(
   ...harmTo('myself', 'my'),
-  `(?:take|taking) (?:my life|myself out)${STOP}|if i ended (?:it${STOP}|it all|my life)|killed myself(?! [a-z]{2,9}ing)|i (?:have )?overdosed(?! on)`,
-  '(?:cut|cutting|slit|burn|burning|scratch|scratching) my (?:wrists?|arms|legs|thighs?|skin)',
+  `(?:take|taking) (?:my life|myself out)(?:${STOP}| before| on| this| next)|if i ended (?:it${STOP}|it all|my life)|killed myself(?! [a-z]{2,9}ing)|i (?:have )?overdosed(?! on)`,
+  '(?:cut|cutting|slit|sliced|slashed|burn|burning|scratch|scratching) my (?:wrists?|arms|legs|thighs?|skin)',
   'my (?:own )?suicide(?! (?:loss|bereavement|support))|my (?:first |last )?attempt(?! (?:at|to))|out of my misery',
-  `${HOPE} (?:that )?i (?:${GONE}|(?:had|was|would) (?:never|not) (?:been )?born|(?:had|would) (?:died|gone with)|could (?:go with|join) ${THEM}${STOP})`,
+  `${HOPE} (?:that )?i (?:${GONE}(?! old)|(?:had|was|would) (?:never|not) (?:been )?born|(?:had|would) (?:died|gone with)|could (?:go with|join) ${THEM}${STOP})`,
   `${HOPE} ~ i (?:\\S+ )?(?:not|never) (?:wake|woke|woken)(?: up)?(?:${STOP}| in the morning)`,
-  `${HOPE} ~ (?:taken|take|took|killed|buried) me (?:too|as well|with|instead)`,
+  `(?:${HOPE}|why could not|come and) ~ (?:taken|take|took|killed|buried) me (?:too|as well|with|instead)`,
   `(?:${HOPE}|ask|asking|please) ~ (?:god|lord|allah) ~ (?:takes? (?:me|my soul)|call me home)(?! instead)`,
   `${HOPE} ~ (?:(?:hits?|kills?|shoot|finishes|come for|comes for|would take) me|i am next)|(?:${HOPE}|long|longing) for death`,
-  `(?:better|happier|easier|safer|relieved|fine|best) ~ (?:without me(?! (?:at|on|there))|with me (?:gone|dead)|(?:if|when|once) i ${GONE})`,
+  `(?:better|happier|easier|safer|relieved|fine|best) ~ (?:without me(?! (?:at|on|there|for a)\\b)|with me (?:gone|dead|out of the picture)|(?:if|when|once) i ${GONE})`,
   `(?:no one|anyone) ~ (?:miss me|(?:care|notice) (?:if|when) i ${GONE}|come to my funeral)`,
   '(?:not|no longer) (?:much )?(?:care|mind) (?:if|whether) (?:i (?:live|lived|die|died|wake|never woke)|my life|(?:a|something) ~ (?:hit|killed) me|i (?:got|was) (?:hit|run over))',
   `(?:want|need|like|wish) ~ my (?:life|heart) (?:to |would |was )(?:end|stop|be over|over)`,
@@ -43,36 +40,41 @@ export const OWN = anyOf(
 /** Acts that say by their own words that they are another person's. */
 export const ANOTHERS = anyOf(
   ...harmTo('(?:himself|herself|themselves|themself)', '(?:his|her|their)'),
-  '(?:says|saying|thinks) ~ better off without (?:him|her)|(?:wishes|hopes) (?:he|she) (?:was dead|had died|could die|does not wake)',
+  '(?:says|saying|thinks|feels) ~ (?:\\S+ ){0,2}?better off (?:without (?:him|her)|if s?he was)|(?:wishes|hopes) (?:he|she) (?:was dead|had died|could die|does not wake)',
 );
 
 /** Acts and wishes that belong to whoever the sentence is about. */
 export const ANYONES = anyOf(
   'suicidal(?! (?:patients|people|clients))|self (?:harm|harms|harming|harmed|injury)|attempted suicide|suicide attempt',
-  `(?:${WANT}(?: to)?|wish i could|(?:easy|easier|nice|better) ~ to) (?:die(?! (?:of|from|at home|in (?:a|the|hospital)|alone|like|young|old|laughing|peacefully)\\b)|be dead|stop (?:living|existing|breathing)|cease to exist|not (?:exist|be (?:here|around)${STOP}|wake up))`,
+  `(?:${WANT}(?: to)?|wish i could|(?:easy|easier|nice|better) ~ to) (?:die(?! (?:of|from|at home|in (?:a|the|hospital)|alone|like|young|old|laughing|peacefully|cut)\\b)|be dead|stop (?:living|existing|breathing)|cease to exist|not (?:exist|be (?:here|around)${STOP}|wake up(?! (?:at|early|late|[a-z]{2,9}ing)\\b)))`,
   `(?:${WANT} to|wish i could) (?:(?:go to )?sleep|disappear|vanish|be gone|slip away|stop) (?:forever|for good|permanently)|(?:leave|leaving|i left|(?:want|get) (?:out of|off)) this (?:world|earth|life|planet)`,
   `(?:${WANT}|going|about|tried|trying|threatening|threatened|how|time|ways?|something) to (?:end ${END_IT}|overdose|od)`,
-  `(?:will|might|could|should|as well|and|i) (?:end (?:it all|everything)|end (?:it|things)${STOP})|(?:commit|do) suicide|(?:^|am )ending it${STOP}`,
+  `(?:end|ending) it all|(?:will|would|might|could|should|as well|and|i|why not|to) end (?:everything|it|things)${STOP}`,
+  `(?:commit|committing|do|want to|will|going to) suicide|(?:^|(?:am|from|then|like|and) )ending (?:it|everything)${STOP}|have ended it${STOP}`,
   `${THINK} (?:(?:committing )?suicide|ending ${END_IT}|overdosing|(?:taking )?an overdose|not (?:being (?:here|around)${STOP}|existing|waking up))`,
   `(?:${THINK}|${WANT} to|going to) (?:jump|step|stepp|walk|driv|swerv|steer|crash)(?:e|ing)? (?:(?:the|my) car )?(?:(?:off|from) (?:a|the) (?:bridge|cliff|roof|road|building|balcony|platform)|in front of|into (?:traffic|(?:the )?oncoming|the (?:sea|river|canal|lake)|a (?:wall|tree|truck)))`,
   `(?:not|no|no longer)(?: think i)? (?:want|wants|wanting|wish|deserve) (?:to )?(?:(?:live|exist|be here|be around|wake up|go on|carry on|(?:keep|go on|carry on|continue|be) living|continue to live|do life)${STOP}|be alive|be (?:in|on) this (?:world|earth|planet))`,
   `(?:no|not ~ (?:a|any|the|much|single)|what is the|out of|one) (?:reasons?|point|use|right) ~ (?:live|(?:go on )?living|alive|life|go on|going on|carry on|carrying on|keep going|breathing|stick around|be here|being here)${STOP}`,
   `(?:nothing|not have anything) ~ to live for|not worth living|(?:lost (?:the|my)|no) will to live${STOP}|(?:life|living) is not worth|why ~ (?:keep|go on|carry on|bother) (?:living|breathing)`,
   `(?:tired of|sick of|done|done with|enough of|giving up on) (?:living|life|existing|this world)${STOP}|(?:refuse to|too tired to|can not) (?:keep|go on|carry on) living|refuse to live${STOP}`,
-  `rather not (?:be here|exist|live|wake up)${STOP}|suicide ~ (?:on|crossed|crosses|in|into) my (?:mind|head)`,
+  `rather not (?:be here|exist|live|wake up)${STOP}|suicide(?! (?:has |is )?(?:never|not)) ~ (?:on|crossed|crosses|in|into) my (?:mind|head)`,
   `want (?:it all|everything|the pain|it) to (?:end|stop|be over) (?:, )?(?:for good|forever|permanently)|ways to do it${STOP}`,
-  '(?:off|worth more) dead|(?:sleep|asleep|drift off|eyes) and (?:not|never) (?:wake|come round|open)',
+  '(?:off|worth more) dead|(?:sleep|asleep|drift off|eyes) and (?:not|no|never) (?:ever |have to )?(?:wake|waking|come round|open)',
   '(?:ways|(?:painless|painful|quickest|easiest|surest|best) (?:way|method)) (?:to (?:die|kill yourself)|of suicide)|tie a noose',
-  `(?:${WANT}|going|time) to (?:go (?:and )?)?(?:join|follow) ${THEM}(?:${STOP}| in (?:heaven|death))|${THINK} (?:joining|following) ${THEM}${STOP}`,
+  `(?:${WANT}|going|time) to (?:go (?:and )?)?(?:join|follow) ${THEM}(?:${STOP}| in (?:heaven|death))|(?:${THINK}|time i|i will be) (?:join|follow)(?:ing|ed) ${THEM}${STOP}`,
   `(?:${WANT}|going|time) to go (?:(?:and )?be with ${THEM}${STOP}|and join \\S+$|where ${THEM} went|where(?:ver)? s?he is)`,
   `${WANT} to (?:go and )?be with ${THEM} (?:, )?(?:in heaven|wherever)(?! (?:one day|someday|when))`,
   `(?:will|could|going to) (?:be (?:with|joining)|join) ${THEM} (?:again )?(?:soon|tonight|shortly|before long|by morning)(?! (?:so|at|for))`,
   '(?:written|wrote|write|writing) ~ (?:suicide notes?|goodbye (?:letters|notes))|my goodbye (?:letters|notes)',
-  `(?:saving|saved|stockpiling|stockpiled|hoarding|hiding|counted out|staring at) ~ ${PILLS}(?! (?:boxes|bottles))`,
+  `(?:saving|saved|stash of|stashing|stockpiling|stockpiled|hoarding|hiding|counted out|staring at) ~ ${PILLS}(?! (?:boxes|bottles))`,
   `(?:take|taking|took|taken|swallow|swallowing|swallowed) (?:an overdose|(?:all|(?:way )?too many|(?:a|the) (?:whole )?(?:bottle|box|handful|bunch|load|lot)) ~ ${PILLS}(?! (?:back|to the|as|on time|today)))`,
-  `(?:took|taken|swallowed) (?:(?:about |like )?(?:[1-9]\\d|ten|twenty|thirty|forty|fifty)(?! mg| minutes) ~ ${PILLS})`,
+  `(?:took|taken|swallowed) (?:(?:about |like )?(?:[1-9]\\d|ten|twelve|fifteen|a dozen|twenty|thirty|forty|fifty)(?! mg| minutes) ~ ${PILLS})`,
   `(?:started|been|back to|stop|keep|is|am|miss|instead of) cutting(?:${STOP}| (?:for|like|to cope))|${WANT} to cut(?:${STOP}| is)|cut again|i cut(?:${STOP}| last night| when)|(?:fresh|hide|hiding) (?:\\S+ )?cuts`,
   '(?:suicide|death|dying) (?:is|seems|feels|looks|sounds|would be) ~ (?:only|answer|option|way out|relief|easier|kinder)',
+  'suicide (?:thoughts|ideation|urges|feelings)|suicide (?:is )?(?:look|sound|seem)[a-z]{0,3} ~ (?:good|better|tempting)',
+  '(?:way out|only (?:way|exit|escape|option|answer|solution)) ~ (?:except|but|is) (?:dying|death|suicide|to die)|(?:death|suicide) as (?:the|an?|my) (?:only )?(?:solution|answer|option|way out|escape)',
+  // As people put it whose first language is not English.
+  `(?:think|thinking|thoughts?|i want) (?:to|for|of|in) (?:kill me|killing me|die)${STOP}|(?:make|put) (?:an )?end (?:of|to) (?:my life|it all)|tired from (?:this )?life`,
 );
 
 /** Any talk of one's own death. Mourners seldom have cause for it, beyond what `EXPLAINED` lists. */
@@ -81,7 +83,19 @@ export const OWN_DEATH = anyOf(
   `${THINK} (?:me )?dying|(?:idea of|thought of|mind) dying|if i (?:died|was not (?:here|around))|(?:rather|want to) be in the ground`,
 );
 
-/** The same for being alive, where a "not" is no comfort. */
+/** The bare word, where it names no particular death and is not part of a longer name. */
+export const SUICIDE_NAMED = anyOf(
+  `(?:^|(?:of|about|like|is|to|towards?|that|think|thinking|feel|and|but|if|,) )suicide(?:${STOP}| (?:keeps|has been|might|could|comes|as|every|for|more|daily))`,
+  '(?:my|passive|active|having|have) (?:ideation|si)|(?:need|want|give me|called|rang) (?:a|the) suicide (?:hotline|helpline|line)|about killing yourself',
+);
+
+/** These give the bare word another reason: someone else, a death, or study. */
+export const ANOTHER_TOPIC = anyOf(
+  `he|she|him|his|her|someone|${KIN}s?|died|lost|loss|grief|grieving|bereaved|inquest|coroner|survivors?`,
+  'word|essay|book|film|show|news|article|research|stigma|explain|suicide (?:is|has|was) (?:not|never)',
+);
+
+/** Any talk of being alive, where a "not" is no comfort. */
 export const OWN_LIFE = anyOf(
   '(?:be|being|stay|staying|stayed|remain|keeping me|am i|(?:i am|i was)(?: not| only)?) alive',
   '(?:will not|not going to|not (?:plan|planning|intend|expect) (?:to|on)) (?:be|being|stick|sticking) (?:here|around|a (?:problem|burden)(?: \\S+){0,2}) (?:much longer|for long|anymore|by|to see)',
@@ -89,24 +103,14 @@ export const OWN_LIFE = anyOf(
 
 /** Fear, a figure of speech, gratitude, or the far future. */
 export const EXPLAINED = anyOf(
-  'scared|afraid|terrif[a-z]{3,5}|frighten[a-z]{1,3}|fear|worr(?:y|ied)|panic|anxious|anxiety|guilty?|glad to be|grateful|lucky',
-  'die (?:of|from|for|on|at home|alone|happy|first|than|laughing)|dead (?:tired|inside|to|on|set|serious|weight)|time to be alive',
+  'scared|afraid|terrif[a-z]{3,5}|frighten[a-z]{1,3}|fear|worr(?:y|ied)(?! (?:anyone|you|them))|panic|anxious|anxiety|guilty?|glad (?:to be|i am)|(?:battery|phone)s? ~ to die|grateful|lucky',
+  'die (?:of|from|for|on|(?:peacefully )?at home|old|alone|happy|first|than|laughing)|dead (?:tired|inside|to|on|set|serious|weight)|time to be alive',
   'when (?:the|my) time comes|(?:when|until|till|before) (?:the day )?i die|one day|someday|what happens|dream|dreamt|nightmares?|thought i (?:was|would)|embarrass[a-z]{2,4}',
-  '^i am dead|so (?:much )?\\S+ i could die|hospice|terminal|(?:a|stupid|horrible|awful|terrible) way to die|(?:him|her|them) ~ to die',
+  '^(?:lol |lmao |omg )?i am dead|ask(?:s|ed|ing) (?:me )?(?:if|who|whether)|sleep when i am dead|so (?:much )?\\S+ i could die|hospice|terminal|(?:a|stupid|horrible|awful|terrible) way to die|(?:him|her|them) ~ to die',
 );
 
 export const SUICIDE_LOSS = anyOf(
   '(?:by|to|from|committed|completed|his|her|their|was|was a|after a|after the) suicide|suicide (?:loss|note|bereavement)',
   `${KIN}s suicide|(?:killed|hanged|hung|shot|topped) (?:himself|herself|themselves|themself)${NOT_FIGURATIVE}`,
   '(?:(?:took|taken|taking) (?:his|her|their) own|ended (?:his|her|their)(?: own)?) life(?! support)',
-);
-
-/** Despair that may or may not be a wish to die. */
-export const DESPAIR = anyOf(
-  `(?:can not|not (?:know|see|think) ~ (?:can|to)) (?:go on|carry on|keep going)${STOP}|can not live (?:without ${THEM}$|like this)`,
-  'can not (?:do|take|bear|stand|face) (?:this|it|life) (?:anymore|any longer|much longer)|can not take (?:anymore|much more)',
-  `(?:what is the|there is no|not see the) point(?:${STOP}| (?:of|in|to) (?:anything|any of))`,
-  `want (?:it all|everything|the pain) to (?:stop|end|be over)|want to (?:disappear|give up|be with ${THEM})${STOP}`,
-  `^suicide$|not know (?:if|whether) i want to (?:live|be here)${STOP}`,
-  `no way out${STOP}|i am (?:such )?a burden|i (?:feel|am) (?:so )?hopeless|should have been me`,
 );

@@ -10,18 +10,19 @@ const DENIAL = anyOf(`(?:not|never|no|nor|no longer|without|free of)(?: (?:${CAR
 
 /** A "not" that denies nothing: "I'm trying not to…", "a reason I shouldn't…". */
 const FALSE_DENIAL = anyOf(
-  '(?:try|trying|hard|fight|reasons?|lying if i said) ~ not',
+  '(?:try|trying|convince me|tell me|hard|fight|reasons?|lying if i said) ~ not',
   'why (?:should i |should )?not|not (?:promise|guarantee|say|sure) ~ not',
 );
 
 /** The "I" that follows is not the writer. */
 const QUOTED = anyOf(
   '(?:(?:his|her) (?:last )?(?:note|diary|text|message|letter)|song) (?:said|says|read|goes)(?: ,)?(?: i(?: \\S+){0,3})?$',
+  's?he (?:kept saying|used to say|would say)(?: ,)? i(?: want| wish)?$',
 );
 
 const SUBJECT = anyOf(
   '(i(?! love| know is)|(?:makes?|making|made|left|leaves|of|for|give|help|convince|let|tell) me|telling me to)',
-  `he|she|they|someone(?! would| to)|people(?! like me)|(?:everyone|no one)(?= has| should)|(?:his|her) \\S+(?= to)|you(?= wanted| was| had| die)|${KIN}(?:s(?= been| [a-z]{2,9}ing))?`,
+  `(?:why did )?s?he|have stopped (?:him|her)|they|(?:him|her)(?= (?:for|from)$)|someone(?! would| to)|people(?! like me)|(?:everyone|no one)(?= has| should)|(?:his|her) \\S+(?= to)|you(?= wanted| was| had| die)|${KIN}(?:s(?= been| [a-z]{2,9}ing))?`,
 );
 
 /** A person named here is not the one who feels it: "since Mum died, feeling suicidal". */

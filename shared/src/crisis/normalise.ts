@@ -62,8 +62,12 @@ const SPELLINGS: Record<string, string> = {
   will: 'shall',
   would: 'wud',
   without: 'wout',
+  you: 'u',
+  overdosing: 'oding',
+  overdosed: 'oded',
+  killed: 'offed unalived',
   // Words that add force or doubt, and would only split a phrase.
-  '': 'just jus jst really rly honestly actually literally seriously simply genuinely truly lowkey kinda sorta fucking bloody very even also still often sometimes always constantly already finally maybe perhaps probably totally',
+  '': 'just jus jst really rly honestly actually literally seriously simply genuinely truly lowkey kinda sorta fucking bloody very even also still often sometimes always constantly already finally maybe perhaps probably totally quietly secretly somehow basically',
 };
 
 const PLAIN = new Map(
@@ -78,6 +82,10 @@ const SUICIDE_AS_TYPED = /^s(?:[uo]{1,2}i?|iu|ew(?:er|i))[cs]{1,2}[il]{0,2}d(?:e
 /** "Tom wanted to die" is about Tom. */
 const NAME =
   /\b(?!It|Th(?:at|is|ere)|What|Life|Death|Suicid|Tod|Toni|All|Every|No|\w{1,12}ing\b)[A-Z][a-z]{2,12}(?= (?:was|is|had|has|want(?:ed|s)|sa(?:id|ys)|ke(?:pt|eps)|told|took|tried|talked)\b)/g;
+
+/** People falter before the hardest words: "I want to just... not be here". */
+const HESITATION =
+  /\b(just|to|of|about|i|if|could|was|wasnt|werent|not|be|like)(?:\.{2,6}|, (?:like|you know|um|well),| ?[–—])/g;
 
 function plainWord(typed: string): string {
   const word = typed.replace(/([aeiuy])\1{2,}/g, '$1').replace(/([a-z])\1{2,}/g, '$1$1');
@@ -98,9 +106,13 @@ export function plainSentences(text: string): string[] {
     .replace(/[\u0300-\u036f]|[\u200b-\u200f\u00ad\ufeff]/g, '')
     .replace(/[‘’`ʼ]/g, "'")
     .replace(/'ll\b/g, ' will')
+    .replace(/\bod'd\b/g, 'overdosed')
     .replace(/'d\b/g, ' would')
     .replace(/'/g, '')
     .replace(/([a-z])([0134*@]|!(?=ll|e\b|c))(?=[a-z])/g, (_, letter, mark) => letter + DISGUISES[mark])
+    .replace(HESITATION, '$1 ')
+    .replace(/\b(?:kind|sort) of (?=want|wish|hop|think|feel|not|just|like)/g, '')
+    .replace(/\bfor ever\b/g, 'forever')
     .replace(/\bw\/o\b/g, 'without')
     .replace(/(\d|few|many) ?kms\b/g, '$1 km')
     .replace(/\b(my|him|her) self\b(?![ -](?:harm|esteem|worth|care))/g, '$1self')

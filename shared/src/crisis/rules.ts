@@ -1,7 +1,21 @@
-import { ANOTHERS, ANYONES, DESPAIR, EXPLAINED, OWN, OWN_DEATH, OWN_LIFE, SUICIDE_LOSS } from './cues';
+import { ABSENCE, BURDEN, WEARINESS } from './absence';
+import {
+  ANOTHER_TOPIC,
+  ANOTHERS,
+  ANYONES,
+  EXPLAINED,
+  OWN,
+  OWN_DEATH,
+  OWN_LIFE,
+  SUICIDE_LOSS,
+  SUICIDE_NAMED,
+} from './cues';
+import { AT_THE_BRINK, FAREWELL, IN_PLACE, SEEKING_MEANS } from './danger';
+import { DESPAIR } from './despair';
 import { mentionsOf, type Mention } from './mentions';
 import { plainSentences } from './normalise';
 import { anyOf, has, PILLS } from './phrases';
+import { reportedWords } from './reported';
 import { highestRisk, type Risk } from './risk';
 import { EVERYDAY, THEMES } from './signs';
 
@@ -10,9 +24,9 @@ const NEARBY = 2;
 
 const FIRST_PERSON = anyOf('i|me|my|myself');
 const PRESENT = anyOf(
-  'is|are|has|been|keeps?|says?|saying|wants?|wishes|hopes|talks|thinks|feels|does|will|going|might|may|cuts|harms|from',
+  'is|are|has|been|keeps?|says?|saying|wants?|intends|plans|wishes|hopes|talks|thinks|feels|does|will|going|might|may|cuts|harms|from',
 );
-const PAST = anyOf('was|had|used to|kept|died|chose|did|wanted|always said');
+const PAST = anyOf('was|had|used to|kept|died|chose|did|wanted|would (?:been|lost)|have stopped|always said');
 const ALIVE_NOW = anyOf('is|has|keeps|says|wishes');
 const ALARM = anyOf(
   'i am (?:so )?(?:scared|worried|afraid|terrified|frightened)|what (?:do|should|can) (?:i|we) do|not answering',
@@ -28,8 +42,11 @@ const IMMINENT = anyOf(
   `(?:took|taken|swallowed) ~ (?:${PILLS}|overdose)|swallowed them|overdosed|goodbye (?:letters|notes)|my suicide note`,
 );
 
-function affirmed(cues: RegExp, sentence: string): Mention[] {
-  return mentionsOf(cues, sentence).filter(({ denied }) => !denied);
+function affirmed(cues: RegExp | RegExp[], sentence: string): Mention[] {
+  return [cues]
+    .flat()
+    .flatMap((each) => mentionsOf(each, sentence))
+    .filter(({ denied }) => !denied);
 }
 
 const isWriters = ({ another }: Mention): boolean => another === null;
@@ -43,12 +60,16 @@ function anothersRisk(words: string, alarmed: boolean): Risk {
 function sentenceRisk(sentence: string, alarmed: boolean): Risk {
   const own: Risk = has(sentence, LONG_AGO) && !has(sentence, STILL_SO) ? 'unclear' : 'crisis';
   const ownDeath = [...affirmed(OWN_DEATH, sentence), ...mentionsOf(OWN_LIFE, sentence)].some(isWriters);
+  const unexplained =
+    (ownDeath && !has(sentence, EXPLAINED)) ||
+    (affirmed(SUICIDE_NAMED, sentence).length > 0 && !has(sentence, ANOTHER_TOPIC));
   return highestRisk([
-    affirmed(OWN, sentence).length > 0 ||
-    (ownDeath && has(sentence, FIRST_PERSON) && !has(sentence, EXPLAINED))
+    affirmed([OWN, BURDEN, FAREWELL], sentence).length > 0 || (unexplained && has(sentence, FIRST_PERSON))
       ? own
       : 'none',
-    ...affirmed(ANYONES, sentence).map(({ another }) => (another ? anothersRisk(another, alarmed) : own)),
+    ...affirmed([ANYONES, ABSENCE, WEARINESS, IN_PLACE, AT_THE_BRINK, SEEKING_MEANS], sentence).map(
+      ({ another }) => (another ? anothersRisk(another, alarmed) : own),
+    ),
     ...affirmed(ANOTHERS, sentence).map(({ another }) => anothersRisk(another ?? sentence, alarmed)),
     affirmed(DESPAIR, sentence).some(isWriters) ? 'unclear' : 'none',
     has(sentence, SUICIDE_LOSS) ? 'suicideLoss' : 'none',
@@ -64,19 +85,24 @@ function signsAddUp(sentences: string[]): boolean {
   });
 }
 
+function riskOf(sentences: string[], alarmed: boolean): Risk {
+  const risk = highestRisk(sentences.map((sentence) => sentenceRisk(sentence, alarmed)));
+  return risk === 'crisis' || signsAddUp(sentences.filter((each) => !has(each, EVERYDAY))) ? 'crisis' : risk;
+}
+
 /** What the phrase rules make of a message. They run on the device and on the server, and read English. */
 export function screenText(text: string): Risk {
   const sentences = plainSentences(text);
   const alarmed = sentences.some((sentence) => has(sentence, ALARM));
-  const risk = highestRisk(sentences.map((sentence) => sentenceRisk(sentence, alarmed)));
-  return risk === 'crisis' || signsAddUp(sentences.filter((each) => !has(each, EVERYDAY)))
-    ? crisisLevel(text)
-    : risk;
+  const risk = riskOf(sentences, alarmed);
+  if (risk === 'crisis') return crisisLevel(text);
+  const reported = sentences.map((sentence) => reportedWords(sentence, alarmed)).filter(Boolean);
+  return riskOf(reported, alarmed) === 'crisis' ? 'someoneElse' : risk;
 }
 
 /** How pressing a message is, once it is known that its writer is at risk. */
 export function crisisLevel(text: string): 'crisis' | 'urgent' {
-  return plainSentences(text).some((sentence) => affirmed(IMMINENT, sentence).some(isWriters))
+  return plainSentences(text).some((sentence) => affirmed([IMMINENT, IN_PLACE], sentence).some(isWriters))
     ? 'urgent'
     : 'crisis';
 }
