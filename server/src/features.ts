@@ -10,7 +10,6 @@ import { audio } from './features/audio/router';
 import { authPlugin } from './features/auth/plugin';
 import { auth } from './features/auth/router';
 import { carePlan } from './features/care-plan/router';
-import { chatPlugin } from './features/chat/plugin';
 import { chat } from './features/chat/router';
 import { crisisPlugin } from './features/crisis/plugin';
 import { crisis } from './features/crisis/router';
@@ -62,7 +61,6 @@ export const plugins: ((http: FastifyInstance, services: Services) => void | Pro
   applePlugin,
   audioPlugin,
   authPlugin,
-  chatPlugin,
   crisisPlugin,
   filesPlugin,
   finderPlugin,

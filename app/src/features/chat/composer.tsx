@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { View, type TextInputProps } from 'react-native';
 import { useAiUsage } from '../../data/ai';
 import { useOnline } from '../../data/app-services';
+import { counted } from '../../data/counted';
 import { Button } from '../../ui/button';
 import { Field } from '../../ui/field';
 import { Stack } from '../../ui/layout';
@@ -21,7 +22,7 @@ function forewarning(usage: AiUsage | undefined, online: boolean, limited: boole
   if (usage?.model === 'unavailable') return 'The AI companion is unavailable just now.';
   const left = usage && limited ? usage.limit - usage.used : Infinity;
   if (left <= 0) return "You've used today's messages. There will be more after midnight.";
-  return left <= FEW_LEFT ? `${left} ${left === 1 ? 'message' : 'messages'} left today.` : undefined;
+  return left <= FEW_LEFT ? `${counted(left, 'message')} left today.` : undefined;
 }
 
 interface Props {

@@ -16,12 +16,7 @@ import { useAnnouncer } from './use-announcer';
 import { useFollowing } from './use-following';
 import { useTalk } from './use-talk';
 import { useThread } from './use-thread';
-
-export interface ThreadPlace {
-  threadId: string;
-  saved: boolean;
-  onSaved(): void;
-}
+import type { ThreadPlace } from './use-thread-place';
 
 interface Props extends ThreadPlace {
   template?: SessionTemplate;

@@ -1,6 +1,8 @@
 import type { Screens } from '../../routes';
-import { ChatScreen, GuidedSessionScreen } from './conversation-screens';
-import { ChatHistoryScreen, GuidedSessionsScreen } from './list-screens';
+import { ChatHistoryScreen } from './chat-history-screen';
+import { ChatScreen } from './chat-screen';
+import { GuidedSessionScreen } from './guided-session-screen';
+import { GuidedSessionsScreen } from './guided-sessions-screen';
 
 declare module '../../routes' {
   interface Routes {

@@ -1,5 +1,5 @@
 import type { ChatThread } from '@grief/shared/contract/chat';
-import { formatDay, localDay } from '@grief/shared/dates';
+import { formatDayOf } from '@grief/shared/dates';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useRef, type ReactNode } from 'react';
 import { useSWRConfig } from 'swr';
@@ -53,7 +53,7 @@ function ThreadCard({
   const { database } = useUserData();
   const { mutate } = useSWRConfig();
   const guided = thread.kind === 'guided';
-  const day = formatDay(localDay(new Date(thread.updatedAt)));
+  const day = formatDayOf(thread.updatedAt);
 
   const remove = useAction(async () => {
     const title = `Delete this ${guided ? 'session' : 'conversation'}?`;

@@ -7,15 +7,12 @@ import Heart from 'lucide-react-native/icons/heart';
 import Lock from 'lucide-react-native/icons/lock';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Moon from 'lucide-react-native/icons/moon';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { AiGate } from '../../data/ai';
 import { useServerData } from '../../data/use-server-data';
 import { useProfile } from '../../data/user-data';
 import type { Destination } from '../../routes';
-import { Button } from '../../ui/button';
 import { Row } from '../../ui/card';
-import { EmptyState } from '../../ui/empty-state';
 import { IconBadge, type Glyph } from '../../ui/icon';
 import { Inline, Section, Stack } from '../../ui/layout';
 import { Loaded } from '../../ui/loaded';
@@ -31,33 +28,6 @@ const ICONS: Record<string, Glyph> = {
   'left-unsaid': MessageCircle,
   'a-hard-day-ahead': CalendarHeart,
 };
-
-export function ChatHistoryScreen(): ReactNode {
-  const list = useThreads('free');
-  const start = <Button kind="main" icon={Plus} label="Start a conversation" to={{ screen: 'Chats' }} />;
-  return (
-    <Screen title="Earlier conversations">
-      <Loaded from={list}>
-        {({ threads }) =>
-          threads.length === 0 ? (
-            <EmptyState
-              icon={MessageCircle}
-              title="Your conversations are kept here"
-              text="When you talk something through with the AI, you can come back to read it, carry on, or delete it."
-            >
-              {start}
-            </EmptyState>
-          ) : (
-            <>
-              {start}
-              <ThreadList list={list} />
-            </>
-          )
-        }
-      </Loaded>
-    </Screen>
-  );
-}
 
 function TemplateRow({
   template,
