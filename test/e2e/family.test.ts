@@ -128,7 +128,7 @@ test('the owner edits, changes a role, removes, hands over and leaves, and the r
 
   await owner.getByRole('link', { name: 'Edit name, dates or photo' }).click();
   await owner.getByRole('textbox', { name: 'Their name' }).fill('Thomas');
-  await checkScreen(page, 'space-details');
+  await checkScreen(owner, 'space-details');
   await owner.getByRole('button', { name: 'Save' }).click();
   await expect(heading(david, 'Remembering Thomas')).toBeVisible();
 
