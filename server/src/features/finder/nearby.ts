@@ -1,5 +1,5 @@
 import type { ListingKind } from '@grief/shared/contract/finder';
-import { degreesSpanned, type Point } from '@grief/shared/distance';
+import { degreesSpanned, distanceKm, type Point } from '@grief/shared/distance';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../db/connect';
 import type { Listing } from '../../ports/finder';
@@ -19,7 +19,7 @@ function within(centre: Point, km: number): RawBuilder<boolean> {
 }
 
 /** The nearest listings in the box around a circle. */
-export function listingsAround(
+function nearestInBox(
   db: Db,
   centre: Point,
   km: number,
@@ -37,6 +37,13 @@ export function listingsAround(
     .limit(most)
     .execute();
 }
+
+/** In a city there are enough close by, which saves sorting the thousands that a wider box holds. */
+export const listingsAround: typeof nearestInBox = async (db, centre, km, kind, most) => {
+  const close = await nearestInBox(db, centre, km / 4, kind, most);
+  const farthest = close[most - 1];
+  return farthest && distanceKm(centre, farthest) <= km / 4 ? close : nearestInBox(db, centre, km, kind, most);
+};
 
 export async function hasDirectory(db: Db): Promise<boolean> {
   return (await db.selectFrom('directorySources').select('name').limit(1).executeTakeFirst()) !== undefined;
