@@ -21,7 +21,7 @@ export function CheckInCard(): ReactNode {
   );
 
   return saved ? (
-    <Card style={{ paddingVertical: 16 }}>
+    <Card style={{ paddingVertical: 16, flexGrow: 1, justifyContent: 'center' }}>
       <Inline style={{ justifyContent: 'space-between' }}>
         <Stack gap={4} style={{ flexShrink: 1 }}>
           {eyebrow}
@@ -36,7 +36,7 @@ export function CheckInCard(): ReactNode {
       </Inline>
     </Card>
   ) : (
-    <Card tone="primary" style={{ gap: 16 }}>
+    <Card tone="primary" style={{ gap: 16, flexGrow: 1, justifyContent: 'space-between' }}>
       <Stack gap={4}>
         {eyebrow}
         <Text variant="heading" level={2}>
