@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { createApp } from '../../app/src/app';
 import { FONTS } from '../../app/src/ui/tokens';
@@ -73,8 +73,9 @@ export async function openApp(user, path = '/', abilities = {}) {
   return device;
 }
 
+/** Finds and presses in one step, since a screen may draw the control afresh at any moment. */
 export async function press(name, role = /button|link|radio|checkbox|tab/) {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  await waitFor(() => void fireEvent.press(screen.getByRole(role, { name })));
 }
 
 export async function type(label, text) {

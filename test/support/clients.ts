@@ -20,7 +20,8 @@ export function clientsOf({ url, mailFile }) {
   const mailTo = (address) =>
     readFileSync(mailFile, 'utf8')
       .split('\n')
-      .filter(Boolean)
+      // What follows the last line break is a mail that is still being written.
+      .slice(0, -1)
       .map((line) => JSON.parse(line))
       .filter(({ to }) => to === address);
 

@@ -42,7 +42,9 @@ function nearestInBox(
 export const listingsAround: typeof nearestInBox = async (db, centre, km, kind, most) => {
   const close = await nearestInBox(db, centre, km / 4, kind, most);
   const farthest = close[most - 1];
-  return farthest && distanceKm(centre, farthest) <= km / 4 ? close : nearestInBox(db, centre, km, kind, most);
+  return farthest && distanceKm(centre, farthest) <= km / 4
+    ? close
+    : nearestInBox(db, centre, km, kind, most);
 };
 
 export async function hasDirectory(db: Db): Promise<boolean> {
