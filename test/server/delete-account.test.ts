@@ -95,7 +95,7 @@ test('deleting an account leaves nothing of the user in any table or file, and t
 
   await expect.poll(() => tablesHolding(...traces)).toEqual([]);
   await expect.poll(filesOnDisk).toEqual(new Set(annas.map(({ storedAs }) => storedAs)));
-  expect(appleId.revoked).toEqual([`refresh-${MARKER}`]);
+  await expect.poll(() => appleId.revoked).toEqual([`refresh-${MARKER}`]);
   expect(server.logs()).not.toMatch(new RegExp(traces.join('|')));
   await expect(user.api.profile.get()).rejects.toMatchObject({ code: 'UNAUTHORIZED' });
 
