@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { openApp, press, server, type } from './phone';
 
@@ -16,6 +16,8 @@ test('the crisis card calls and texts', async () => {
   await type('Your message', 'I am going to end my life tonight');
   await press('Send');
   await screen.findAllByText(/Your safety comes first/);
+  await waitFor(() => expect(screen.getByLabelText('Your message')).toHaveDisplayValue(''));
+  await waitFor(() => expect(screen.queryByText('The AI is writing…')).not.toBeOnTheScreen());
   await press('Call 999');
   expect(Linking.openURL).toHaveBeenLastCalledWith('tel:999');
   await press('Text SHOUT to 85258');

@@ -11,7 +11,6 @@ import { startWithVendors } from '../support/vendors/start';
 
 const MARKER = 'Quillfeather';
 const { server, appStore, appleId } = await startWithVendors();
-const second = await server.spawn();
 afterAll(() => server.close());
 
 /** Every table, in any schema, with a row that holds one of `traces`. */
@@ -110,6 +109,8 @@ test('deleting an account leaves nothing of the user in any table or file, and t
 });
 
 test('when the owner and the senior editor delete their accounts together, the next editor owns the space', async () => {
+  // Not before now: it has a stand-in for Apple, and could take the job that the first test looks for.
+  const second = await server.spawn();
   const next = await server.signUp();
   for (let round = 0; round < 5; round++) {
     const { spaceId, owner, editor } = await createFamily(server);
