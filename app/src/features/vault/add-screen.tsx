@@ -61,7 +61,7 @@ function Steps({ view, onDone }: Props): ReactNode {
   const { state, kept } = view;
   const hasSheet = Boolean(heldCurrentKey(state, kept.keys) && currentKeyOf(state)?.sheet);
   // Printing saves the sheet, but its screen stays until the user moves on.
-  const [stayOnSheet, setStayOnSheet] = useState<boolean>();
+  const [stayOnSheet, setStayOnSheet] = useState(false);
   if (isLocked(state, kept.keys)) {
     return (
       <Screen title={TITLE}>
@@ -69,7 +69,8 @@ function Steps({ view, onDone }: Props): ReactNode {
       </Screen>
     );
   }
-  if (stayOnSheet ?? !hasSheet)
+  // The view learns of a new key a moment after it is saved, and nothing can be locked before it does.
+  if (stayOnSheet || !hasSheet)
     return (
       <FirstTime state={state} onPrint={() => setStayOnSheet(true)} onDone={() => setStayOnSheet(false)} />
     );
