@@ -43,12 +43,28 @@ test.each([
   ['Texas', 'US', 'Houston, Texas'],
   ['Washington', 'US', 'District of Columbia'],
   ['Manchster', 'GB', 'Manchester, England, United Kingdom'],
+  ['Glasgo', 'GB', 'Glasgow'],
+  ['Otely', 'GB', 'Otley'],
+  ['Reading Berks', 'GB', 'Reading, England'],
+  ['Reading Berks', 'US', 'Reading, Pennsylvania'],
+  ['Newport, Salop., UK', 'GB', 'Newport, England'],
+  ['Newport Gwent', 'GB', 'Newport, Wales'],
+  ['Barnstaple North Devon', 'GB', 'Barnstaple'],
+  ['Cheshire', 'GB', 'Chester, England'],
+  ['Co Mayo', 'GB', 'Castlebar'],
+  ['Castlebar, Co Mayo', 'IE', 'Castlebar'],
+  ['Ballina, Co.Mayo, Ireland', 'AU', 'Ballina, Connacht'],
+  ['County Tyrone', 'IE', 'Omagh'],
 ])('%j, typed in %s, is %s', async (typed, country, meant) => {
   expect((await search(typed, { country })).place.name).toContain(meant);
 });
 
 test.each([
   'abc',
+  'hello',
+  'death',
+  'large',
+  'phone',
   'zzzzqqq',
   'asdfgh',
   'Nowhereville',
