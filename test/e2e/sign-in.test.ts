@@ -108,8 +108,10 @@ test("a proxy's HTML 401 does not sign anyone out", async ({ server, open }) => 
     route.fulfill({ status: 401, contentType: 'text/html', body: '<h1>Hotel wifi</h1>' }),
   );
   await Promise.all([page.waitForResponse('**/api/auth/refresh'), page.reload()]);
-  await page.unrouteAll({ behavior: 'wait' });
-  await page.waitForResponse((response) => response.url().endsWith('/api/sync') && response.ok());
+  await Promise.all([
+    page.waitForResponse((response) => response.url().endsWith('/api/sync') && response.ok()),
+    page.unrouteAll({ behavior: 'wait' }),
+  ]);
   await expect(page.getByRole('heading', { name: 'Hello, Margaret' })).toBeVisible();
 });
 

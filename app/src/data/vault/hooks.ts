@@ -21,6 +21,14 @@ export interface UserVault extends VaultClient {
 }
 
 function createUserVault(client: VaultClient, mutate: ScopedMutator): UserVault {
+  let newest: Promise<unknown>;
+  // SWR drops the answer to a fetch once a later one has begun, as one does on the hint that follows every write.
+  function refresh(): Promise<unknown> {
+    const fetching: Promise<unknown> = Promise.all([mutate(STATE), mutate(DOCUMENTS)]).then(
+      () => newest === fetching || newest,
+    );
+    return (newest = fetching);
+  }
   return {
     ...client,
     uploads: {
@@ -28,7 +36,7 @@ function createUserVault(client: VaultClient, mutate: ScopedMutator): UserVault 
       finish: (_api, queued) => finishUpload(client, queued),
       refreshes: () => DOCUMENTS,
     },
-    refresh: () => Promise.all([mutate(STATE), mutate(DOCUMENTS)]),
+    refresh,
   };
 }
 
