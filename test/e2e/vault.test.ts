@@ -141,9 +141,12 @@ test('one account shares a PDF, a second joins later and reads it, and loses it 
   await press(owner, 'Share with them: Remembering Tom');
   await expect(words(owner, 'Shared here')).toBeVisible();
   await checkScreen(owner, 'vault-share');
+  await owner.goto(`/spaces/${spaceId}/invite`);
+  await press(owner, 'Create invitation');
+  const link = await owner.getByRole('dialog').getByText('/join/').textContent();
   await owner.goto('about:blank');
 
-  await addMember(margaret, spaceId, anna, 'editor');
+  await anna.api.spaces.join({ code: link });
   const relative = await open(anna, '/vault');
   await expect(words(relative, 'Waiting for Margaret')).toBeVisible();
   await expect.poll(() => server.mailTo(margaret.email).at(-1).subject).toContain('Anna is waiting');
@@ -173,4 +176,13 @@ test('one account shares a PDF, a second joins later and reads it, and loses it 
   await expect
     .poll(async () => (await margaret.api.vault.state()).spaces[0].epochs[0])
     .toMatchObject({ epoch: 2, closed: false });
+
+  // This invitation comes from a sign-in that has no key.
+  const jo = vaultDevice(await addMember(margaret, spaceId, await server.signUp({ displayName: 'Jo' })));
+  await jo.tend();
+  await owner.goto('/vault');
+  await expect(heading(owner, 'Did your family invite Jo?')).toBeVisible();
+  await checkScreen(owner, 'vault-newcomer');
+  await press(owner, 'Yes, let them in: Jo');
+  await expect.poll(jo.names).toEqual(['The will']);
 });

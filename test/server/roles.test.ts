@@ -58,7 +58,15 @@ async function freshSpace(others = {}) {
   const members = Object.entries({ editor: 'editor', viewer: 'viewer', relative: 'editor', ...others });
   await server.db
     .insertInto('memberships')
-    .values(members.map(([name, role]) => ({ spaceId, userId: users[name].id, role, joinedAt: new Date() })))
+    .values(
+      members.map(([name, role]) => ({
+        spaceId,
+        userId: users[name].id,
+        role,
+        trusted: true,
+        joinedAt: new Date(),
+      })),
+    )
     .execute();
   return spaceId;
 }

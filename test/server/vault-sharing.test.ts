@@ -5,7 +5,7 @@ import { wraps } from '@grief/shared/vault/wraps';
 import { afterAll, expect, test } from 'vitest';
 import { grantToNewcomers, openSpaceKeys, startEpoch } from '../../app/src/data/vault/flows/space-keys';
 import { asHolder } from '../../app/src/data/vault/flows/user-key';
-import { addMember, createFamily, createSpace } from '../support/family';
+import { addMember, createFamily, createSpace, invite } from '../support/family';
 import { startServer } from '../support/server';
 import { familyWithVault, vaultDevice } from '../support/vault';
 
@@ -23,7 +23,7 @@ const waitingMail = ({ user }) =>
 test('someone who joins later waits, the holders are emailed once, and any of their devices lets them in', async () => {
   const { spaceId, margaret, david } = await familyWithVault(server);
   const jo = vaultDevice(
-    await addMember(margaret.user, spaceId, await server.signUp({ displayName: 'Jo' }), 'editor'),
+    await margaret.addMember(spaceId, await server.signUp({ displayName: 'Jo' }), 'editor'),
   );
   await jo.tend();
   expect(await jo.fetchShelf()).toMatchObject({ documents: [], locked: [{ ownerName: 'Margaret' }] });
@@ -86,7 +86,7 @@ test('devices that rotate and share at once, on two servers, end up with one key
       remove(margaret, spaceId, david).then(() => Promise.all([margaret.tend(), elsewhere(anna).tend()])),
     ]);
     expect((await margaret.space(spaceId)).epochs).toHaveLength(round + 1);
-    await addMember(margaret.user, spaceId, david.user, 'viewer');
+    await margaret.addMember(spaceId, david.user, 'viewer');
     await Promise.all([margaret.tend(), elsewhere(anna).tend()]);
     for (const device of [margaret, anna, david]) expect(await device.names()).toHaveLength(round + 1);
   }
@@ -188,6 +188,75 @@ test("a sign-in from a member's mailbox gets no key, and cannot vouch for itself
 
   await margaret.tend();
   expect(await stranger.names()).toEqual([]);
+});
+
+async function joinWith({ code }) {
+  const device = vaultDevice(await server.signUp({ displayName: 'Jo' }));
+  await device.api.spaces.join({ code });
+  await device.tend();
+  return device;
+}
+
+test("an invitation made or read without the owner's key lets its newcomer in only after a relative's tap", async () => {
+  const { spaceId, margaret, david } = await familyWithVault(server);
+  const phone = { ...margaret.user, ...(await margaret.asInviter()) };
+  const [{ id: keyId, verifier }] = (await margaret.state()).keys;
+  const locked = { ...(await server.signIn(phone.email)), holder: { keyId, proof: verifier } };
+
+  const made = await joinWith(await invite(locked, spaceId));
+  await invite(phone, spaceId);
+  const open = (await locked.api.spaces.listInvites({ spaceId })).find(({ status }) => status === 'open');
+  const read = await joinWith(open);
+  const { id } = await invite(phone, spaceId);
+  const repeated = await joinWith(await locked.api.spaces.createInvite({ spaceId, id, role: 'editor' }));
+  const proper = await invite(phone, spaceId);
+  await phone.api.spaces.listInvites({ spaceId, holder: phone.holder });
+  const invited = await joinWith(proper);
+
+  await david.tend();
+  expect(await invited.names()).toEqual(['The will']);
+  await remove(margaret, spaceId, invited);
+  await margaret.tend();
+  for (const device of [made, read, repeated]) expect(await device.names()).toEqual([]);
+
+  await david.confirmMember(spaceId, await made.keyId());
+  await margaret.tend();
+  expect(await made.names()).toEqual(['The will']);
+});
+
+test('keys that the family has not confirmed gain nothing by inviting, confirming or handing over to each other', async () => {
+  const { spaceId, margaret, anna } = await familyWithVault(server);
+  const changed = vaultDevice(await server.signIn(margaret.user.email));
+  await changed.startAgain(await changed.state());
+  const jo = vaultDevice(await changed.addMember(spaceId, await server.signUp({ displayName: 'Jo' })));
+  await jo.tend();
+  await changed.api.spaces.handOver({ spaceId, userId: jo.userId });
+  const sam = vaultDevice(await jo.addMember(spaceId, await server.signUp({ displayName: 'Sam' })));
+  await sam.tend();
+  await changed.confirmMember(spaceId, await jo.keyId());
+  await jo.confirmMember(spaceId, await changed.keyId());
+  for (const device of [margaret, anna]) await device.tend();
+  for (const device of [changed, jo, sam]) expect(await device.names()).toEqual([]);
+
+  // In a chain of their own they need no tap, and the family shares nothing into it unasked.
+  await jo.restartSharing(spaceId);
+  await jo.share(await jo.add('Note'), spaceId);
+  expect(await sam.names()).toEqual(['Note']);
+  await sam.confirmMember(spaceId, await jo.keyId());
+  await expect(anna.share(await anna.add('Letter'), spaceId)).rejects.toThrow('your family invited Jo');
+});
+
+test('an owner who first shares from a second device, before anyone has joined, needs no confirming', async () => {
+  const user = await server.signUp();
+  const { id: spaceId } = await createSpace(user);
+  await vaultDevice(user).tend();
+  const laptop = vaultDevice(user);
+  await laptop.makeSheet();
+  await laptop.share(await laptop.add('The will'), spaceId);
+  const anna = vaultDevice(await laptop.addMember(spaceId, await server.signUp()));
+  for (const device of [anna, laptop]) await device.tend();
+  await anna.share(await anna.add('Letter'), spaceId);
+  expect(await anna.names()).toEqual(['Letter', 'The will']);
 });
 
 test('nobody shares into a chain that a changed key started until they have confirmed it', async () => {

@@ -7,7 +7,7 @@ export function createSpace(owner, fields = {}) {
 }
 
 export const invite = (owner, spaceId, role = 'editor') =>
-  owner.api.spaces.createInvite({ spaceId, id: randomUUID(), role });
+  owner.api.spaces.createInvite({ spaceId, id: randomUUID(), role, holder: owner.holder });
 
 export async function addMember(owner, spaceId, user, role) {
   const { code } = await invite(owner, spaceId, role);

@@ -9,7 +9,7 @@ import { startAgain } from '../../app/src/data/vault/flows/user-key';
 import { createKeyring } from '../../app/src/data/vault/keyring';
 import { isLocked } from '../../app/src/data/vault/standing';
 import { memoryKeyStore } from '../stand-ins/memory-key-store';
-import { createFamily } from './family';
+import { addMember, createFamily } from './family';
 import { uploadFile } from './files';
 import { pdfOf } from './pdf';
 
@@ -55,6 +55,8 @@ export function vaultDevice(user, keyStore = memoryKeyStore()) {
       await vault.finishUpload(await send(name, ...rest));
       return find(name);
     },
+    /** Invites from this device, whose key vouches for the newcomer. */
+    addMember: async (...rest) => addMember({ ...user, ...(await vault.asInviter()) }, ...rest),
     read: async (name) => Buffer.from(await vault.download(await find(name))).toString('latin1'),
     names: async () => (await vault.fetchShelf()).documents.map(({ name }) => name).sort(),
     isLocked: async () => isLocked(await state(), (await keyring.read()).keys),

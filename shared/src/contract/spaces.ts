@@ -5,6 +5,7 @@ import { Instant } from '../dates';
 import { Person } from '../records/person';
 import { ROLES } from '../roles';
 import { Id, line } from '../text';
+import { Holder } from './vault';
 
 export const INVITE_DAYS = 7;
 /** An open stream says something at least this often, so that a device can tell when it has gone dead. */
@@ -98,6 +99,8 @@ export type Topic = Hint['topic'];
 
 export const InSpace = z.object({ spaceId: Id });
 const OfMember = InSpace.extend({ userId: Id });
+/** With the device's vault key, if it has one, so that whoever is invited is let in to the documents unasked. */
+const AsInviter = InSpace.extend({ holder: Holder.optional() });
 const WithCode = z.object({ code: InviteCode });
 
 export const spaces = {
@@ -136,13 +139,14 @@ export const spaces = {
     .input(InSpace)
     .output(z.void()),
 
+  /** A POST, to keep the key's proof out of proxies' logs. */
   listInvites: oc
-    .meta(openapi({ method: 'GET', path: '/spaces/{spaceId}/invites' }))
-    .input(InSpace)
+    .meta(openapi({ method: 'POST', path: '/spaces/{spaceId}/invites/list' }))
+    .input(AsInviter)
     .output(z.array(Invite)),
   createInvite: oc
     .meta(openapi({ method: 'POST', path: '/spaces/{spaceId}/invites' }))
-    .input(InSpace.extend({ id: Id, role: GuestRole, forName: Invite.shape.forName.optional() }))
+    .input(AsInviter.extend({ id: Id, role: GuestRole, forName: Invite.shape.forName.optional() }))
     .output(Invite),
   revokeInvite: oc
     .meta(openapi({ method: 'DELETE', path: '/spaces/{spaceId}/invites/{id}' }))

@@ -10,7 +10,7 @@ const WrappedKey = z.base64().min(1).max(400);
 const BoxedDetails = z.base64().min(1).max(2000);
 
 /** A sign-in alone changes no keys: the device must also show that it holds one of the user's. */
-const Holder = z.object({ keyId: Id, proof: Hash });
+export const Holder = z.object({ keyId: Id, proof: Hash });
 export type Holder = z.infer<typeof Holder>;
 
 const Grants = z

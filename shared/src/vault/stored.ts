@@ -23,8 +23,12 @@ const MemberKey = z.object({
   name: z.string(),
   keyId: Id,
   publicKey: z.string(),
-  /** They joined with this key, it is their first, or someone has confirmed the change. */
+  /** They had this key when they joined, or it is their first. */
+  joinedWith: z.boolean(),
+  /** The whole family accepts it: they joined with it as a trusted member, or a trusted key has confirmed it. */
   trusted: z.boolean(),
+  /** Keys that accept it whether or not it is trusted, because they invited or confirmed it. */
+  vouchedBy: z.array(Id),
   /** It has been granted the space's newest key. */
   granted: z.boolean(),
 });
@@ -101,11 +105,16 @@ export function isSharedWith({ shares }: StoredDocument, spaceId: string): boole
   return shares.some((share) => share.spaceId === spaceId && !share.lapsed);
 }
 
-export function awaitsGrant({ trusted, granted }: MemberKey): boolean {
-  return trusted && !granted;
+/** A key that is not trusted speaks only for itself, so two such keys cannot make each other trusted. */
+export function accepts(ownKeyId: string, { keyId, trusted, vouchedBy }: MemberKey): boolean {
+  return trusted || keyId === ownKeyId || vouchedBy.includes(ownKeyId);
+}
+
+export function awaitingGrant(members: MemberKey[], ownKeyId: string): MemberKey[] {
+  return members.filter((member) => !member.granted && accepts(ownKeyId, member));
 }
 
 /** Who a new epoch is granted to. The device seals to exactly these, and the server accepts no other set. */
-export function holdsNextEpoch({ keyId, trusted, granted }: MemberKey, starterKeyId: string): boolean {
-  return trusted || granted || keyId === starterKeyId;
+export function holdersOfNextEpoch(members: MemberKey[], starterKeyId: string): MemberKey[] {
+  return members.filter((member) => member.granted || accepts(starterKeyId, member));
 }

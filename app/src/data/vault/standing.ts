@@ -1,7 +1,9 @@
 import {
-  awaitsGrant,
+  accepts,
+  awaitingGrant,
   currentKeyOf,
   type KeyRequest,
+  type MemberKey,
   type VaultSpace,
   type VaultState,
 } from '@grief/shared/vault/stored';
@@ -34,6 +36,17 @@ export function grantedKey({ grants, epochs }: VaultSpace, held: HeldKey[]): Hel
   return held.find(({ id }) => grants.some(({ keyId, epoch }) => keyId === id && epoch === epochs[0]?.epoch));
 }
 
+/** The key that this device would share with, and so the one that it confirms relatives with. */
+export function sharingKey(space: VaultSpace, held: HeldKey[]): HeldKey | undefined {
+  return grantedKey(space, held) ?? held.find(({ id }) => space.members.some(({ keyId }) => keyId === id));
+}
+
+/** The members for whom this device needs the user's word. */
+export function unconfirmed(space: VaultSpace, held: HeldKey[]): MemberKey[] {
+  const key = sharingKey(space, held);
+  return key ? space.members.filter((member) => !accepts(key.id, member)) : [];
+}
+
 export interface Duty {
   task: 'vouch' | 'rotate' | 'grant' | 'reclaim';
   /** The key that it takes. */
@@ -50,7 +63,7 @@ export function dutyIn(space: VaultSpace, state: VaultState, held: HeldKey[]): D
 
   const key = grantedKey(space, held);
   if (key && space.epochs[0]?.closed) return { task: 'rotate', key };
-  if (key && space.members.some(awaitsGrant)) return { task: 'grant', key };
+  if (key && awaitingGrant(space.members, key.id).length > 0) return { task: 'grant', key };
   if (current && self?.granted && space.toReclaim) return { task: 'reclaim', key: current };
 }
 

@@ -6,6 +6,8 @@ import { useEdits } from '../../data/shared-edits';
 import { WithSpace } from '../../data/space-gate';
 import { useAction } from '../../data/use-action';
 import { useServerData } from '../../data/use-server-data';
+import { asInviter } from '../../data/vault/flows/sharing';
+import { useVault } from '../../data/vault/hooks';
 import type { ScreenProps } from '../../routes';
 import { Button } from '../../ui/button';
 import { Choice } from '../../ui/choice';
@@ -31,9 +33,12 @@ export function InviteScreen({ route }: ScreenProps<'Invite'>): ReactNode {
 
 function Invitations({ space: { id: spaceId, title } }: { space: Space }): ReactNode {
   const api = useApi();
+  const vault = useVault();
   const confirm = useConfirm();
   const invites = useEdits(
-    useServerData(`spaces/${spaceId}/invites`, () => api.spaces.listInvites({ spaceId })),
+    useServerData(`spaces/${spaceId}/invites`, async () =>
+      api.spaces.listInvites({ spaceId, ...(await asInviter(vault)) }),
+    ),
   );
   // A retry keeps its id, and so makes no second invitation. Any change takes a new one.
   const [draft, setDraft] = useState(() => ({ id: newId(), forName: '', role: 'editor' as GuestRole }));
@@ -41,7 +46,7 @@ function Invitations({ space: { id: spaceId, title } }: { space: Space }): React
   const [shown, show] = useState<Invite>();
 
   const create = useAction(async () => {
-    const invite = await api.spaces.createInvite({ spaceId, ...draft });
+    const invite = await api.spaces.createInvite({ spaceId, ...draft, ...(await asInviter(vault)) });
     await invites.mutate((all = []) => [invite, ...all.filter(({ id }) => id !== invite.id)]);
     change({ forName: '' });
     show(invite);

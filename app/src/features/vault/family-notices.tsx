@@ -6,20 +6,21 @@ import { useApi } from '../../data/app-services';
 import { useProfile } from '../../data/user-data';
 import { restartSharing } from '../../data/vault/flows/sharing';
 import { useVaultAction } from '../../data/vault/hooks';
-import { waitingFor } from '../../data/vault/standing';
+import type { HeldKey } from '../../data/vault/keyring';
+import { unconfirmed, waitingFor } from '../../data/vault/standing';
 import { Button } from '../../ui/button';
 import { useConfirm } from '../../ui/dialog';
 import { Notice } from '../../ui/notice';
 import { ConfirmCard } from './confirm-card';
 
 /** Who the user is waiting for in a space, or who is waiting for them. */
-export function FamilyNotices({ space }: { space: VaultSpace }): ReactNode {
+export function FamilyNotices({ space, held }: { space: VaultSpace; held: HeldKey[] }): ReactNode {
   const { id } = useProfile();
   const self = space.members.find(({ userId }) => userId === id);
   if (!space.hasShares || !self) return null;
   if (!self.granted) return <Waiting space={space} self={self} />;
-  return space.members
-    .filter(({ trusted, granted }) => !trusted && !granted)
+  return unconfirmed(space, held)
+    .filter(({ granted }) => !granted)
     .map((member) => <ConfirmCard key={member.keyId} spaceId={space.id} member={member} />);
 }
 

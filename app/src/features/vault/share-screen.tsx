@@ -8,6 +8,8 @@ import { useSpaces } from '../../data/spaces';
 import type { VaultDocument } from '../../data/vault/flows/documents';
 import { share } from '../../data/vault/flows/sharing';
 import { useVaultAction } from '../../data/vault/hooks';
+import type { HeldKey } from '../../data/vault/keyring';
+import { unconfirmed } from '../../data/vault/standing';
 import type { ScreenProps } from '../../routes';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -21,14 +23,20 @@ import { WithDocument } from './with-vault';
 export function ShareScreen({ route: { params } }: ScreenProps<'VaultShare'>): ReactNode {
   return (
     <WithDocument id={params.id}>
-      {(document, { state: { spaces } }) => (
+      {(document, { state: { spaces }, kept }) => (
         <Screen
           eyebrow={document.name}
           title="Who can see it"
           intro="Everyone in a family space can read and download what you share there, including people who join later."
         >
           {spaces.map((space) => (
-            <SpaceSharing key={space.id} document={document} space={space} only={spaces.length === 1} />
+            <SpaceSharing
+              key={space.id}
+              document={document}
+              space={space}
+              held={kept.keys}
+              only={spaces.length === 1}
+            />
           ))}
           {spaces.length === 0 && (
             <EmptyState
@@ -48,10 +56,12 @@ export function ShareScreen({ route: { params } }: ScreenProps<'VaultShare'>): R
 function SpaceSharing({
   document,
   space,
+  held,
   only,
 }: {
   document: VaultDocument;
   space: VaultSpace;
+  held: HeldKey[];
   only: boolean;
 }): ReactNode {
   const api = useApi();
@@ -97,8 +107,8 @@ function SpaceSharing({
         )}
       </Card>
       {mayChange &&
-        space.members
-          .filter(({ granted, trusted, userId }) => granted && !trusted && userId !== document.ownerId)
+        unconfirmed(space, held)
+          .filter(({ granted, userId }) => granted && userId !== document.ownerId)
           .map((member) => <ConfirmCard key={member.keyId} spaceId={space.id} member={member} />)}
     </>
   );

@@ -52,7 +52,11 @@ function Contents({ view }: { view: VaultView }): ReactNode {
       {requests.map((request) => (
         <RequestCard key={request.id} request={request} />
       ))}
-      {locked ? <LockedCard /> : state.spaces.map((space) => <FamilyNotices key={space.id} space={space} />)}
+      {locked ? (
+        <LockedCard />
+      ) : (
+        state.spaces.map((space) => <FamilyNotices key={space.id} space={space} held={view.kept.keys} />)
+      )}
       <OlderDocuments view={view} />
       <DamagedDocuments view={view} />
       {!locked && <RecoveryNotice view={view} />}

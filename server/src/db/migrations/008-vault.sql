@@ -67,10 +67,24 @@ create table vault_confirmations (
   space_id uuid not null,
   user_id uuid not null references users on delete cascade,
   key_id uuid not null references vault_keys on delete cascade,
-  primary key (key_id, space_id),
+  -- The key that confirmed it, if that key was not trusted itself. Null if it counts for the whole family.
+  only_for uuid references vault_keys on delete cascade,
   foreign key (space_id, user_id) references memberships on delete cascade
 );
+create unique index on vault_confirmations (key_id, space_id, coalesce(only_for, key_id));
 create index on vault_confirmations (user_id, space_id);
+create index on vault_confirmations (only_for);
+
+-- The key of the device that made an invitation. Null if it had none, or a less trusted device has seen the code.
+-- Deferred, because deleting an account clears `created_by`, and so checks the row, before it clears this.
+alter table invites add vouched_by uuid references vault_keys on delete set null initially deferred;
+create index on invites (vouched_by);
+
+-- A member is trusted if a trusted key vouched for their invitation, or the space had no key when they joined.
+alter table memberships
+  add trusted boolean not null default false,
+  add vouched_by uuid references vault_keys on delete set null;
+create index on memberships (vouched_by);
 
 create table vault_shares (
   document_id uuid not null references vault_documents on delete cascade,
@@ -85,7 +99,7 @@ create table vault_shares (
 create index on vault_shares (space_id, owner_id);
 create index on vault_shares (owner_id);
 
--- Where each key of each member stands in a space. An invitation vouches for the key that someone joins with.
+-- Where each key of each member stands in a space. An invitation speaks for the key that someone joins with.
 create view vault_member_keys as
 select
   member.space_id,
@@ -93,14 +107,22 @@ select
   key.id as key_id,
   key.public_key,
   key.retired,
-  key.is_first or key.created_at < member.joined_at or exists (
-    select from vault_confirmations where key_id = key.id and space_id = member.space_id
+  joined_with,
+  joined_with and member.trusted or exists (
+    select from vault_confirmations where key_id = key.id and space_id = member.space_id and only_for is null
   ) as trusted,
+  array(
+    select only_for from vault_confirmations
+    where key_id = key.id and space_id = member.space_id and only_for is not null
+    union all select member.vouched_by where joined_with and member.vouched_by is not null
+  ) as vouched_by,
   exists (
     select from vault_grants where key_id = key.id and space_id = member.space_id
     and epoch = (select max(epoch) from vault_epochs where space_id = member.space_id)
   ) as granted
-from memberships as member join vault_keys as key using (user_id);
+from memberships as member
+join vault_keys as key using (user_id)
+cross join lateral (select key.is_first or key.created_at < member.joined_at as joined_with) as origin;
 
 -- However two people come to share no space, a deleted space included, neither keeps the other's key.
 create function drop_estranged_contacts() returns trigger language plpgsql as $$

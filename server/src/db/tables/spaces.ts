@@ -16,7 +16,15 @@ export interface SpaceTables {
     photoId: string | null;
     createdAt: Timestamp;
   };
-  memberships: { spaceId: string; userId: string; role: Role; joinedAt: Timestamp };
+  memberships: {
+    spaceId: string;
+    userId: string;
+    role: Role;
+    joinedAt: Timestamp;
+    /** These two, and an invitation's `vouchedBy`, are explained in the vault's migration. */
+    trusted: boolean;
+    vouchedBy: string | null;
+  };
   invites: {
     spaceId: string;
     id: string;
@@ -27,6 +35,7 @@ export interface SpaceTables {
     expiresAt: Timestamp;
     createdBy: string | null;
     usedBy: string | null;
+    vouchedBy: string | null;
   };
   /** Every space has one from the start. */
   funeralPlans: {

@@ -37,7 +37,7 @@ export interface VaultTables {
     closed: Generated<boolean>;
   };
   vaultGrants: MemberKey & { epoch: number; sealedKey: string };
-  vaultConfirmations: MemberKey;
+  vaultConfirmations: MemberKey & { onlyFor: string | null };
   vaultShares: {
     documentId: string;
     spaceId: string;
@@ -47,5 +47,12 @@ export interface VaultTables {
     lapsed: boolean;
   };
   /** A view. */
-  vaultMemberKeys: MemberKey & { publicKey: string; retired: boolean; trusted: boolean; granted: boolean };
+  vaultMemberKeys: MemberKey & {
+    publicKey: string;
+    retired: boolean;
+    joinedWith: boolean;
+    trusted: boolean;
+    vouchedBy: string[];
+    granted: boolean;
+  };
 }

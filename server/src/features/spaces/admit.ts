@@ -3,6 +3,7 @@ import { ORPCError } from '@orpc/server';
 import { announce } from '../../core/events';
 import { membershipsOf } from '../../core/memberships';
 import type { UserContext } from '../../core/procedures';
+import { trustsNewcomer } from '../../core/vault-trust';
 import type { Db } from '../../db/connect';
 
 const MAX_SPACES = 30;
@@ -13,7 +14,7 @@ export async function admit(
   trx: Db,
   { user, clock }: UserContext,
   spaceId: string,
-  role: Role,
+  { role, vouchedBy }: { role: Role; vouchedBy: string | null },
 ): Promise<void> {
   const joined = await trx
     .selectFrom('memberships')
@@ -30,9 +31,10 @@ export async function admit(
       message: `This space is full: it has ${MAX_MEMBERS} members. Please tell the person who invited you.`,
     });
   }
+  const trusted = await trustsNewcomer(trx, spaceId, vouchedBy);
   await trx
     .insertInto('memberships')
-    .values({ spaceId, userId: user.id, role, joinedAt: clock.now() })
+    .values({ spaceId, userId: user.id, role, trusted, vouchedBy, joinedAt: clock.now() })
     .execute();
   await announce(trx, spaceId, 'members');
 }

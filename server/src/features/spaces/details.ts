@@ -35,7 +35,7 @@ export const details = {
         .returning('id')
         .executeTakeFirst();
       if (made) {
-        await admit(trx, context, made.id, 'owner');
+        await admit(trx, context, made.id, { role: 'owner', vouchedBy: null });
         await trx
           .insertInto('funeralPlans')
           .values({ spaceId: made.id, timeZone: user.timeZone, currency: usualCurrency(user.region) })

@@ -1,9 +1,11 @@
 import { randomInt } from 'node:crypto';
 import { INVITE_DAYS, type Invite, type InviteStatus } from '@grief/shared/contract/spaces';
+import type { Holder } from '@grief/shared/contract/vault';
 import { ORPCError } from '@orpc/server';
 import { requireRole, writeInSpace } from '../../core/access';
 import { signedIn } from '../../core/procedures';
 import type { Services } from '../../core/services';
+import { holdsKey, isTrustedIn } from '../../core/vault-trust';
 import type { Db } from '../../db/connect';
 
 const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
@@ -45,13 +47,35 @@ async function makeRoom(trx: Db, spaceId: string, existing: Invite[]): Promise<v
     await trx.deleteFrom('invites').where('spaceId', '=', spaceId).where('id', '=', oldestSpent.id).execute();
 }
 
+/** A device with no vault key can invite too, so a wrong one counts as none. */
+async function keyShown(db: Db, userId: string, holder: Holder | undefined): Promise<string | null> {
+  return holder && (await holdsKey(db, userId, holder)) ? holder.keyId : null;
+}
+
+/**
+ * Whoever reads a code can use it, and may have had nothing more than the owner's mailbox. So unless their key is
+ * trusted, no other key vouches for the open invitations from now on. Call it after the read, to cover all of it.
+ */
+async function noteCodesSeen(db: Db, spaceId: string, keyId: string | null): Promise<void> {
+  if (await isTrustedIn(db, spaceId, keyId)) return;
+  await db
+    .updateTable('invites')
+    .set({ vouchedBy: null })
+    .where((row) => row.and({ spaceId, status: 'open' }))
+    .where('vouchedBy', 'is distinct from', keyId)
+    .execute();
+}
+
 export const invites = {
-  listInvites: signedIn.spaces.listInvites.handler(async ({ context, input }) => {
-    await requireRole(context.db, context.user.id, input.spaceId, 'manageMembers');
-    return readInvites(context, context.db, input.spaceId);
+  listInvites: signedIn.spaces.listInvites.handler(async ({ context, input: { spaceId, holder } }) => {
+    const { db, user } = context;
+    await requireRole(db, user.id, spaceId, 'manageMembers');
+    const all = await readInvites(context, db, spaceId);
+    await noteCodesSeen(db, spaceId, await keyShown(db, user.id, holder));
+    return all;
   }),
 
-  createInvite: signedIn.spaces.createInvite.handler(({ context, input }) =>
+  createInvite: signedIn.spaces.createInvite.handler(({ context, input: { holder, ...input } }) =>
     writeInSpace(
       context,
       { spaceId: input.spaceId, action: 'manageMembers', topic: 'invites' },
@@ -59,7 +83,11 @@ export const invites = {
         const now = context.clock.now();
         const existing = await readInvites(context, trx, input.spaceId);
         const repeated = existing.find(({ id }) => id === input.id);
-        if (repeated) return repeated;
+        const vouchedBy = await keyShown(trx, context.user.id, holder);
+        if (repeated) {
+          await noteCodesSeen(trx, input.spaceId, vouchedBy);
+          return repeated;
+        }
 
         await makeRoom(trx, input.spaceId, existing);
         const made = await trx
@@ -69,6 +97,7 @@ export const invites = {
             code: Array.from({ length: 8 }, () => ALPHABET[randomInt(ALPHABET.length)]).join(''),
             expiresAt: new Date(now.getTime() + INVITE_DAYS * 86_400_000),
             createdBy: context.user.id,
+            vouchedBy,
           })
           .returningAll()
           .executeTakeFirstOrThrow();

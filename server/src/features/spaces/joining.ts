@@ -76,10 +76,10 @@ export const joining = {
         .where('code', '=', code)
         .where('status', '=', 'open')
         .where('expiresAt', '>', now.toISOString())
-        .returning('role')
+        .returning(['role', 'vouchedBy'])
         .executeTakeFirst();
       if (!redeemed) throw spent(statusOf(await readInvite(trx, code), now));
-      await admit(trx, context, spaceId, redeemed.role);
+      await admit(trx, context, spaceId, redeemed);
       return readSpace(trx, user.id, spaceId);
     });
   }),

@@ -1,9 +1,11 @@
 import type { Grants, Holder } from '@grief/shared/contract/vault';
-import { awaitsGrant, holdsNextEpoch, type MemberKey } from '@grief/shared/vault/stored';
+import { awaitingGrant, holdersOfNextEpoch, type MemberKey } from '@grief/shared/vault/stored';
 import { ORPCError } from '@orpc/server';
 import { requireRole, writeInSpace } from '../../core/access';
+import { membershipsOf } from '../../core/memberships';
 import { signedIn } from '../../core/procedures';
 import type { Db } from '../../db/connect';
+import type { Tables } from '../../db/tables';
 import { outOfDate, requireHolder } from './holders';
 import { queueMail } from './mail';
 import { epochsOf, hasShares, memberKeysOf } from './state';
@@ -49,6 +51,14 @@ async function storeGrants(
     .execute();
 }
 
+async function storeConfirmation(trx: Db, confirmation: Tables['vaultConfirmations']): Promise<void> {
+  await trx
+    .insertInto('vaultConfirmations')
+    .values(confirmation)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
 const routes = signedIn.vault.spaces;
 
 export const startEpoch = routes.startEpoch.handler(({ context, input }) => {
@@ -69,10 +79,11 @@ export const startEpoch = routes.startEpoch.handler(({ context, input }) => {
         await trx.updateTable('vaultShares').set({ lapsed: true }).where('spaceId', '=', spaceId).execute();
       }
       await trx.insertInto('vaultEpochs').values({ spaceId, epoch, checkValue, previousKey }).execute();
-      const holders = (await memberKeysOf(trx, spaceId)).filter((member) =>
-        holdsNextEpoch(member, holder.keyId),
-      );
+      const holders = holdersOfNextEpoch(await memberKeysOf(trx, spaceId), holder.keyId);
       await storeGrants(trx, spaceId, epoch, input.grants, holders);
+      // Someone alone has nobody to confirm their key, and no other key holds the new epoch.
+      if ((await membershipsOf(trx, spaceId)).length === 1)
+        await storeConfirmation(trx, { spaceId, userId, keyId: holder.keyId, onlyFor: null });
     },
   );
 });
@@ -82,7 +93,13 @@ export const grant = routes.grant.handler(({ context, input: { spaceId, holder, 
     const { granted } = await standingOf(trx, spaceId, context.user.id, holder);
     const [newest] = await epochsOf(trx, spaceId);
     if (!granted || newest?.epoch !== epoch) throw outOfDate();
-    await storeGrants(trx, spaceId, epoch, grants, (await memberKeysOf(trx, spaceId)).filter(awaitsGrant));
+    await storeGrants(
+      trx,
+      spaceId,
+      epoch,
+      grants,
+      awaitingGrant(await memberKeysOf(trx, spaceId), holder.keyId),
+    );
   }),
 );
 
@@ -93,11 +110,7 @@ export const confirmKey = routes.confirmKey.handler(({ context, input: { spaceId
     if (!userId) throw outOfDate();
     if (userId === context.user.id && !trusted)
       throw new ORPCError('FORBIDDEN', { message: 'A relative needs to confirm that this is you.' });
-    await trx
-      .insertInto('vaultConfirmations')
-      .values({ spaceId, userId, keyId })
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
+    await storeConfirmation(trx, { spaceId, userId, keyId, onlyFor: trusted ? null : holder.keyId });
   }),
 );
 

@@ -1,10 +1,10 @@
 import type { Holder } from '@grief/shared/contract/vault';
 import { isPublicKey } from '@grief/shared/vault/crypto';
-import { verifierOf } from '@grief/shared/vault/wraps';
 import { ORPCError } from '@orpc/server';
 import { lockUser } from '../../core/access';
 import { announce } from '../../core/events';
 import type { UserContext } from '../../core/procedures';
+import { holdsKey } from '../../core/vault-trust';
 import type { Db } from '../../db/connect';
 
 /** A user's keys and private documents belong to no space, so hints about them name none. */
@@ -33,14 +33,8 @@ export function writeOwnVault<T>({ db, user }: UserContext, work: (trx: Db) => P
   });
 }
 
-/** Refuses a device that does not hold this key of the user's, current or retired. */
-export async function requireHolder(db: Db, userId: string, { keyId, proof }: Holder): Promise<void> {
-  const verifier = await verifierOf(proof);
-  await db
-    .selectFrom('vaultKeys')
-    .select('id')
-    .where((row) => row.and({ id: keyId, userId, verifier }))
-    .executeTakeFirstOrThrow(notAHolder);
+export async function requireHolder(db: Db, userId: string, holder: Holder): Promise<void> {
+  if (!(await holdsKey(db, userId, holder))) throw notAHolder();
 }
 
 export async function requireCurrent(db: Db, userId: string, keyId: string): Promise<void> {

@@ -13,7 +13,7 @@ const WORDS = {
   ],
   confirmationWanted: (name: string) => [
     `${name} is waiting to see your family's documents`,
-    `${name} has set up their document vault on a new phone or computer, and needs a relative to confirm that it was really them.`,
+    `${name} is using a phone or computer that is new to your family's documents, and needs a relative to confirm that it is really them.`,
     `Please check with ${name} by phone or in person, not by email. Then open the Document vault in Grief Support Companion.`,
   ],
   helpWanted: (name: string) => [

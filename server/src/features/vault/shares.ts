@@ -1,3 +1,4 @@
+import { accepts } from '@grief/shared/vault/stored';
 import { ORPCError } from '@orpc/server';
 import { writeInSpace } from '../../core/access';
 import { signedIn } from '../../core/procedures';
@@ -22,11 +23,14 @@ export const share = signedIn.vault.spaces.share.handler(({ context, input }) =>
 
     // Whoever starts a chain knows its key. They may have had nothing more than a relative's mailbox.
     const stranger = (await memberKeysOf(trx, spaceId)).find(
-      (member) => member.granted && !member.trusted && member.userId !== ownerId,
+      (member) => member.granted && !accepts(holder.keyId, member) && member.userId !== ownerId,
     );
     if (stranger) {
+      const doubt = stranger.joinedWith
+        ? `your family invited ${stranger.name}`
+        : `${stranger.name}'s new phone or computer is really theirs`;
       throw new ORPCError('PRECONDITION_FAILED', {
-        message: `Before you share, please confirm that ${stranger.name}'s new phone or computer is really theirs.`,
+        message: `Before you share, please confirm that ${doubt}.`,
       });
     }
 

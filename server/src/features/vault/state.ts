@@ -12,7 +12,7 @@ import { openRequests } from './requests';
 const members = sql<MemberKey[]>`array(
   select json_build_object(
     'userId', user_id, 'name', display_name, 'keyId', key_id, 'publicKey', public_key,
-    'trusted', trusted, 'granted', granted
+    'joinedWith', joined_with, 'trusted', trusted, 'vouchedBy', vouched_by, 'granted', granted
   )
   from vault_member_keys join users on users.id = user_id
   where space_id = spaces.id and not retired order by display_name

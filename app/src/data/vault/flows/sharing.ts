@@ -1,8 +1,9 @@
+import type { Holder } from '@grief/shared/contract/vault';
 import type { VaultSpace, VaultState } from '@grief/shared/vault/stored';
 import { wraps } from '@grief/shared/vault/wraps';
 import { PlainError } from '../../api';
 import type { VaultClient } from '../client';
-import { grantedKey, waitingFor } from '../standing';
+import { grantedKey, sharingKey, waitingFor } from '../standing';
 import type { VaultDocument } from './documents';
 import { newestSpaceKey, startEpoch } from './space-keys';
 import { ignoreConflict, MAX_ROUNDS } from './tend';
@@ -50,8 +51,15 @@ export async function restartSharing(client: VaultClient, spaceId: string): Prom
   await startEpoch(client, spaceIn(await client.api.vault.state(), spaceId), key, 'abandon');
 }
 
-/** The user has checked that a relative's changed key is really theirs. Any holder's device then grants it. */
+/** The user has checked that a changed key, or a newcomer's, is really a relative's. It is then granted unasked. */
 export async function confirmMember(client: VaultClient, spaceId: string, keyId: string): Promise<void> {
-  const holder = await asHolder(await requireKey(client, await client.api.vault.state()));
-  await client.api.vault.spaces.confirmKey({ spaceId, keyId, holder });
+  const [state, { keys }] = await Promise.all([client.api.vault.state(), client.keyring.read()]);
+  const key = sharingKey(spaceIn(state, spaceId), keys) ?? (await requireKey(client, state));
+  await client.api.vault.spaces.confirmKey({ spaceId, keyId, holder: await asHolder(key) });
+}
+
+/** Goes with making or reading invitations. They work without it, but each newcomer then needs confirming. */
+export async function asInviter({ keyring }: VaultClient): Promise<{ holder?: Holder }> {
+  const key = (await keyring.read().catch(() => undefined))?.keys[0];
+  return key ? { holder: await asHolder(key) } : {};
 }

@@ -1,6 +1,11 @@
 import type { Grants } from '@grief/shared/contract/vault';
 import { CannotOpen, newSecretKey, type Bytes } from '@grief/shared/vault/crypto';
-import { awaitsGrant, holdsNextEpoch, type MemberKey, type VaultSpace } from '@grief/shared/vault/stored';
+import {
+  awaitingGrant,
+  holdersOfNextEpoch,
+  type MemberKey,
+  type VaultSpace,
+} from '@grief/shared/vault/stored';
 import { checkValueOf, wraps } from '@grief/shared/vault/wraps';
 import type { VaultClient } from '../client';
 import type { HeldKey } from '../keyring';
@@ -54,7 +59,7 @@ function grantsFor(members: MemberKey[], spaceId: string, epoch: number, spaceKe
 
 export async function grantToNewcomers({ api }: VaultClient, space: VaultSpace, key: HeldKey): Promise<void> {
   const [epoch, spaceKey] = await newestSpaceKey(space, key);
-  const grants = await grantsFor(space.members.filter(awaitsGrant), space.id, epoch, spaceKey);
+  const grants = await grantsFor(awaitingGrant(space.members, key.id), space.id, epoch, spaceKey);
   await api.vault.spaces.grant({ spaceId: space.id, holder: await asHolder(key), epoch, grants });
 }
 
@@ -72,7 +77,7 @@ export async function startEpoch(
   const epoch = (space.epochs[0]?.epoch ?? 0) + 1;
   const spaceKey = newSecretKey();
   const [, previous] = how === 'rotate' ? await newestSpaceKey(space, key) : [];
-  const holders = space.members.filter((member) => holdsNextEpoch(member, key.id));
+  const holders = holdersOfNextEpoch(space.members, key.id);
   await api.vault.spaces.startEpoch({
     spaceId: space.id,
     holder: await asHolder(key),
