@@ -2,9 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { Button } from '../../app/src/ui/button';
+import { memoryDatabase } from '../stand-ins/memory-database';
 import { accountAbilities } from '../stand-ins/phone-accounts';
 import { createAuthenticator } from '../support/authenticator';
 import { addPerson } from '../support/clients';
+import { vaultDevice } from '../support/vault';
 import { openApp, press, server, type } from './phone';
 
 const see = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
@@ -93,28 +95,39 @@ test('a reminder set elsewhere can be allowed here, and signing out asks before 
   await see('Something you began is not finished');
 });
 
-test('a passkey and Apple are added to an account, and each then opens it', async () => {
+test('a passkey and Apple are added to an account, and each then opens it and can vouch for a new address', async () => {
+  const user = await server.signUp();
   const abilities = { passkeys: createAuthenticator(server.url), appleSignIn: appleSignIn() };
-  await openApp(await server.signUp(), '/settings/signing-in', abilities);
+  await openApp(user, '/settings/signing-in', abilities);
   await press('Add a passkey');
   await see(/^Added /);
   await press('Continue with Apple');
   await see('Signing in with Apple opens this account.');
 
-  const email = `${randomUUID()}@example.com`;
-  await press(/Change email address/);
-  await type('New email address', email);
-  await press('Send the code');
-  await see('Check your email');
-  await type('Code', server.codeFor(email));
-  await press('Change my address');
-  await see(email);
-
-  for (const way of ['Use my passkey', 'Continue with Apple']) {
+  const [byPasskey, byApple] = ['Use my passkey', 'Continue with Apple'].map((way) => () => press(way));
+  async function byCode() {
+    await press('Email me a code');
+    await see(/^We sent a code to your present address/);
+    await type('Code from that email', server.codeFor(user.email));
+    await press('Continue');
+  }
+  for (const [signIn, prove] of [
+    [byPasskey, byCode],
+    [byPasskey, byPasskey],
+    [byApple, byApple],
+  ]) {
+    const email = `${randomUUID()}@example.com`;
     screen.unmount();
-    await openApp(null, '/', abilities);
-    await press(way);
-    await see('Hello, Margaret');
+    await openApp(null, '/settings/signing-in', abilities);
+    await signIn();
+    await press(/Change email address/);
+    await type('New email address', email);
+    await press('Send the code');
+    await prove();
+    await see('Check your email');
+    await type('Code', server.codeFor(email));
+    await press('Change my address');
+    await see(email);
   }
 });
 
@@ -174,4 +187,23 @@ test('a copy is saved, and then the account is deleted', async () => {
   await press('Yes, delete everything');
   await see('Email me a code');
   await expect(user.api.profile.get()).rejects.toMatchObject({ code: 'UNAUTHORIZED' });
+});
+
+test.each([
+  ['deleted', 'erases', ({ api }) => api.account.delete()],
+  ['signed out', 'keeps', ({ api, refreshToken }) => api.auth.signOut({ refreshToken })],
+])('a phone whose account was %s elsewhere %s its copy and its vault key', async (_how, fate, end) => {
+  const user = await server.signUp();
+  const { keyStore, keyring, makeSheet } = vaultDevice(user);
+  await makeSheet();
+  const database = memoryDatabase();
+  await database.write((writer) => writer.put('forms', 'note', 'Unsent'));
+  const profile = await user.api.profile.get();
+  await end(user);
+
+  const asLastSeen = { ...user, api: { profile: { get: async () => profile } } };
+  await openApp(asLastSeen, '/', { keyStore, openDatabase: () => database });
+  await see('Email me a code');
+  const left = [...(await database.read((reader) => reader.all('forms'))), ...(await keyring.read()).keys];
+  expect(left).toHaveLength(fate === 'keeps' ? 2 : 0);
 });

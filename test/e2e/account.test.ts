@@ -143,6 +143,9 @@ test('deleting an account shows what the family would lose, and can save the spa
   await user.api.premium.claim({ store: 'google', token: `stand-in.${user.id}.${Date.now() + 86_400_000}` });
 
   const page = await open(user, '/settings/delete');
+  await expect(page.getByText('Premium is already cancelled')).toBeVisible();
+  await server.db.updateTable('purchases').set({ renews: true }).where('userId', '=', user.id).execute();
+  await page.reload();
   await expect(page.getByText('This space will be deleted')).toBeVisible();
   await expect(page.getByText('Please cancel it in Google Play')).toBeVisible();
   await checkScreen(page, 'delete-account');

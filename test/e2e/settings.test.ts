@@ -43,6 +43,14 @@ test('a passkey is set up from Home, signs in, and stops working once removed', 
   await button(page, 'Try again').click();
   await expect(page.getByRole('heading', { name: 'Hello, Margaret' })).toBeVisible();
 
+  await page.goto('/settings/email');
+  await page.getByRole('textbox', { name: 'New email address' }).fill(`new.${user.email}`);
+  await button(page, 'Send the code').click();
+  await expect(button(page, 'Use my passkey')).toBeVisible();
+  await checkScreen(page, 'proof');
+  await button(page, 'Use my passkey').click();
+  await expect(page.getByRole('heading', { name: 'Check your email' })).toBeVisible();
+
   await page.goto('/settings/signing-in');
   await page.getByRole('button', { name: 'Remove the passkey from Chrome' }).click();
   await button(page, 'Remove it').click();

@@ -76,7 +76,7 @@ test('deleting an account leaves nothing of the user in any table or file, and t
     .where('uploadedBy', '=', anna.user.id)
     .execute();
 
-  const memorialUrl = await useEverything(user, spaceId);
+  const memorialUrl = await useEverything({ ...user, ...(await margaret.asInviter()) }, spaceId);
   const token = await appStore.receipt(appStore.sell(user));
   await user.api.premium.claim({ store: 'apple', token });
   const heirless = await createSpace(user, { name: MARKER });
@@ -102,6 +102,14 @@ test('deleting an account leaves nothing of the user in any table or file, and t
   expect(await david.user.api.spaces.list()).toMatchObject([{ id: spaceId }]);
   expect(await david.names()).toEqual(['Her own deed']);
   expect(await (await fetch(memorialUrl)).text()).toContain('A gardener');
+
+  const refusal = (refreshToken) =>
+    server
+      .client()
+      .auth.refresh({ refreshToken })
+      .catch(({ data }) => data);
+  expect(await refusal(user.refreshToken)).toEqual({ accountDeleted: true });
+  expect(await refusal('unknown.token')).toBeUndefined();
 
   const returned = await server.signUp({ email: user.email });
   expect(returned.id).not.toBe(user.id);

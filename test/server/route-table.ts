@@ -125,15 +125,15 @@ const under = (part, names) => names.split(' ').map((name) => `${part}.${name}`)
 /** Routes that need a sign-in and name no space, so no role bears on them. */
 export const SIGNED_IN = [
   ...under('account', 'ownThings contributions delete'),
-  ...under('apple', 'link status'),
+  ...under('apple', 'prove link status'),
   'articles.list',
   'audio.list',
-  ...under('auth', 'changeEmail devices signOutDevice'),
+  ...under('auth', 'prove startEmailChange changeEmail devices signOutDevice'),
   'carePlan.suggest',
   ...under('chat', 'usage templates send preload skipStep list get remove'),
   'finder.search',
   'funeral.timeZones',
-  ...under('passkeys', 'startAdding add list remove'),
+  ...under('passkeys', 'prove startAdding add list remove'),
   ...under('premium', 'status claim refresh'),
   ...under('profile', 'get onboard update reminderCalendar'),
   ...under('spaces', 'list create previewInvite join events'),

@@ -164,6 +164,64 @@ test('an address changes only with a code sent to it, never to one in use, and t
   expect(server.mailTo(user.email).at(-1).subject).toBe('Your email address was changed');
 });
 
+describe('a device that was signed in a while ago', () => {
+  const refused = { code: 'PRECONDITION_FAILED' };
+  const ago = (minutes) => new Date(Date.now() - minutes * 60_000);
+  const leaveLying = ({ id }) =>
+    server.db
+      .updateTable('signIns')
+      .set({ provedAt: ago(21) })
+      .where('userId', '=', id)
+      .execute();
+  const codeTo = async (email) => ({
+    ...(await server.client().auth.startEmail({ email })),
+    code: server.codeFor(email),
+  });
+  const change = async ({ api }) => api.auth.changeEmail(await codeTo(`${randomUUID()}@example.com`));
+  const fromApple = async (sub) => appleId.prove({ ...(await server.client().apple.nonce()), sub });
+  async function addPasskey({ api: { passkeys } }) {
+    const passkey = createAuthenticator(server.url);
+    await passkeys.add(await passkey.create(await passkeys.startAdding()));
+    return async () => passkey.get(await passkeys.startSignIn());
+  }
+
+  test("changes the address only after a code, a passkey or Apple, and never another account's", async () => {
+    const [user, other] = [await server.signUp(), await server.signUp()];
+    const [own, theirs] = [await addPasskey(user), await addPasskey(other)];
+    for (const { api, id } of [user, other]) await api.apple.link(await fromApple(id));
+    const ways = {
+      auth: [await codeTo(other.email), await codeTo(user.email)],
+      passkeys: [await theirs(), await own()],
+      apple: [await fromApple(other.id), await fromApple(user.id)],
+    };
+    for (const [way, [wrong, right]] of Object.entries(ways)) {
+      await leaveLying(user);
+      await expect(user.api[way].prove(wrong), way).rejects.toMatchObject({ code: 'BAD_REQUEST' });
+      await expect(change(user), way).rejects.toMatchObject(refused);
+      await user.api[way].prove(right);
+      await change(user);
+    }
+  });
+
+  test('cannot make a proof of its own: Apple is refused, and a new passkey is reported and waits a week', async () => {
+    const user = await server.signUp();
+    await leaveLying(user);
+    await expect(user.api.apple.link(await fromApple(user.id))).rejects.toMatchObject(refused);
+    const answer = await addPasskey(user);
+    expect(server.mailTo(user.email).at(-1).subject).toBe('A passkey was added to your account');
+    await expect(user.api.passkeys.prove(await answer())).rejects.toThrow('too new');
+    const signedInWithIt = server.as(await server.client().passkeys.signIn(await answer()));
+    await expect(change(signedInWithIt)).rejects.toMatchObject(refused);
+
+    await server.pool.query(
+      "update passkeys set proves_from = proves_from - interval '168 hours' where user_id = $1",
+      [user.id],
+    );
+    await user.api.passkeys.prove(await answer());
+    await change(user);
+  });
+});
+
 test("the reminder's calendar entry repeats daily at the time on the user's own clock, and names nobody", async () => {
   const user = await server.signUp();
   const { calendar } = await user.api.profile.reminderCalendar({ from: '2027-03-13', time: '02:30' });

@@ -1,10 +1,11 @@
 import type { SignedIn } from '@grief/shared/contract/auth';
 import type { Profile } from '@grief/shared/contract/profile';
-import { createORPCClient, DynamicLink } from '@orpc/client';
+import { createORPCClient, DynamicLink, ORPCError } from '@orpc/client';
 import type { Device, Network } from '../device/types';
 import { refusalOf, type Api } from './api';
 import type { CreateLink } from './api-link';
 import type { Preferences } from './preferences';
+import { createKeyring } from './vault/keyring';
 
 const REFRESH_TOKEN = 'refresh-token';
 const PATIENCE_MS = 20_000;
@@ -31,10 +32,12 @@ export interface Session {
   begin(signedIn: SignedIn): Promise<void>;
   setProfile(profile: Profile): void;
   end(): void;
+  /** For an account that has been deleted: erases all that this device holds of it, and ends the session. */
+  eraseAccount(userId: string): Promise<void>;
 }
 
 export function createSession(
-  { serverUrl, network, secrets, tabs }: Device,
+  { serverUrl, network, secrets, tabs, openDatabase, keyStore, toast }: Device,
   preferences: Preferences,
   linking: Promise<CreateLink>,
 ): Session {
@@ -71,6 +74,8 @@ export function createSession(
       });
       if (isStillWanted()) await begin(signedIn);
     } catch (error) {
+      const deleted = error instanceof ORPCError && error.data?.accountDeleted === true;
+      if (deleted && userId && isStillWanted()) await eraseAccount(userId);
       if (refusalOf(error) === 'UNAUTHORIZED' && isStillWanted()) set({ profile: null, expired: true });
       throw error;
     }
@@ -109,6 +114,20 @@ export function createSession(
       .finally(() => (revoking = undefined)));
   }
 
+  function end(): void {
+    access = undefined;
+    set({ profile: null, leaving: true });
+    void finishLeaving();
+  }
+
+  async function eraseAccount(userId: string): Promise<void> {
+    // The account has gone, so nothing that fails here may keep the user signed in to it.
+    await Promise.allSettled([createKeyring(keyStore, tabs, userId).wipe(), openDatabase(userId).destroy()]);
+    if (get().profile?.id !== userId) return;
+    end();
+    toast('Your account has been deleted.');
+  }
+
   const send: Network['fetch'] = async (url, init) => {
     if (!get().profile) return finishLeaving().then(() => network.fetch(url, init));
     return withToken((token) => {
@@ -131,10 +150,7 @@ export function createSession(
     setProfile(profile) {
       if (get().profile?.id === profile.id) set({ profile });
     },
-    end() {
-      access = undefined;
-      set({ profile: null, leaving: true });
-      void finishLeaving();
-    },
+    end,
+    eraseAccount,
   };
 }

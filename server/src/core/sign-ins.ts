@@ -76,8 +76,12 @@ export function userWithEmail(db: Db, email: string | null, now: Date): Promise<
     .executeTakeFirstOrThrow();
 }
 
-/** Signs in a user who has proved who they are. */
-export async function beginSignIn(context: RequestContext, user: UserRow): Promise<SignedIn> {
+/** Signs in a user who has proved who they are. `provedAt` makes that count as recent proof too. */
+export async function beginSignIn(
+  context: RequestContext,
+  user: UserRow,
+  provedAt: Date | null = null,
+): Promise<SignedIn> {
   const token = `${randomToken()}.${randomToken()}`;
   const now = context.clock.now();
   const userAgent = context.request.headers['user-agent']?.slice(0, 300) ?? '';
@@ -89,6 +93,7 @@ export async function beginSignIn(context: RequestContext, user: UserRow): Promi
       userAgent,
       createdAt: now,
       refreshedAt: now,
+      provedAt,
     })
     .returning('id')
     .executeTakeFirstOrThrow();

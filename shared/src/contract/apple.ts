@@ -18,6 +18,12 @@ export const apple = {
     .meta(openapi({ method: 'POST', path: '/auth/exchange' }))
     .input(AppleProof.extend({ isNew: z.boolean().default(false) }))
     .output(SignedIn),
+  /** Recent proof, as `auth.prove` gives. */
+  prove: oc
+    .meta(openapi({ method: 'POST', path: '/account/proof/apple' }))
+    .input(AppleProof)
+    .output(z.void()),
+  /** Needs recent proof. */
   link: oc
     .meta(openapi({ method: 'POST', path: '/account/apple' }))
     .input(AppleProof)

@@ -20,18 +20,21 @@ export const SignedIn = z.object({
 });
 export type SignedIn = z.infer<typeof SignedIn>;
 
-const Answer = z.object({ challengeId: Id, code: Code });
+const Address = z.object({ email: Email });
+const Challenge = z.object({ challengeId: Id });
+const Answer = Challenge.extend({ code: Code });
 const Refresh = z.object({ refreshToken: z.string().max(200).optional() });
 
 export const auth = {
   startEmail: oc
     .meta(openapi({ method: 'POST', path: '/auth/email/start' }))
-    .input(z.object({ email: Email }))
-    .output(z.object({ challengeId: Id })),
+    .input(Address)
+    .output(Challenge),
   verifyEmail: oc
     .meta(openapi({ method: 'POST', path: '/auth/email/verify' }))
     .input(Answer)
     .output(SignedIn),
+  /** If the account has been deleted, the refusal's data is `{ accountDeleted: true }`. */
   refresh: oc
     .meta(openapi({ method: 'POST', path: '/auth/refresh' }))
     .input(Refresh)
@@ -40,7 +43,19 @@ export const auth = {
     .meta(openapi({ method: 'POST', path: '/auth/sign-out' }))
     .input(Refresh)
     .output(z.void()),
-  /** Takes the code that `startEmail` sent to the new address. */
+  /**
+   * Takes the code that `startEmail` sent to the present address, as recent proof that the account is the caller's.
+   * A route that needs such proof is refused with PRECONDITION_FAILED without it, and spends nothing.
+   */
+  prove: oc
+    .meta(openapi({ method: 'POST', path: '/account/proof/email' }))
+    .input(Answer)
+    .output(z.void()),
+  /** Sends a code to the new address. This and `changeEmail`, which takes that code, need recent proof. */
+  startEmailChange: oc
+    .meta(openapi({ method: 'POST', path: '/account/email/start' }))
+    .input(Address)
+    .output(Challenge),
   changeEmail: oc
     .meta(openapi({ method: 'POST', path: '/account/email' }))
     .input(Answer)

@@ -51,6 +51,11 @@ export const passkeys = {
     .meta(openapi({ method: 'POST', path: '/auth/passkey/verify' }))
     .input(Assertion)
     .output(SignedIn),
+  /** Recent proof, as `auth.prove` gives. It answers `startSignIn`. */
+  prove: oc
+    .meta(openapi({ method: 'POST', path: '/account/proof/passkey' }))
+    .input(Assertion)
+    .output(z.void()),
   startAdding: oc.meta(openapi({ method: 'POST', path: '/passkeys/start' })).output(CreationOptions),
   add: oc
     .meta(openapi({ method: 'POST', path: '/passkeys' }))

@@ -8,7 +8,7 @@ export type StoreName = z.infer<typeof StoreName>;
 
 const PremiumStatus = z.object({
   premium: z.boolean(),
-  /** The one that runs longest, or that the store is still trying to charge for. */
+  /** One that the store will charge for again, or else the one that runs longest. */
   subscription: z.object({ store: StoreName, until: Instant.nullable(), renews: z.boolean() }).nullable(),
   /** The stores whose purchases this server can verify. The app sells through no other. */
   stores: z.array(StoreName),

@@ -16,6 +16,8 @@ async function signInCalls({ server }, { owner }) {
     'auth.verifyEmail': anyone(await codeSentTo(owner.email)),
     'auth.refresh': anyone({ refreshToken: owner.refreshToken }),
     'auth.signOut': anyone({ refreshToken: owner.refreshToken }),
+    'auth.prove': member(await codeSentTo(owner.email)),
+    'auth.startEmailChange': member({ email }),
     'auth.changeEmail': member(await codeSentTo(email)),
     'auth.devices': member(),
     'auth.signOutDevice': member({ id: otherDevice.id }),
@@ -30,6 +32,7 @@ async function passkeyCalls({ server }, { owner }) {
   return {
     'passkeys.startSignIn': anyone(),
     'passkeys.signIn': anyone(await held.get(await passkeys.startSignIn())),
+    'passkeys.prove': member(await held.get(await passkeys.startSignIn())),
     'passkeys.startAdding': member(),
     'passkeys.add': member(await another.create(await passkeys.startAdding())),
     'passkeys.list': member(),
@@ -56,8 +59,9 @@ async function vendorCalls({ server, appleId, appStore, play }, { owner }) {
   );
   return {
     'apple.nonce': anyone(),
-    // Apple takes each of its codes once, so these two are made afresh every time.
+    // Apple takes each of its codes once, so these are made afresh every time.
     'apple.exchange': async () => anyone({ ...(await appleId.prove(claims)), isNew: false }),
+    'apple.prove': async () => member(await appleId.prove(claims)),
     'apple.link': async () => member(await appleId.prove(claims)),
     'apple.status': member(),
     'premium.status': member(),

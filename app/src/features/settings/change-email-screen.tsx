@@ -3,7 +3,6 @@ import { Email } from '@grief/shared/text';
 import { useState, type ReactNode } from 'react';
 import { checked } from '../../data/api';
 import { useSession } from '../../data/app-services';
-import { useAction } from '../../data/use-action';
 import { useKept } from '../../data/use-kept';
 import { useDevice } from '../../device/context';
 import type { ScreenProps } from '../../routes';
@@ -11,6 +10,7 @@ import { Button } from '../../ui/button';
 import { Field } from '../../ui/field';
 import { Screen } from '../../ui/screen';
 import { LoadingScreen } from '../../ui/screen-boundary';
+import { useGuardedAction } from './use-guarded-action';
 
 export function ChangeEmailScreen({ navigation }: ScreenProps<'ChangeEmail'>): ReactNode {
   const { toast } = useDevice();
@@ -19,10 +19,10 @@ export function ChangeEmailScreen({ navigation }: ScreenProps<'ChangeEmail'>): R
   const [sent, setSent, loaded] = useKept<{ challengeId: string; email: string }>('new-email');
   const [typed, setTyped] = useState('');
 
-  const next = useAction(async () => {
+  const next = useGuardedAction(async () => {
     if (!sent) {
       const email = checked(Email, typed);
-      setSent({ ...(await api.auth.startEmail({ email })), email });
+      setSent({ ...(await api.auth.startEmailChange({ email })), email });
       return setTyped('');
     }
     setProfile(await api.auth.changeEmail({ challengeId: sent.challengeId, code: checked(Code, typed) }));
@@ -50,6 +50,7 @@ export function ChangeEmailScreen({ navigation }: ScreenProps<'ChangeEmail'>): R
           autoCorrect={false}
         />
         <Button kind="main" label="Send the code" busy={next.busy} onPress={next.run} />
+        {next.dialog}
       </Screen>
     );
   }
@@ -63,6 +64,7 @@ export function ChangeEmailScreen({ navigation }: ScreenProps<'ChangeEmail'>): R
       <Field key="code" {...field} label="Code" inputMode="numeric" autoComplete="one-time-code" autoFocus />
       <Button kind="main" label="Change my address" busy={next.busy} onPress={next.run} />
       <Button kind="quiet" label="Ask for another code" onPress={startAgain} />
+      {next.dialog}
     </Screen>
   );
 }

@@ -6,9 +6,7 @@ import { STORES, usePremiumStatus } from '../../data/premium';
 import { useSpaces } from '../../data/spaces';
 import { useAction } from '../../data/use-action';
 import { useServerData } from '../../data/use-server-data';
-import { useUserData } from '../../data/user-data';
-import { useVault } from '../../data/vault/hooks';
-import { useDevice } from '../../device/context';
+import { useProfile } from '../../data/user-data';
 import type { ScreenProps } from '../../routes';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/card';
@@ -23,6 +21,8 @@ import { SpaceFate } from './space-fate';
 function StillPaying(): ReactNode {
   const subscription = usePremiumStatus().data?.subscription;
   if (!subscription) return null;
+  if (!subscription.renews)
+    return <Notice text="Premium is already cancelled, so you will not be charged again." />;
   const { name, subscriptionsUrl } = STORES[subscription.store];
   return (
     <Notice
@@ -34,10 +34,8 @@ function StillPaying(): ReactNode {
 }
 
 function DeleteButton(): ReactNode {
-  const { toast } = useDevice();
   const session = useSession();
-  const { database } = useUserData();
-  const { keyring } = useVault();
+  const { id } = useProfile();
   const confirm = useConfirm();
 
   const remove = useAction(async () => {
@@ -50,10 +48,7 @@ function DeleteButton(): ReactNode {
     };
     if (!(await confirm(question))) return;
     await session.api.account.delete();
-    // The account has gone, so nothing that fails here may keep the user signed in to it.
-    await Promise.allSettled([keyring.wipe(), database.destroy()]);
-    session.end();
-    toast('Your account has been deleted.');
+    await session.eraseAccount(id);
   });
 
   return (
@@ -97,7 +92,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
                   </Section>
                 )}
                 <Stack>
-                  <Notice text="If you use the app on other devices, sign out on those first, so that their copies are erased too." />
+                  <Notice text="Your other signed-in devices will erase their copies when you next open the app on them." />
                   <Button kind="main" label="Keep my account" onPress={navigation.goBack} />
                   <DeleteButton />
                 </Stack>

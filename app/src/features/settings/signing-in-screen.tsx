@@ -1,8 +1,6 @@
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
 import { useApi } from '../../data/app-services';
-import { useAction } from '../../data/use-action';
-import { useServerData } from '../../data/use-server-data';
 import { useProfile } from '../../data/user-data';
 import type { AppleSignIn } from '../../device/abilities/accounts';
 import { useDevice } from '../../device/context';
@@ -12,12 +10,14 @@ import { Section } from '../../ui/layout';
 import { Loaded } from '../../ui/loaded';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
+import { useAppleStatus } from './use-apple-status';
+import { useGuardedAction } from './use-guarded-action';
 import { DeviceList, PasskeyList } from './ways-in';
 
 function AppleLink({ apple }: { apple: AppleSignIn }): ReactNode {
   const api = useApi();
-  const status = useServerData('apple', () => api.apple.status());
-  const connect = useAction(async () => {
+  const status = useAppleStatus();
+  const connect = useGuardedAction(async () => {
     const proof = await apple.prove((await api.apple.nonce()).nonce);
     if (proof) await api.apple.link(proof);
     await status.mutate();
@@ -34,6 +34,7 @@ function AppleLink({ apple }: { apple: AppleSignIn }): ReactNode {
         }
       </Loaded>
       <Notice tone="danger" text={connect.error} />
+      {connect.dialog}
     </Section>
   );
 }

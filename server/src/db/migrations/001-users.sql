@@ -28,9 +28,15 @@ create table sign_ins (
   token_hash text not null,
   user_agent text not null,
   created_at timestamptz not null,
-  refreshed_at timestamptz not null
+  refreshed_at timestamptz not null,
+  proved_at timestamptz
 );
 create index on sign_ins (user_id);
+
+-- The hashes of random tokens whose accounts were deleted, with nothing to say whose they were, or when.
+create table erased_sign_ins (
+  family_hash text primary key
+);
 
 -- The shape that rate-limiter-flexible expects.
 create table rate_limits (

@@ -14,6 +14,7 @@ create table passkeys (
   counter bigint not null,
   name text not null,
   created_at timestamptz not null,
+  proves_from timestamptz not null,
   used_at timestamptz
 );
 create index on passkeys (user_id);

@@ -17,6 +17,8 @@ export interface AccountTables {
     counter: number;
     name: string;
     createdAt: Timestamp;
+    /** It signs in at once, but counts as recent proof only from this moment. */
+    provesFrom: Timestamp;
     usedAt: Timestamp | null;
   };
   appleIdentities: {

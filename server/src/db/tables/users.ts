@@ -33,5 +33,8 @@ export interface UserTables {
     userAgent: string;
     createdAt: Timestamp;
     refreshedAt: Timestamp;
+    /** When the user last showed on this device that the account is theirs. */
+    provedAt: Timestamp | null;
   };
+  erasedSignIns: { familyHash: string };
 }

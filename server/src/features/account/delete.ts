@@ -25,6 +25,11 @@ export const deleteAccount = beforeConsent.account.delete.handler(({ context: { 
     await lockUser(trx, user.id);
     await leaveAllSpaces(trx, user.id);
     await trx.deleteFrom('emailChallenges').where('email', '=', user.email).execute();
+    // So that each device can be told to erase its copy.
+    await trx
+      .insertInto('erasedSignIns')
+      .expression(trx.selectFrom('signIns').select('familyHash').where('userId', '=', user.id))
+      .execute();
     await trx.deleteFrom('users').where('id', '=', user.id).execute();
   }),
 );

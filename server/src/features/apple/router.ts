@@ -3,6 +3,7 @@ import { ORPCError } from '@orpc/server';
 import { issueChallenge, spendChallenge } from '../../core/challenges';
 import { open, signedIn, type RequestContext } from '../../core/procedures';
 import type { UserRow } from '../../core/profiles';
+import { noteProof, requireRecentProof } from '../../core/recent-proof';
 import { beginSignIn, userWithEmail } from '../../core/sign-ins';
 import type { Db } from '../../db/connect';
 import type { AppleIdentity, AppleUser } from '../../ports/accounts';
@@ -81,7 +82,17 @@ export const apple = {
     return beginSignIn(context, user);
   }),
 
+  prove: signedIn.apple.prove.handler(async ({ context, input }) => {
+    const { db, user } = context;
+    const appleUser = await readProof(context, input);
+    if ((await accountOf(db, appleUser))?.id !== user.id)
+      throw new ORPCError('BAD_REQUEST', { message: 'That Apple Account is not connected to this account.' });
+    await link(db, user.id, appleUser.subject, await spendProof(context, input, appleUser));
+    await noteProof(context);
+  }),
+
   link: signedIn.apple.link.handler(async ({ context, input }) => {
+    await requireRecentProof(context);
     const appleUser = await readProof(context, input);
     await link(context.db, context.user.id, appleUser.subject, await spendProof(context, input, appleUser));
   }),

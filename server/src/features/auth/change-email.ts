@@ -1,13 +1,25 @@
 import { ORPCError } from '@orpc/server';
-import { describeError } from '../../core/logging';
 import { signedIn, signedOut } from '../../core/procedures';
 import { toProfile } from '../../core/profiles';
-import { spendCode } from './email-codes';
+import { noteProof, requireRecentProof, warnUser } from '../../core/recent-proof';
+import { sendCode, spendCode } from './email-codes';
 
 const UNIQUE_VIOLATION = '23505';
 
+export const prove = signedIn.auth.prove.handler(async ({ context, input }) => {
+  if ((await spendCode(context, input)) !== context.user.email)
+    throw new ORPCError('BAD_REQUEST', { message: 'That code was sent to another address.' });
+  await noteProof(context);
+});
+
+export const startEmailChange = signedIn.auth.startEmailChange.handler(async ({ context, input }) => {
+  await requireRecentProof(context);
+  return sendCode(context, input.email);
+});
+
 export const changeEmail = signedIn.auth.changeEmail.handler(async ({ context, input }) => {
-  const { db, user, clock, mailer, config, log } = context;
+  const { db, user, clock, config } = context;
+  await requireRecentProof(context);
   const email = await spendCode(context, input);
   // Someone who signed in with that address and went no further has stored nothing.
   await db.deleteFrom('users').where('email', '=', email).where('consentedAt', 'is', null).execute();
@@ -22,12 +34,9 @@ export const changeEmail = signedIn.auth.changeEmail.handler(async ({ context, i
       throw new ORPCError('CONFLICT', { message: 'That address already has an account of its own.' });
     });
 
-  if (user.email && user.email !== email) {
+  if (user.email !== email) {
     const text = `Your Grief Support Companion account now signs in with another email address.\n\nIf you did not change it, please write to ${config.OPERATOR_EMAIL}.`;
-    // The old mailbox may be closed, which is a common reason for the change.
-    await mailer
-      .send({ to: user.email, subject: 'Your email address was changed', text })
-      .catch((error: unknown) => log.warn(describeError(error), 'an old address could not be told'));
+    await warnUser(context, 'Your email address was changed', text);
   }
   return toProfile(changed, clock.now());
 });

@@ -3,7 +3,7 @@ import { CODE_MINUTES } from '@grief/shared/contract/auth';
 import { ORPCError } from '@orpc/server';
 import type { BaseServices } from '../../core/base-services';
 import { describeError } from '../../core/logging';
-import { open } from '../../core/procedures';
+import { open, type RequestContext } from '../../core/procedures';
 import { keyedHash } from '../../core/secrets';
 import { beginSignIn, refuseOtherSites, userWithEmail } from '../../core/sign-ins';
 import type { Mail } from '../../ports';
@@ -25,7 +25,7 @@ function spent(): Error {
 }
 
 /** Never looks the address up, so the answer cannot tell who has an account. */
-export const startEmail = open.auth.startEmail.handler(async ({ context, input: { email } }) => {
+export async function sendCode(context: RequestContext, email: string): Promise<{ challengeId: string }> {
   const { db, limits, config, clock, mailer, log } = context;
   refuseOtherSites(context);
   await limits.spend(CODES_PER_IP, context.request.ip);
@@ -46,7 +46,11 @@ export const startEmail = open.auth.startEmail.handler(async ({ context, input: 
     });
   });
   return { challengeId: id };
-});
+}
+
+export const startEmail = open.auth.startEmail.handler(({ context, input }) =>
+  sendCode(context, input.email),
+);
 
 /** Gives the address that a right code proves. */
 export async function spendCode(
@@ -78,5 +82,6 @@ export async function spendCode(
 export const verifyEmail = open.auth.verifyEmail.handler(async ({ context, input }) => {
   refuseOtherSites(context);
   const email = await spendCode(context, input);
-  return beginSignIn(context, await userWithEmail(context.db, email, context.clock.now()));
+  const now = context.clock.now();
+  return beginSignIn(context, await userWithEmail(context.db, email, now), now);
 });

@@ -1,3 +1,4 @@
+import { ORPCError } from '@orpc/server';
 import { open, signedOut } from '../../core/procedures';
 import { keyedHash } from '../../core/secrets';
 import {
@@ -6,6 +7,21 @@ import {
   presentedRefreshToken,
   SIGN_IN_SECONDS,
 } from '../../core/sign-ins';
+import type { Db } from '../../db/connect';
+
+/** A device erases its copy on this word, so a missing user is not enough: that could be a wrong or restored database. */
+async function whyEnded(db: Db, familyHash: string): Promise<Error> {
+  const erased = await db
+    .selectFrom('erasedSignIns')
+    .select('familyHash')
+    .where('familyHash', '=', familyHash)
+    .executeTakeFirst();
+  if (!erased) return signedOut();
+  return new ORPCError('UNAUTHORIZED', {
+    message: 'This account has been deleted.',
+    data: { accountDeleted: true },
+  });
+}
 
 /**
  * A token always has the same successor, so asking twice is harmless: a lost answer, or two tabs at once.
@@ -28,7 +44,7 @@ export const refresh = open.auth.refresh.handler(async ({ context, input }) => {
     .executeTakeFirst();
   if (!signIn) {
     await db.deleteFrom('signIns').where('familyHash', '=', familyHash).execute();
-    throw signedOut();
+    throw await whyEnded(db, familyHash);
   }
   const user = await db
     .selectFrom('users')

@@ -1,7 +1,17 @@
-import { changeEmail } from './change-email';
+import { changeEmail, prove, startEmailChange } from './change-email';
 import { devices, signOutDevice } from './devices';
 import { startEmail, verifyEmail } from './email-codes';
 import { refresh } from './refresh';
 import { signOut } from './sign-out';
 
-export const auth = { startEmail, verifyEmail, refresh, signOut, changeEmail, devices, signOutDevice };
+export const auth = {
+  startEmail,
+  verifyEmail,
+  refresh,
+  signOut,
+  prove,
+  startEmailChange,
+  changeEmail,
+  devices,
+  signOutDevice,
+};

@@ -3,12 +3,20 @@ import { verifyRegistrationResponse } from '@simplewebauthn/server';
 import { CHALLENGE_MS, issueChallenge, spendChallenge } from '../../core/challenges';
 import { deviceName } from '../../core/device-names';
 import { signedIn } from '../../core/procedures';
+import { hasRecentProof, warnUser } from '../../core/recent-proof';
 import { relyingParty, USUAL_FIELDS } from './relying-party';
 
 const MOST_PASSKEYS = 20;
 /** COSE's numbers for ES256 and RS256, which between them cover every authenticator. */
 const ALGORITHMS = [-7, -257];
 const { type } = USUAL_FIELDS;
+
+/** Whoever picks up a signed-in device can add a passkey of their own. This gives the user time to remove it. */
+const PROBATION_MS = 7 * 86_400_000;
+const WARNING = [
+  'A passkey was added to your Grief Support Companion account. It signs in with a face, a fingerprint or a screen lock.',
+  'If that was you, there is nothing to do. If it was not, please open Settings, then Signing in. Remove the passkey, and sign out any device that is not yours.',
+].join('\n\n');
 
 export const startAdding = signedIn.passkeys.startAdding.handler(async ({ context }) => {
   const { db, user } = context;
@@ -50,6 +58,7 @@ export const add = signedIn.passkeys.add.handler(async ({ context, input }) => {
     new ORPCError('BAD_REQUEST', { message: 'That passkey could not be added. Please try again.' });
   const credential = verdict?.registrationInfo?.credential;
   if (credential?.id !== input.id) throw refused();
+  const [now, proved] = [clock.now(), await hasRecentProof(context)];
   await db
     .insertInto('passkeys')
     .values({
@@ -58,9 +67,11 @@ export const add = signedIn.passkeys.add.handler(async ({ context, input }) => {
       publicKey: Buffer.from(credential.publicKey),
       counter: credential.counter,
       name: deviceName(request.headers['user-agent']),
-      createdAt: clock.now(),
+      createdAt: now,
+      provesFrom: proved ? now : new Date(now.getTime() + PROBATION_MS),
     })
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirstOrThrow(refused);
+  if (!proved) await warnUser(context, 'A passkey was added to your account', WARNING);
 });

@@ -1,10 +1,11 @@
 import { signedIn } from '../../core/procedures';
 import { add, startAdding } from './add';
-import { signIn, startSignIn } from './sign-in';
+import { prove, signIn, startSignIn } from './sign-in';
 
 export const passkeys = {
   startSignIn,
   signIn,
+  prove,
   startAdding,
   add,
 

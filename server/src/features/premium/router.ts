@@ -19,6 +19,7 @@ async function statusOf({ db, user, clock, stores, config }: UserContext): Promi
     .select(['store', 'until', 'renews'])
     .where('userId', '=', user.id)
     .where((is) => is('until', '>', now.toISOString()).or('renews', '=', true))
+    .orderBy('renews', 'desc')
     .orderBy('until', (order) => order.desc().nullsLast())
     .executeTakeFirst();
   return {
