@@ -27,6 +27,7 @@ import { premiumPlugin } from './features/premium/plugin';
 import { premium } from './features/premium/router';
 import { profile } from './features/profile/router';
 import { spaces } from './features/spaces/router';
+import { syncPlugin } from './features/sync/plugin';
 import { sync } from './features/sync/router';
 import { tributes } from './features/tributes/router';
 import { vaultPlugin } from './features/vault/plugin';
@@ -67,6 +68,7 @@ export const plugins: ((http: FastifyInstance, services: Services) => void | Pro
   memorialPlugin,
   passkeysPlugin,
   premiumPlugin,
+  syncPlugin,
   vaultPlugin,
   webPlugin,
 ];

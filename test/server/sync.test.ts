@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
 import { ALLOWANCE_BYTES } from '../../server/src/features/sync/allowance';
+import { MOST_REMEMBERED, trimLog } from '../../server/src/features/sync/log';
 import { saveRecords } from '../support/clients';
 import { startServer } from '../support/server';
 import { backUp, createDevice } from '../support/sync-devices';
@@ -93,6 +94,59 @@ test('a response lost after the commit, and more typing, give one entry with all
   phone.link.send = phone.link.deliver;
   await phone.sync();
   expect(await wordsOnServer(user, 'journalEntry')).toEqual(['Monday I miss you']);
+});
+
+const remembered = (user) =>
+  Promise.all(
+    ['syncLog', 'syncReceipts'].map(
+      async (table) =>
+        (await server.db.selectFrom(table).select('seq').where('userId', '=', user.id).execute()).length,
+    ),
+  );
+
+test('receipts do not pile up, yet a lost response or a late request is harmless after any amount of writing', async () => {
+  const { user, phone, laptop } = await pair();
+  const requests = [];
+  await (await phone.editFirst()).type('rain');
+  phone.link.send = (request) => (
+    requests.push(request),
+    phone.link.deliver(request).then(() => Promise.reject(new Error('lost')))
+  );
+  await phone.sync();
+
+  await laptop.sync();
+  const editor = await laptop.editFirst();
+  const counts = [];
+  // More revisions than a row remembers, so that only its receipt can tell that the phone's change has been here.
+  for (let round = 0; round < 25; round++) {
+    await editor.type('on');
+    await laptop.sync();
+    counts.push(await remembered(user));
+  }
+  expect(counts.at(-1)).toEqual(counts[0]);
+
+  await trimLog(server.db);
+  phone.link.send = phone.link.deliver;
+  await phone.sync();
+  await phone.sync();
+  await phone.link.deliver(requests[0]);
+  expect(await wordsOnServer(user, 'journalEntry')).toEqual([editor.text()]);
+  expect(await phone.words()).toEqual([editor.text()]);
+});
+
+test('what is never acknowledged is bounded, and a device that was forgotten loses nothing', async () => {
+  const { user, phone } = await pair();
+  const many = `select $1, gen_random_uuid(), n + 1 from generate_series(1, ${MOST_REMEMBERED}) as n`;
+  await server.pool.query(
+    `with tags as (insert into sync_log (user_id, tag, seq) ${many} returning *)
+    insert into sync_receipts (user_id, mid, record_id, seq) select user_id, tag, tag, seq from tags`,
+    [user.id],
+  );
+  await trimLog(server.db);
+  expect(await remembered(user)).toEqual([MOST_REMEMBERED, MOST_REMEMBERED]);
+  await (await phone.editFirst()).type('still');
+  await phone.sync();
+  expect(await wordsOnServer(user, 'journalEntry')).toEqual(['Monday still']);
 });
 
 test('an entry that is refused many times while it is typed in is still one entry', async () => {

@@ -56,9 +56,9 @@ export function createDevice(user, tabCount = 1) {
 
 const COLUMNS = {
   records: 'user_id, id, kind, revs, seq, twin, data',
-  sync_heads: 'user_id, seq, tag, used_bytes',
-  sync_log: 'user_id, seq, tag',
-  sync_receipts: 'user_id, mid, record_id',
+  sync_heads: 'user_id, seq, used_bytes',
+  sync_log: 'user_id, tag, seq, seen',
+  sync_receipts: 'user_id, mid, record_id, seq, seen',
 };
 
 /** Copies what the server holds for one user, and gives a function that puts it all back as it was. */

@@ -14,7 +14,7 @@ export interface RecordTables {
     data: Json<unknown> | null;
     size: GeneratedAlways<number>;
   };
-  syncHeads: { userId: string; seq: number; tag: string | null; usedBytes: Generated<number> };
-  syncLog: { userId: string; seq: number; tag: string };
-  syncReceipts: { userId: string; mid: string; recordId: string };
+  syncHeads: { userId: string; seq: number; usedBytes: Generated<number> };
+  syncLog: { userId: string; tag: string; seq: number; seen: string | null };
+  syncReceipts: { userId: string; mid: string; recordId: string; seq: number; seen: string | null };
 }

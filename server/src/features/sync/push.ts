@@ -1,15 +1,18 @@
-import { randomUUID } from 'node:crypto';
-import type { Head, Mutation, Result, Row } from '@grief/shared/contract/sync';
+import type { Mutation, Result, Row, SyncRequest } from '@grief/shared/contract/sync';
 import type { Db } from '../../db/connect';
+import type { RecordTables } from '../../db/tables/records';
 import { ALLOWANCE_BYTES, FULL, growth } from './allowance';
 import { merge } from './merge';
 import { validate } from './validate';
 
 export interface Account {
   userId: string;
-  head: Head | null;
+  /** The number of the newest row. */
+  seq: number;
   usedBytes: number;
 }
+
+type Receipt = RecordTables['syncReceipts'];
 
 interface Known {
   rows: Map<string, Row>;
@@ -47,9 +50,13 @@ function earlierOutcome({ rows, receipts }: Known, { mid, id }: Mutation): Row |
   return rows.get(receipts.get(mid) ?? mid) ?? (row?.revs.includes(mid) ? row : undefined);
 }
 
-async function writeRows(trx: Db, { userId, usedBytes, head: before }: Account, rows: Row[]): Promise<Head> {
-  const after = before?.seq ?? 0;
-  const head = { seq: after + rows.length, tag: randomUUID() };
+async function writeRows(
+  trx: Db,
+  { userId, usedBytes, seq: after }: Account,
+  rows: Row[],
+  receipts: Receipt[],
+): Promise<number> {
+  const seq = after + rows.length;
   const values = rows.map(({ data, ...row }, index) => ({
     ...row,
     userId,
@@ -57,13 +64,8 @@ async function writeRows(trx: Db, { userId, usedBytes, head: before }: Account, 
     data: data === null ? null : JSON.stringify(data),
   }));
   await trx
-    .with('moved', (db) =>
-      db
-        .updateTable('syncHeads')
-        .set({ ...head, usedBytes })
-        .where('userId', '=', userId),
-    )
-    .with('logged', (db) => db.insertInto('syncLog').values({ userId, ...head }))
+    .with('moved', (db) => db.updateTable('syncHeads').set({ seq, usedBytes }).where('userId', '=', userId))
+    .with('receipted', (db) => db.insertInto('syncReceipts').values(receipts))
     .insertInto('records')
     .values(values)
     .onConflict((conflict) =>
@@ -74,20 +76,20 @@ async function writeRows(trx: Db, { userId, usedBytes, head: before }: Account, 
       })),
     )
     .execute();
-  return head;
+  return seq;
 }
 
-/** Applies a batch in order, in four statements whatever its size. The caller holds the lock on the user's head. */
+/** Applies a batch in order, in three statements whatever its size. The caller holds the lock on the user's head. */
 export async function push(
   trx: Db,
-  { userId, head, usedBytes }: Account,
-  mutations: Mutation[],
+  { userId, seq, usedBytes }: Account,
+  { mutations, seen }: SyncRequest,
   now: Date,
-): Promise<{ results: Result[]; head: Head | null }> {
-  if (mutations.length === 0) return { results: [], head };
+): Promise<{ results: Result[]; seq: number }> {
+  if (mutations.length === 0) return { results: [], seq };
   const known = await readKnown(trx, userId, mutations);
   const changed = new Map<string, Row>();
-  const receipts: { userId: string; mid: string; recordId: string }[] = [];
+  const receipts: Receipt[] = [];
 
   const results = mutations.map((mutation): Result => {
     const { mid, id, kind } = mutation;
@@ -117,11 +119,10 @@ export async function push(
       changed.set(row.id, row);
     }
     known.receipts.set(mid, own.id);
-    receipts.push({ userId, mid, recordId: own.id });
+    receipts.push({ userId, mid, recordId: own.id, seq, seen: seen?.tag ?? null });
     return { mid, status: 'saved', row: own };
   });
 
-  if (changed.size === 0) return { results, head };
-  await trx.insertInto('syncReceipts').values(receipts).execute();
-  return { results, head: await writeRows(trx, { userId, head, usedBytes }, [...changed.values()]) };
+  if (changed.size === 0) return { results, seq };
+  return { results, seq: await writeRows(trx, { userId, seq, usedBytes }, [...changed.values()], receipts) };
 }
