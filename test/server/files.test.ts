@@ -1,5 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { existsSync, mkdirSync, readdirSync, readFileSync, utimesSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, utimesSync } from 'node:fs';
 import { join } from 'node:path';
 import { copyPortrait } from '@grief/server/core/files';
 import { folderOf } from '@grief/server/core/files-volume';
@@ -9,6 +9,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { addPerson } from '../support/clients';
 import { addMember, createFamily, createSpace } from '../support/family';
 import { GARDEN_HEIC, GARDEN_JPEG, offerFile, uploadFile, uploadPhoto } from '../support/files';
+import { publishMemorial } from '../support/memories';
 import { startServer } from '../support/server';
 
 const garden = readFileSync(GARDEN_JPEG);
@@ -162,6 +163,20 @@ test("bytes follow their row, and a space's copy of a portrait outlives the acco
   expect((await look(owner, copy, 'small')).status).toBe(200);
   await owner.api.spaces.delete({ spaceId });
   await expect.poll(() => folders.map(existsSync)).toEqual([false, false]);
+});
+
+test('a file whose bytes were not restored is not found, and stops nothing else', async () => {
+  const photoId = await uploadPhoto(owner);
+  const space = await createSpace(owner, { photoId });
+  const url = await publishMemorial(owner, space.id, { portraitId: space.photoId });
+  for (const id of [photoId, space.photoId]) rmSync(await bytesOf(id), { recursive: true });
+
+  const response = await look(owner, photoId);
+  expect([response.status, (await response.json()).message]).toEqual([404, 'That file is no longer here.']);
+  const visitors = await fetch(`${url}/photos/${space.photoId}/small`);
+  expect([visitors.status, visitors.headers.get('etag')]).toEqual([404, null]);
+  expect(await createSpace(owner, { photoId })).toMatchObject({ photoId: null });
+  expect(server.logs()).toContain('a stored file is missing');
 });
 
 test('the sweep takes old files that nothing uses, and no others', async () => {

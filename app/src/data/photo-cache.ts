@@ -2,6 +2,7 @@ import type { PhotoSize } from '@grief/shared/contract/files';
 import { PHOTO_SPACE_HEADER } from '@grief/shared/photo-sizes';
 import type { LocalDatabase, Writer } from '../device/abilities/database';
 import type { Bytes } from '../device/abilities/photos';
+import { PlainError } from './api';
 import type { Session } from './session';
 
 /** About 25 MB of thumbnails. */
@@ -13,6 +14,8 @@ interface Kept {
   /** Null for the user's own portraits. */
   spaceId: string | null;
 }
+
+export class PhotoGone extends PlainError {}
 
 /** A photo never changes, so the device's copy is used whenever it has one. Full sizes are not kept. */
 export async function loadPhoto(
@@ -26,6 +29,7 @@ export async function loadPhoto(
   if (kept) return kept;
 
   const response = await session.fetch(`/api/${key}`);
+  if (response.status === 404) throw new PhotoGone('That photo is no longer here.');
   if (!response.ok || !response.headers.get('content-type')?.startsWith('image/'))
     throw new Error(`A photo got ${response.status}`);
   const bytes = new Uint8Array(await response.arrayBuffer());

@@ -13,6 +13,15 @@ export function missingFile(): Error {
   return new ORPCError('NOT_FOUND', { message: 'That file is no longer here.' });
 }
 
+/** After a restore of the database without all of its files, a row may have no bytes. */
+function ifLost({ log }: BaseServices, storedAs: string): (error: NodeJS.ErrnoException) => null {
+  return (error) => {
+    if (error.code !== 'ENOENT') throw error;
+    log.warn({ storedAs }, 'a stored file is missing from DATA_DIR');
+    return null;
+  };
+}
+
 /** A private file that this user uploaded for this purpose. */
 export function ownFile(
   db: Db,
@@ -29,17 +38,18 @@ export function ownFile(
 
 /** Streams a file. The caller has already decided that whoever asked may have it. */
 export async function sendFile(
-  { db, config }: BaseServices,
+  services: BaseServices,
   reply: FastifyReply,
   id: string,
   size: PhotoSize = 'full',
 ): Promise<FastifyReply> {
-  const { storedAs, purpose } = await db
+  const { storedAs, purpose } = await services.db
     .selectFrom('files')
     .select(['storedAs', 'purpose'])
     .where('id', '=', id)
     .executeTakeFirstOrThrow(missingFile);
-  const file = await open(join(folderOf(config, storedAs), size));
+  const file = await open(join(folderOf(services.config, storedAs), size)).catch(ifLost(services, storedAs));
+  if (!file) throw missingFile();
   return reply
     .type(purpose === 'vault' ? 'application/octet-stream' : PHOTO_SIZES[size].mime)
     .header('content-length', (await file.stat()).size)
@@ -53,10 +63,11 @@ export async function sendFile(
  * outlives the Person and the account. Anything else gives null.
  */
 export async function copyPortrait(
-  { config, clock }: BaseServices,
+  services: BaseServices,
   trx: Db,
   { photoId, userId, spaceId }: { photoId: string | null; userId: string; spaceId: string },
 ): Promise<string | null> {
+  const { config, clock } = services;
   if (!photoId) return null;
   const original = await trx.selectFrom('files').selectAll().where('id', '=', photoId).executeTakeFirst();
   if (original?.spaceId === spaceId) return photoId;
@@ -65,7 +76,8 @@ export async function copyPortrait(
   const copy = await store(config, async (folder) => {
     await cp(folderOf(config, original.storedAs), folder, { recursive: true });
     return { ...original, id: newId(), userId: null, spaceId, createdAt: clock.now() };
-  });
+  }).catch(ifLost(services, original.storedAs));
+  if (!copy) return null;
   await trx
     .insertInto('files')
     .values({ ...copy, purpose: 'photo' })

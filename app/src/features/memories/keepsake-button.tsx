@@ -5,7 +5,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import { useState, type ReactNode } from 'react';
 import { useSession } from '../../data/app-services';
 import { fillBoard } from '../../data/memories';
-import { loadPhoto } from '../../data/photo-cache';
+import { loadPhoto, PhotoGone } from '../../data/photo-cache';
 import { useAction } from '../../data/use-action';
 import { useUserData } from '../../data/user-data';
 import { useDevice } from '../../device/context';
@@ -35,10 +35,11 @@ export function KeepsakeButton({ space }: { space: Space }): ReactNode {
     try {
       for (const id of ids) {
         setDone(pictures.size / ids.length);
-        pictures.set(
-          id,
-          device.pictureUri(await loadPhoto(session, database, id, size), PHOTO_SIZES[size].mime),
-        );
+        const bytes = await loadPhoto(session, database, id, size).catch((failure: unknown) => {
+          // Trying again would never bring it back, so the book goes without it.
+          if (!(failure instanceof PhotoGone)) throw failure;
+        });
+        if (bytes) pictures.set(id, device.pictureUri(bytes, PHOTO_SIZES[size].mime));
       }
       await device.print(keepsake(space, memories, (id) => pictures.get(id)?.uri));
     } finally {

@@ -111,9 +111,9 @@ export function keepsake(
   uriOf: (photoId: string) => string | undefined,
 ): string {
   const authors = [...new Set(memories.map(({ authorName }) => authorName))].join(' · ');
+  const portrait = space.photoId && uriOf(space.photoId);
   const cover = html`<header>
-    ${space.photoId && html`<img src="${uriOf(space.photoId)}" alt="" />`}
-    ${space.name && html`<i>Our memories of</i>`}
+    ${portrait && html`<img src="${portrait}" alt="" />`} ${space.name && html`<i>Our memories of</i>`}
     <h1>${space.name || 'Our memories'}</h1>
     <div class="soft">${datesOf(space)}</div>
     <div class="authors"><i>Gathered by</i><br />${authors}</div>

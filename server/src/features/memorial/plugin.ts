@@ -21,6 +21,8 @@ export async function memorialPlugin(http: FastifyInstance, services: Services):
 
   http.addHook('onRequest', async (_request, reply) => void reply.headers(PAGE_HEADERS));
   http.setErrorHandler((error: FastifyError, request, reply) => {
+    // With a photo's tag on it, a browser would go on showing this page after the photo was put back.
+    reply.removeHeader('etag');
     if (error instanceof ORPCError) return sendPage(reply.code(404), NOT_AVAILABLE_PAGE);
     const status = error.statusCode ?? 500;
     if (status >= 500)
