@@ -38,6 +38,21 @@ test('pages neither skip nor repeat while the board changes, and a retry adds no
   await expect(addMemory(owner, spaceId, 'x'.repeat(2001))).rejects.toThrow('2,000 characters');
 });
 
+test('a full board takes no more, even from two people at once, but still answers a retry', async () => {
+  const { spaceId, owner, viewer } = await createFamily(server);
+  await server.pool.query(
+    `insert into memories (space_id, id, author_id, text, created_at)
+    select $1, gen_random_uuid(), $2, 'Whitby', now() from generate_series(1, 4999)`,
+    [spaceId, owner.id],
+  );
+  const tries = await Promise.allSettled([owner, viewer].map((user) => addMemory(user, spaceId, 'The last')));
+  expect(tries.flatMap(({ reason }) => reason?.message ?? [])).toEqual([
+    expect.stringContaining('up to 5,000 memories'),
+  ]);
+  const { id } = tries.find(({ value }) => value).value;
+  expect(await owner.api.memories.add({ spaceId, id, text: 'The last' })).toMatchObject({ id });
+});
+
 test('a viewer changes and deletes their own memories, and cannot take over a photo', async () => {
   const { spaceId, owner, viewer } = await createFamily(server);
   const [old, next] = [await uploadPhoto(viewer, spaceId), await uploadPhoto(viewer, spaceId)];

@@ -6,6 +6,7 @@ import { can, type Role } from '../roles';
 import { Id, text } from '../text';
 import { InSpace } from './spaces';
 
+export const MOST_MEMORIES = 5000;
 export const PAGE_SIZE = { usual: 20, most: 200 };
 
 export const MemoryText = text(2000).trim();

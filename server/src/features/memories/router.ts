@@ -1,4 +1,4 @@
-import { EMPTY_MEMORY, mayChange } from '@grief/shared/contract/memories';
+import { EMPTY_MEMORY, mayChange, MOST_MEMORIES } from '@grief/shared/contract/memories';
 import { ORPCError } from '@orpc/server';
 import { requireRole, writeInSpace } from '../../core/access';
 import { announce } from '../../core/events';
@@ -21,6 +21,18 @@ async function requireNewPhoto(trx: Db, uploadedBy: string, spaceId: string, id:
     );
 }
 
+async function requireRoom(trx: Db, spaceId: string): Promise<void> {
+  const { count } = await trx
+    .selectFrom('memories')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where('spaceId', '=', spaceId)
+    .executeTakeFirstOrThrow();
+  if (count < MOST_MEMORIES) return;
+  throw new ORPCError('CONFLICT', {
+    message: `A board holds up to ${MOST_MEMORIES.toLocaleString('en')} memories. Deleting one will make room.`,
+  });
+}
+
 export const memories = {
   list: signedIn.memories.list.handler(async ({ context: { db, user }, input }) => {
     await requireRole(db, user.id, input.spaceId, 'read');
@@ -38,6 +50,7 @@ export const memories = {
     return writeInSpace(context, { spaceId, ...ON_BOARD }, async (trx) => {
       const already = await findMemory(trx, spaceId, id);
       if (already) return already;
+      await requireRoom(trx, spaceId);
       if (photoId) await requireNewPhoto(trx, context.user.id, spaceId, photoId);
       await trx
         .insertInto('memories')
