@@ -28,8 +28,12 @@ export const RichText: z.ZodType<RichText, RichText> = z.object({
 export function toPlainText(node: RichText): string {
   if (node.type === 'text') return node.text ?? '';
   if (node.type === 'hardBreak') return '\n';
-  const inline = node.type === 'paragraph' || node.type === 'heading';
-  return (node.content ?? []).map(toPlainText).join(inline ? '' : '\n');
+  const between = node.type === 'paragraph' || node.type === 'heading' ? '' : '\n';
+  // `join` would copy the words again at every level, which shows when years of entries are searched.
+  return (node.content ?? []).reduce(
+    (plain, inner, index) => plain + (index ? between : '') + toPlainText(inner),
+    '',
+  );
 }
 
 export function fromPlainText(plain: string): RichText {

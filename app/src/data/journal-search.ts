@@ -3,12 +3,12 @@ import { toPlainText } from '@grief/shared/rich-text';
 import { promptById } from './prompts';
 
 /**
- * Accents, Hebrew points, Arabic vowel signs and the emoji selector, which people leave out when they search.
- * Other marks stay: in Devanagari they are the vowels of the word.
+ * Quotation marks, accents, Hebrew points, Arabic vowel signs and the emoji selector, which people leave out when
+ * they search. Other marks stay: in Devanagari they are the vowels of the word.
  */
-const OPTIONAL_MARKS = /[\u0300-\u036f\u0591-\u05bd\u05bf-\u05c7\u064b-\u065f\u0670\ufe0f]/g;
+const OPTIONAL_MARKS = /[\u0300-\u036f\u0591-\u05bd\u05bf-\u05c7\u064b-\u065f\u0670\ufe0f'‘’"“”\u0640]/g;
 const PLAIN: Record<string, string> = { đ: 'd', ø: 'o', ł: 'l', ı: 'i', ß: 'ss', æ: 'ae', œ: 'oe', ς: 'σ' };
-const OTHER_SPELLINGS = /[đøłıßæœς'‘’"“”\u0640]/g;
+const OTHER_SPELLINGS = /[đøłıßæœς]/g;
 
 /** Text as it is compared: without case, accents or quotation marks. */
 function fold(text: string): string {
@@ -16,12 +16,13 @@ function fold(text: string): string {
     .normalize('NFKD')
     .toLowerCase()
     .replace(OPTIONAL_MARKS, '')
-    .replace(OTHER_SPELLINGS, (letter) => PLAIN[letter] ?? '');
+    .replace(OTHER_SPELLINGS, (letter) => PLAIN[letter] ?? letter);
 }
 
 const folded = new WeakMap<JournalEntry, string>();
 
-function wordsOf(entry: JournalEntry): string {
+/** Worked out once for each version of an entry. */
+export function wordsOf(entry: JournalEntry): string {
   let words = folded.get(entry);
   if (words === undefined) {
     const { title, tags, promptId, body } = entry;
@@ -41,7 +42,7 @@ export function search<Entry extends { data: JournalEntry }>(entries: Entry[], q
 
 const SLICE = 250;
 
-/** Folds entries ahead of the first search, a few at a time so that scrolling stays smooth. Gives a way to stop. */
+/** Folds the entries that have not been, a few at a time so that scrolling stays smooth. Gives a way to stop. */
 export function prepareSearch(entries: { data: JournalEntry }[]): () => void {
   const waiting = entries.filter(({ data }) => !folded.has(data));
   let timer = setTimeout(function foldSome() {

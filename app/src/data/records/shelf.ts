@@ -22,17 +22,30 @@ export interface Shelf {
   changes: Map<string, Change>;
 }
 
+/** Work on each record of a long list, done while the disk is still finding the rest. */
+export type Prepare<K extends Kind> = (data: DataOf<K>) => unknown;
+
 /** Years of prose are read a sixteenth at a time, by the first digit of the id, so that taps are heard between. */
-async function readCopies(reader: Reader, kind: Kind): Promise<Row[]> {
+async function readCopies<K extends Kind>(reader: Reader, kind: K, prepare?: Prepare<K>): Promise<Row[]> {
+  async function readPart(start: string): Promise<Row[]> {
+    const rows = await reader.all<Row>('copies', keyOf(kind, start));
+    for (const { data } of rows) if (data !== null) prepare?.(data as DataOf<K>);
+    return rows;
+  }
   const starts = KINDS[kind].prose ? [...'0123456789abcdef'] : [''];
-  const parts = await Promise.all(starts.map((start) => reader.all<Row>('copies', keyOf(kind, start))));
-  return parts.flat();
+  return (await Promise.all(starts.map(readPart))).flat();
 }
 
 /** With `ids`, only those of the server's copies are read. */
-export async function readShelf(reader: Reader, kind: Kind, ids?: string[]): Promise<Shelf> {
+export async function readShelf<K extends Kind>(
+  reader: Reader,
+  kind: K,
+  { ids, prepare }: { ids?: string[]; prepare?: Prepare<K> },
+): Promise<Shelf> {
   const [copies, changes] = await Promise.all([
-    ids ? Promise.all(ids.map((id) => reader.get<Row>('copies', keyOf(kind, id)))) : readCopies(reader, kind),
+    ids
+      ? Promise.all(ids.map((id) => reader.get<Row>('copies', keyOf(kind, id))))
+      : readCopies(reader, kind, prepare),
     reader.all<Change>('changes', keyOf(kind, '')),
   ]);
   return {

@@ -5,15 +5,23 @@ import type { Tabs } from '../../device/types';
 import { PlainError } from '../api';
 import { createSignal } from '../signal';
 import { keyOf, saveDraft, type Version } from './changes';
-import { readShelf, recordsOn, refreshShelf, type Saved, type Shelf, type StoredKey } from './shelf';
+import {
+  readShelf,
+  recordsOn,
+  refreshShelf,
+  type Prepare,
+  type Saved,
+  type Shelf,
+  type StoredKey,
+} from './shelf';
 
 export const NOT_SAVED =
   'This could not be saved, perhaps because storage is full. Your words are still here.';
 
 /** One user's private records on this device. Each kind is read into memory when it is first needed. */
 export interface RecordStore {
-  /** In no particular order. */
-  list<K extends Kind>(kind: K): Promise<Saved<K>[]>;
+  /** In no particular order. `prepare` is called only if this is what reads them. */
+  list<K extends Kind>(kind: K, prepare?: Prepare<K>): Promise<Saved<K>[]>;
   /** What `list` gives, if it has been read already. */
   peek<K extends Kind>(kind: K): Saved<K>[] | undefined;
   /** These records and any that are unsynced, without the wait for a long list to be read. */
@@ -83,13 +91,14 @@ export function createRecordStore(userId: string, database: LocalDatabase, tabs:
 
   return {
     peek,
-    list: (kind) =>
+    list: (kind, prepare) =>
       inTurn(async () => {
-        if (!shelves.has(kind)) show(kind, await database.read((reader) => readShelf(reader, kind)));
+        if (!shelves.has(kind))
+          show(kind, await database.read((reader) => readShelf(reader, kind, { prepare })));
         return peek(kind) ?? [];
       }),
     glance: async <K extends Kind>(kind: K, ids: string[]) =>
-      recordsOn(await database.read((reader) => readShelf(reader, kind, ids))) as Saved<K>[],
+      recordsOn(await database.read((reader) => readShelf(reader, kind, { ids }))) as Saved<K>[],
     subscribe: lists.subscribe,
     async save(kind, from, data) {
       const version = await write((writer) => saveDraft(writer, kind, from, data)).catch((cause: unknown) => {

@@ -62,7 +62,7 @@ export function JournalScreen({ route, navigation }: ScreenProps<'Journal'>): Re
             value={query}
             onChangeText={setQuery}
           />
-          <Notice text={asked && complete && describeMatches(found.length)} />
+          <Notice text={asked && (complete ? describeMatches(found.length) : 'Still looking…')} />
         </>
       )}
       {tab === 'check-ins' && checkIns.length === 0 && <NoCheckIns />}

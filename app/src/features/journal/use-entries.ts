@@ -1,7 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
-import { prepareSearch } from '../../data/journal-search';
 import type { Saved } from '../../data/records/shelf';
-import { useRecordsInView } from '../../data/records/use-records-in-view';
+import { useJournalAhead } from '../../data/use-journal-ahead';
 import { useUserData } from '../../data/user-data';
 
 type Entry = Saved<'journalEntry'>;
@@ -22,7 +21,7 @@ function newestFirst(entries: Entry[]): Entry[] {
 export function useEntries(): { entries: Entry[] | undefined; complete: boolean } {
   const { database, records } = useUserData();
   const [top, setTop] = useState<Entry[]>();
-  const all = useRecordsInView('journalEntry', top !== undefined);
+  const all = useJournalAhead(top !== undefined);
   const known = all ?? (top?.length ? top : undefined);
   const entries = useMemo(() => known && newestFirst(known), [known]);
 
@@ -38,7 +37,6 @@ export function useEntries(): { entries: Entry[] | undefined; complete: boolean 
     const ids = entries.slice(0, SCREENFUL).map(({ id }) => id);
     // Without it the journal only opens a little later.
     database.write((writer) => writer.put('cache', NEWEST, ids)).catch(() => undefined);
-    return prepareSearch(entries);
   }, [database, all, entries]);
 
   return { entries, complete: all !== undefined };
