@@ -1,9 +1,17 @@
 const PhoneEnvironment = require(require('jest-expo/jest-preset').testEnvironment);
 
-/** The preset replaces these with versions that need a phone. Tests put Node's back, to reach a real server. */
 module.exports = class extends PhoneEnvironment {
+  /** SWR never clears the timers of 2 and 3 seconds that each fetch sets, and Jest gives a worker half a second. */
+  #timers = [];
+
   async setup() {
     await super.setup();
+    this.global.setTimeout = (...args) => {
+      const timer = setTimeout(...args);
+      this.#timers.push(timer);
+      return timer;
+    };
+    // The preset replaces these with versions that need a phone. Tests put Node's back, to reach a real server.
     this.global.nodeNetworking = {
       fetch,
       Headers,
@@ -16,5 +24,10 @@ module.exports = class extends PhoneEnvironment {
       TransformStream,
       ReadableStream,
     };
+  }
+
+  async teardown() {
+    this.#timers.forEach(clearTimeout);
+    await super.teardown();
   }
 };
