@@ -3,6 +3,7 @@ import { RichText, toPlainText } from '@grief/shared/rich-text';
 import { MARKS, NODES } from '@grief/shared/rich-text-parts';
 import { ORPCError } from '@orpc/client';
 import { act, fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
+import { useSWRConfig } from 'swr';
 import { AppServicesContext } from '../../app/src/data/app-services';
 import { useServerData } from '../../app/src/data/use-server-data';
 import { UserDataProvider } from '../../app/src/data/user-data';
@@ -67,19 +68,33 @@ test('a letter is written and printed', async () => {
   expect(device.print).toHaveBeenCalledWith(expect.stringContaining('<p>Dear Tom,</p>'));
 });
 
-test('what the server has refused stays erased when the connection then drops', async () => {
-  const database = memoryDatabase();
+function signedInWith(database) {
   const device = {
     openDatabase: () => database,
     network: { isOnline: () => true, subscribe: () => () => {} },
   };
-  const wrapper = ({ children }) => (
+  return ({ children }) => (
     <DeviceContext value={device}>
       <AppServicesContext value={{ session: {} }}>
         <UserDataProvider profile={{ id: 'margaret' }}>{children}</UserDataProvider>
       </AppServicesContext>
     </DeviceContext>
   );
+}
+
+test('work that ends after signing out has nothing to refresh, and does not fail', async () => {
+  const useBoth = () => ({ tasks: useServerData('tasks', async () => []), mutate: useSWRConfig().mutate });
+  const { result, unmount } = renderHook(useBoth, { wrapper: signedInWith(memoryDatabase()) });
+  const { tasks, mutate } = result.current;
+  await act(() => mutate('tasks', ['Order flowers'], { revalidate: false }));
+  expect(result.current.tasks).toMatchObject({ data: ['Order flowers'], mutate: tasks.mutate });
+  unmount();
+  expect(await Promise.all([tasks.mutate(), mutate('tasks')])).toEqual([undefined, undefined]);
+});
+
+test('what the server has refused stays erased when the connection then drops', async () => {
+  const database = memoryDatabase();
+  const wrapper = signedInWith(database);
   const load = jest.fn().mockResolvedValue(['Order flowers']);
   const { result } = renderHook(() => useServerData('tasks', load), { wrapper });
   const onDevice = () => database.read((reader) => reader.all('cache'));

@@ -1,6 +1,5 @@
 import type { Profile } from '@grief/shared/contract/profile';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
-import { SWRConfig } from 'swr';
 import type { LocalDatabase } from '../device/abilities/database';
 import { useDevice } from '../device/context';
 import type { Device } from '../device/types';
@@ -9,6 +8,7 @@ import { onForeground } from './foreground';
 import { deviceTimeZone } from './locale';
 import { createRecordStore, type RecordStore } from './records/store';
 import { createSyncer, type Syncer } from './records/syncer';
+import { ServerCache } from './server-cache';
 import type { Session } from './session';
 
 /** What the app holds for the one user who is signed in. */
@@ -62,16 +62,10 @@ export function UserDataProvider({
     return () => stops.forEach((stop) => stop());
   }, [profile.consented, data, session, network]);
 
-  const fetching = {
-    provider: () => new Map(),
-    isOnline: network.isOnline,
-    initFocus: onForeground,
-    initReconnect: (refetch: () => void) => network.subscribe(() => network.isOnline() && refetch()),
-  };
   return (
     <UserDataContext value={data}>
       <ProfileContext value={profile}>
-        <SWRConfig value={fetching}>{children}</SWRConfig>
+        <ServerCache>{children}</ServerCache>
       </ProfileContext>
     </UserDataContext>
   );
