@@ -15,7 +15,7 @@ const choose = (page, mood) => page.getByRole('radio', { name: mood, exact: true
 
 test('acceptance 1: one check-in per day', async ({ server, open }) => {
   const user = await server.signUp();
-  const page = await open(user);
+  const page = await openAt(open, user, '2026-03-10T10:00Z', '/');
   await page.getByRole('link', { name: 'Check in' }).click();
   await save(page);
   await expect(page.getByRole('alert')).toContainText('Please choose how heavy or light');

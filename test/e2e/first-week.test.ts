@@ -52,6 +52,7 @@ test("acceptance 13: from the day after a death in England to a memorial with a 
   await margaret.getByRole('link', { name: 'Memorial page' }).click();
   await button('Publish the page').click();
   await button('Publish').click();
+  await expect(margaret.getByText('Published. Anyone who has the link')).toBeVisible();
   await margaret.getByRole('link', { name: /^Memories from visitors/ }).click();
   await margaret.getByRole('checkbox', { name: /^Let visitors leave a memory/ }).click();
 

@@ -35,7 +35,8 @@ function Session({ track }: { track: AudioTrack }): ReactNode {
         durationSec={durationSec}
       />
       <Stack>
-        <DownloadControl track={track} downloaded={copy !== undefined} />
+        {/* Not until the copy has been read, or a quick press on Play would still need a connection. */}
+        <DownloadControl track={track} downloaded={copy !== undefined && bytes !== null} />
         <Transcript paragraphs={transcript} />
       </Stack>
     </>
