@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { memoryDatabase } from '../stand-ins/memory-database';
 import { createFamily } from '../support/family';
 import { addMemory, sendForm } from '../support/memories';
 import { openApp, press, server, type } from './phone';
@@ -29,10 +30,24 @@ test('a memory is photographed, changed, printed and deleted', async () => {
   expect(await screen.findByText('Gather your memories of Tom')).toBeOnTheScreen();
 });
 
+test('words that a full phone cannot keep are not left without a question', async () => {
+  const { viewer } = await createFamily(server);
+  const device = await openApp(viewer, '/memories');
+  await screen.findByText('Gather your memories of Tom');
+  await press('Add a memory');
+  device.openDatabase().write = () => Promise.reject(new Error('The disk is full'));
+  await type('What do you remember?', 'The tree on the hill');
+  await waitFor(() => expect(device.toast).toHaveBeenCalledWith(expect.stringContaining('not being kept')));
+  await press('Back');
+  expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
+});
+
 test("a memorial is written, published and shared, and a visitor's memory approved", async () => {
   const { spaceId, owner, viewer } = await createFamily(server);
   await addMemory(viewer, spaceId, 'The tin of string');
-  const device = await openApp(owner, '/memorial');
+  const database = memoryDatabase();
+  const samePhone = { openDatabase: () => database };
+  await openApp(owner, '/memorial', { ...samePhone, upload: () => Promise.reject(new Error('No signal')) });
   await press(/About them/);
   await type('Headline', 'Always early');
   await press('Save');
@@ -40,6 +55,12 @@ test("a memorial is written, published and shared, and a visitor's memory approv
   await press('Add photos');
   await type('Caption for photo 1', 'Plot fourteen');
   await screen.findByRole('button', { name: 'Save', busy: false });
+  await press('Save');
+  await screen.findByText(/^A photo could not be sent/);
+  screen.unmount();
+
+  const device = await openApp(await server.signIn(owner.email), '/memorial', samePhone);
+  await press(/You have unsaved changes/);
   await press('Save');
   await press(/Stories/);
   await press('Choose from the board');

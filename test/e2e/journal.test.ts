@@ -1,7 +1,16 @@
 import { addDays } from '@grief/shared/dates';
 import { PHONE } from '../support/browser';
 import { saveRecords } from '../support/clients';
-import { caretToEnd, entry, onServer, paste, SCRIPTS, TABLE, wordsOnServer } from '../support/writing';
+import {
+  caretToEnd,
+  closesFreely,
+  entry,
+  onServer,
+  paste,
+  SCRIPTS,
+  TABLE,
+  wordsOnServer,
+} from '../support/writing';
 import { checkScreen, expect, test } from './fixtures';
 
 const body = (page) => page.getByRole('textbox', { name: 'Your entry' });
@@ -158,8 +167,7 @@ test('with storage full nothing says Saved, and leaving or closing asks first', 
   await page.evaluate(() => window.makeRoom());
   await press(page, 'Try saving again');
   await expect(saved(page)).toBeVisible();
-  const closesFreely = () => dispatchEvent(new Event('beforeunload', { cancelable: true }));
-  expect(await page.evaluate(closesFreely)).toBe(true);
+  expect(await closesFreely(page)).toBe(true);
   await page.getByRole('textbox', { name: 'Title' }).fill('x'.repeat(121));
   await expect(page.getByRole('alert')).toContainText('120 characters');
   await press(page, 'Done');

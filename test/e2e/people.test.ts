@@ -1,4 +1,5 @@
 import { GARDEN_JPEG } from '../support/files';
+import { closesFreely } from '../support/writing';
 import { checkScreen, expect, test } from './fixtures';
 import { choosePhotos, expectDrawn } from './photos';
 
@@ -47,13 +48,15 @@ test('a baby needs no name, and may be born and die on one day', async ({ server
 
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('button', { name: 'Stay' }).click();
+  expect(await closesFreely(page)).toBe(false);
   await page.getByLabel('The day they died').fill('2026-03-02');
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByRole('link', { name: 'My baby 2 March 2026', exact: true })).toBeVisible();
+  await expect.poll(() => closesFreely(page)).toBe(true);
   await checkScreen(page, 'people');
 });
 
-test('a portrait that could not be sent is tried again, and shows on another device', async ({
+test('a portrait chosen offline waits out a restart, and shows on another device', async ({
   server,
   open,
 }) => {
@@ -63,11 +66,12 @@ test('a portrait that could not be sent is tried again, and shows on another dev
   await page.getByRole('textbox', { name: 'Their name' }).fill('Tom');
   await page.context().setOffline(true);
   await choosePhotos(page, 'Choose a photo', GARDEN_JPEG);
-  await expect(page.getByRole('alert')).toContainText("You're offline");
-  await page.context().setOffline(false);
-  await page.getByRole('button', { name: 'Try again' }).click();
-  await expectDrawn(page.locator('img'), [400]);
+  await expect(page.getByText("You're offline. This is saved on your device")).toBeVisible();
   await page.getByRole('button', { name: 'Save' }).click();
+  await expectDrawn(page.getByRole('link', { name: 'Tom' }).locator('img'), [640]);
+  await page.goto('about:blank');
+  await page.context().setOffline(false);
+  await page.goto('/');
 
   const synced = server.db.selectFrom('records').where('userId', '=', user.id).where('kind', '=', 'person');
   await expect.poll(() => synced.select('id').execute()).toHaveLength(1);

@@ -13,5 +13,5 @@ function RichTextEditor({ initial, onChange, ...props }) {
 }
 
 export function editorAbilities() {
-  return { RichTextEditor, fetchEditor: null, askBeforeClosing: null };
+  return { RichTextEditor, fetchEditor: null };
 }

@@ -63,3 +63,7 @@ export async function caretToEnd(box) {
     editor.view.focus();
   });
 }
+
+/** Whether the tab could be closed without a question. */
+export const closesFreely = (page) =>
+  page.evaluate(() => dispatchEvent(new Event('beforeunload', { cancelable: true })));

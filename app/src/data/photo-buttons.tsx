@@ -15,12 +15,14 @@ interface Props {
   most?: number;
   /** Gets the photos that could be read, as JPEGs ready to send. */
   onPhotos(photos: Bytes[]): unknown;
+  /** Photos that are still being opened are nowhere else yet, so their form must wait for them. */
+  onOpening(opening: boolean): void;
   /** More buttons for the same row. */
   children?: ReactNode;
 }
 
 /** Photos from the library or the camera. */
-export function PhotoButtons({ label, most = 1, onPhotos, children }: Props): ReactNode {
+export function PhotoButtons({ label, most = 1, onPhotos, onOpening, children }: Props): ReactNode {
   const { choosePhotos, takePhoto } = useDevice();
   const [opened, setOpened] = useState<number>();
 
@@ -34,14 +36,19 @@ export function PhotoButtons({ label, most = 1, onPhotos, children }: Props): Re
 
     const taken = chosen.slice(0, most);
     const photos: Bytes[] = [];
-    // One at a time: each takes tens of megabytes while it is open.
-    for (const [index, photo] of taken.entries()) {
-      setOpened(index / taken.length);
-      const jpeg = await photo.jpeg().catch(() => undefined);
-      if (jpeg) photos.push(jpeg);
+    onOpening(true);
+    try {
+      // One at a time: each takes tens of megabytes while it is open.
+      for (const [index, photo] of taken.entries()) {
+        setOpened(index / taken.length);
+        const jpeg = await photo.jpeg().catch(() => undefined);
+        if (jpeg) photos.push(jpeg);
+      }
+      if (photos.length > 0) await onPhotos(photos);
+    } finally {
+      setOpened(undefined);
+      onOpening(false);
     }
-    setOpened(undefined);
-    if (photos.length > 0) await onPhotos(photos);
 
     const unread = taken.length - photos.length;
     if (unread > 0) {

@@ -1,73 +1,61 @@
 import { newId } from '@grief/shared/ids';
-import { useEffect, useRef, useState, type ComponentProps, type ReactNode } from 'react';
+import { useEffect, useRef, type ComponentProps, type ReactNode } from 'react';
 import type { Bytes } from '../device/abilities/photos';
-import { useDevice } from '../device/context';
-import { Button } from '../ui/button';
 import { Stack } from '../ui/layout';
-import { Notice } from '../ui/notice';
-import { ProgressBar } from '../ui/progress';
-import { useSession } from './app-services';
+import { Text } from '../ui/text';
 import { PhotoButtons } from './photo-buttons';
-import { sendFile } from './uploads/send-file';
-import { useAction } from './use-action';
+import { useUploads } from './uploads/hooks';
+import { PHOTO_UPLOADS } from './uploads/photos';
+import { UploadStatus } from './uploads/upload-status';
 
 interface Props extends Omit<ComponentProps<typeof PhotoButtons>, 'onPhotos'> {
   /** The space that the photos are for. Without one, they are the user's own portraits. */
   spaceId?: string;
-  /** Called as each photo arrives. */
-  onSent(id: string): void;
-  /** Lets a form wait for its photos before it is saved. */
-  onBusy?(busy: boolean): void;
+  /** The photos that the form holds. */
+  ids: string[];
+  /** Called once they are safe on this device, which may be long before the server has them. */
+  onChosen(ids: string[]): void;
 }
 
-/** Chooses photos and sends them at once, for a form that stores their ids. */
-export function PhotoSender({ spaceId, onSent, onBusy, ...buttons }: Props): ReactNode {
-  const device = useDevice();
-  const session = useSession();
-  const unsent = useRef<{ id: string; bytes: Bytes }[]>([]);
-  const [done, setDone] = useState(0);
-  // The user goes on typing meanwhile, so each photo must join the form as it is by then, if it is still open.
-  const form = useRef<Props['onSent']>(null);
+/** Chooses photos for a form that stores their ids, and shows how sending them is going. */
+export function PhotoSender({ spaceId, ids, onChosen, ...buttons }: Props): ReactNode {
+  const { uploads, add, retry, discard } = useUploads(PHOTO_UPLOADS);
+  const chosenHere = useRef(new Set<string>());
+  // The user may go on typing while photos are opened, so they must join the form as it is by then.
+  const form = useRef({ ids, onChosen });
   useEffect(() => {
-    form.current = onSent;
-    return () => void (form.current = null);
+    // One that was chosen by mistake, and removed again, should never be sent.
+    for (const id of form.current.ids)
+      if (!ids.includes(id) && chosenHere.current.delete(id)) discard(id).catch(() => undefined);
+    form.current = { ids, onChosen };
   });
 
-  const send = useAction(async () => {
-    for (let sent = 0; unsent.current[0] && form.current; sent++) {
-      const { id, bytes } = unsent.current[0];
-      const file = {
-        id,
-        purpose: spaceId ? 'photo' : 'portrait',
-        spaceId: spaceId ?? null,
-        mime: 'image/jpeg',
-      } as const;
-      await sendFile(device, session, file, bytes, (part) =>
-        setDone((sent + part) / (sent + unsent.current.length)),
-      );
-      unsent.current.shift();
-      form.current?.(id);
+  async function enqueue(photos: Bytes[]): Promise<void> {
+    const label = {
+      purpose: spaceId ? 'photo' : 'portrait',
+      spaceId: spaceId ?? null,
+      mime: 'image/jpeg',
+    } as const;
+    const queued: string[] = [];
+    try {
+      for (const bytes of photos) {
+        const id = newId();
+        await add({ id, details: null, file: { ...label, id } }, bytes);
+        chosenHere.current.add(id);
+        queued.push(id);
+      }
+    } finally {
+      if (queued.length > 0) form.current.onChosen(queued);
     }
-  });
-  useEffect(() => {
-    onBusy?.(send.busy);
-    return () => onBusy?.(false);
-  }, [onBusy, send.busy]);
-
-  function begin(photos: Bytes[]): Promise<void> {
-    // Choosing again after a failure replaces what failed.
-    if (send.error) unsent.current = [];
-    unsent.current.push(...photos.map((bytes) => ({ id: newId(), bytes })));
-    return send.run();
   }
 
+  const unsent = uploads.filter(({ id }) => ids.includes(id));
+  const shown = unsent.find(({ error }) => !error) ?? unsent[0];
   return (
     <Stack>
-      <PhotoButtons {...buttons} onPhotos={begin} />
-      {send.busy && <ProgressBar label="Sending" done={done} />}
-      <Notice tone="danger" text={send.error}>
-        <Button label="Try again" onPress={send.run} />
-      </Notice>
+      <PhotoButtons {...buttons} onPhotos={enqueue} />
+      {unsent.length > 1 && <Text color="textSoft">{unsent.length} photos are still to be sent.</Text>}
+      {shown && <UploadStatus upload={shown} retry={retry} />}
     </Stack>
   );
 }

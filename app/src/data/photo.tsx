@@ -6,6 +6,8 @@ import type { Bytes } from '../device/abilities/photos';
 import { useDevice } from '../device/context';
 import { useSession } from './app-services';
 import { loadPhoto } from './photo-cache';
+import { useQueue } from './uploads/hooks';
+import { PHOTO_UPLOADS, useIsUnsent } from './uploads/photos';
 import { useUserData } from './user-data';
 
 const FIRST_RETRY_MS = 2000;
@@ -80,6 +82,11 @@ export function Photo({
 }: Frame & { id: string; size?: PhotoSize }): ReactNode {
   const session = useSession();
   const { database } = useUserData();
-  const load = useCallback(() => loadPhoto(session, database, id, size), [session, database, id, size]);
-  return <Picture {...frame} load={load} mime={PHOTO_SIZES[size].mime} />;
+  const { bytesOf } = useQueue(PHOTO_UPLOADS);
+  const unsent = useIsUnsent(id);
+  const load = useCallback(
+    () => (unsent ? bytesOf(id) : loadPhoto(session, database, id, size)),
+    [unsent, bytesOf, session, database, id, size],
+  );
+  return <Picture {...frame} load={load} mime={unsent ? 'image/jpeg' : PHOTO_SIZES[size].mime} />;
 }

@@ -14,7 +14,7 @@ interface Props {
   /** The space that the photo is for. Without one, only the user can see it. */
   spaceId?: string;
   /** Lets a form wait for the photo before it is saved. */
-  onBusy?(busy: boolean): void;
+  onOpening(opening: boolean): void;
 }
 
 export function PortraitField({ name, value, onChange, ...sender }: Props): ReactNode {
@@ -24,7 +24,12 @@ export function PortraitField({ name, value, onChange, ...sender }: Props): Reac
       <Inline gap={20}>
         <Portrait name={name} photoId={value} size={104} />
         <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: 200 * textScale }}>
-          <PhotoSender {...sender} label={value ? 'Change photo' : 'Choose a photo'} onSent={onChange}>
+          <PhotoSender
+            {...sender}
+            label={value ? 'Change photo' : 'Choose a photo'}
+            ids={value ? [value] : []}
+            onChosen={([id = null]) => onChange(id)}
+          >
             {value && <Button kind="quiet" label="Remove photo" onPress={() => onChange(null)} />}
           </PhotoSender>
         </View>

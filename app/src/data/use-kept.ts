@@ -1,15 +1,25 @@
 import { useCallback, useEffect, useState } from 'react';
+import { useDevice } from '../device/context';
+import { useLeaveGuard } from '../ui/use-leave-guard';
 import { useUserData } from './user-data';
 
 /**
  * State for words that are typed but not yet sent. It survives leaving the screen and closing the app, and is
- * erased at sign-out. Set it to undefined once the words are safely somewhere else.
+ * erased at sign-out. Set it to undefined once the words are safely somewhere else. While storage will not take
+ * them the user is told, and asked before leaving.
  */
 export function useKept<T>(
   key: string,
 ): [value: T | undefined, keep: (value: T | undefined) => void, loaded: boolean] {
+  const { noun, toast } = useDevice();
   const { database } = useUserData();
   const [kept, setKept] = useState<{ key: string; value: T | undefined }>();
+  const [atRisk, setAtRisk] = useState(false);
+  const leave = useLeaveGuard(atRisk);
+
+  useEffect(() => {
+    if (atRisk) toast(`This is not being kept on your ${noun}, perhaps because storage is full.`);
+  }, [atRisk, noun, toast]);
 
   useEffect(() => {
     let wanted = true;
@@ -23,14 +33,18 @@ export function useKept<T>(
   const keep = useCallback(
     (value: T | undefined) => {
       setKept({ key, value });
-      // With storage full, the words are still on the screen.
+      // The screen may close straight after this, before it is next drawn.
+      if (value === undefined) leave(() => setAtRisk(false));
       database
         .write((writer) =>
           value === undefined ? writer.delete('forms', key) : writer.put('forms', key, value),
         )
-        .catch(() => undefined);
+        .then(
+          () => setAtRisk(false),
+          () => setAtRisk(value !== undefined),
+        );
     },
-    [database, key],
+    [database, key, leave],
   );
   return kept?.key === key ? [kept.value, keep, true] : [undefined, keep, false];
 }

@@ -1,12 +1,20 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
+import { useClosingGuard } from './closing-guard';
 import { useConfirm } from './dialog';
 
-/** Asks before a form with unsaved changes is left. Call what it returns to leave without being asked. */
+/**
+ * Asks before a form with unsaved changes is left, or its tab closed. Call what it returns to leave without being
+ * asked. A phone ends an app without asking, so anything longer than a line belongs in `useKept`.
+ */
 export function useLeaveGuard(unsaved: boolean): (go?: () => void) => void {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const done = useRef(false);
+  useClosingGuard(unsaved);
+  useEffect(() => {
+    if (unsaved) done.current = false;
+  }, [unsaved]);
 
   usePreventRemove(unsaved, async ({ data }) => {
     const question = {
@@ -19,8 +27,11 @@ export function useLeaveGuard(unsaved: boolean): (go?: () => void) => void {
     if (done.current || (await confirm(question))) navigation.dispatch(data.action);
   });
 
-  return (go = navigation.goBack) => {
-    done.current = true;
-    go();
-  };
+  return useCallback(
+    (go = navigation.goBack) => {
+      done.current = true;
+      go();
+    },
+    [navigation],
+  );
 }

@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useDevice } from '../../device/context';
 import { Button } from '../../ui/button';
+import { useClosingGuard } from '../../ui/closing-guard';
 import { Icon } from '../../ui/icon';
 import { Inline } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
@@ -21,13 +22,12 @@ interface Props {
 
 /** Says whether writing is saved. While it could not be, it offers to try again and asks before the screen is left. */
 export function SaveStatus({ draft: { status, settle } }: Props): ReactNode {
-  const { noun, toast, askBeforeClosing } = useDevice();
+  const { noun, toast } = useDevice();
   const online = useOnline();
   const [paused, setPaused] = useState(false);
-  const unsaved = status === 'saving' || status === 'failed';
   useLeaveGuard(status === 'failed');
   // A save outlives its screen, but not its tab.
-  useEffect(() => (unsaved ? askBeforeClosing?.() : undefined), [unsaved, askBeforeClosing]);
+  useClosingGuard(status === 'saving');
 
   useEffect(() => {
     // The notice may be scrolled out of sight.

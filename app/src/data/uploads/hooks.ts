@@ -1,27 +1,26 @@
 import { useEffect } from 'react';
 import { useSWRConfig } from 'swr';
-import type { LocalDatabase } from '../../device/abilities/database';
 import { useDevice } from '../../device/context';
 import { useSession } from '../app-services';
 import { onForeground } from '../foreground';
 import { useSignal } from '../signal';
-import { useProfile, useUserData } from '../user-data';
+import { useProfile, useUserData, type UserData } from '../user-data';
 import { createUploadQueue, type Upload, type UploadKind, type UploadQueue } from './queue';
 
-/** A user's queues last as long as their database is open, whichever screens come and go. */
-const queues = new WeakMap<LocalDatabase, Record<string, unknown>>();
+/** A user's queues last as long as their sign-in, whichever screens come and go. A phone's database lasts longer. */
+const queues = new WeakMap<UserData, Record<string, unknown>>();
 
-function useQueue<Details>(kind: UploadKind<Details>): UploadQueue<Details> {
-  const { database } = useUserData();
+export function useQueue<Details>(kind: UploadKind<Details>): UploadQueue<Details> {
+  const data = useUserData();
   const surroundings = {
-    database,
+    database: data.database,
     device: useDevice(),
     session: useSession(),
     userId: useProfile().id,
     refresh: useSWRConfig().mutate,
   };
-  const own = queues.get(database) ?? {};
-  queues.set(database, own);
+  const own = queues.get(data) ?? {};
+  queues.set(data, own);
   return (own[kind.name] ??= createUploadQueue(kind, surroundings)) as UploadQueue<Details>;
 }
 

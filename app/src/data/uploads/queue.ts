@@ -63,6 +63,8 @@ export function createUploadQueue<Details>(
   const inTurn = oneAtATime();
   const keyOf = (id: string): string => `${kind.name}/${id}`;
   let waiting: Waiting<Details>[] = [];
+  /** Shared until it begins, or thirty photos added together would each be tried thirty times. */
+  let nextRound: Promise<void> | undefined;
 
   const show = (): void => uploads.set(waiting.map((upload) => ({ ...upload, ...attempts.get(upload.id) })));
 
@@ -132,8 +134,12 @@ export function createUploadQueue<Details>(
   }
 
   function retry(): Promise<void> {
+    nextRound ??= inTurn(() => {
+      nextRound = undefined;
+      return device.tabs?.takeTurn(keyOf('uploads'), sendAll) ?? sendAll();
+    });
     // A queue that cannot be read has been erased by signing out.
-    return inTurn(() => device.tabs?.takeTurn(keyOf('uploads'), sendAll) ?? sendAll()).catch(() => undefined);
+    return nextRound.catch(() => undefined);
   }
 
   return {

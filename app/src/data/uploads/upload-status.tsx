@@ -9,8 +9,10 @@ import { ProgressBar } from '../../ui/progress';
 import { useOnline } from '../app-services';
 import type { Upload, UploadQueue } from './queue';
 
-interface Props extends Pick<UploadQueue<unknown>, 'retry' | 'discard'> {
+interface Props extends Pick<UploadQueue<unknown>, 'retry'> {
   upload: Upload<unknown>;
+  /** Left out where the screen has its own way to remove it. */
+  discard?: UploadQueue<unknown>['discard'];
 }
 
 /** How far an upload has got, or why it is waiting and what can be done about that. */
@@ -24,7 +26,7 @@ export function UploadStatus({ upload: { id, progress, error }, retry, discard }
     if (
       await confirm({ title: 'Discard this?', text, action: 'Discard it', cancel: 'Keep it', danger: true })
     )
-      await discard(id);
+      await discard?.(id);
   }
 
   if (online && !error)
@@ -42,7 +44,7 @@ export function UploadStatus({ upload: { id, progress, error }, retry, discard }
     >
       <Inline gap={16}>
         <Button label="Try again" onPress={retry} />
-        <Button kind="quietDanger" label="Discard" onPress={askToDiscard} />
+        {discard && <Button kind="quietDanger" label="Discard" onPress={askToDiscard} />}
       </Inline>
     </Notice>
   );

@@ -17,6 +17,4 @@ export interface EditorAbilities {
   RichTextEditor: ComponentType<RichTextEditorProps>;
   /** Fetches the editor's code ahead of need, where it does not come with the app. */
   fetchEditor: (() => Promise<unknown>) | null;
-  /** Has the browser ask before its tab is closed or reloaded. Gives a way to stop. */
-  askBeforeClosing: (() => () => void) | null;
 }

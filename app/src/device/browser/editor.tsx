@@ -17,10 +17,4 @@ function RichTextEditor(props: RichTextEditorProps): ReactNode {
   return code ? <code.TiptapEditor {...props} /> : <Loading />;
 }
 
-function askBeforeClosing(): () => void {
-  const ask = (event: Event): void => event.preventDefault();
-  addEventListener('beforeunload', ask);
-  return () => removeEventListener('beforeunload', ask);
-}
-
-export const editorAbilities: EditorAbilities = { RichTextEditor, fetchEditor, askBeforeClosing };
+export const editorAbilities: EditorAbilities = { RichTextEditor, fetchEditor };

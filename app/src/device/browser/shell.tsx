@@ -1,9 +1,16 @@
 import { useEffect, type ReactNode } from 'react';
 import { toast as show, Toaster } from 'sonner';
+import { AskBeforeClosing } from '../../ui/closing-guard';
 import { useTheme } from '../../ui/theme';
 
 export function toast(message: string): void {
   show(message, { id: message });
+}
+
+function askBeforeClosing(): () => void {
+  const ask = (event: Event): void => event.preventDefault();
+  addEventListener('beforeunload', ask);
+  return () => removeEventListener('beforeunload', ask);
 }
 
 export function Shell({ children }: { children: ReactNode }): ReactNode {
@@ -18,7 +25,7 @@ export function Shell({ children }: { children: ReactNode }): ReactNode {
 
   const look = { fontFamily, fontSize, background: colors.text, color: colors.canvas, border: 'none' };
   return (
-    <>
+    <AskBeforeClosing value={askBeforeClosing}>
       {children}
       {/* A toast never takes a tap that was meant for the button under it. */}
       <Toaster
@@ -26,7 +33,7 @@ export function Shell({ children }: { children: ReactNode }): ReactNode {
         duration={6000}
         toastOptions={{ style: { ...look, pointerEvents: 'none' } }}
       />
-    </>
+    </AskBeforeClosing>
   );
 }
 

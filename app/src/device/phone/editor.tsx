@@ -106,4 +106,4 @@ function TentapEditor({
   );
 }
 
-export const editorAbilities: EditorAbilities = { RichTextEditor, fetchEditor: null, askBeforeClosing: null };
+export const editorAbilities: EditorAbilities = { RichTextEditor, fetchEditor: null };

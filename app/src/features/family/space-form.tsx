@@ -8,6 +8,7 @@ import { useToday } from '../../data/locale';
 import { blankPerson } from '../../data/people';
 import { PortraitField } from '../../data/portrait-field';
 import { RecentDayField } from '../../data/recent-day-field';
+import { usePhotosSent } from '../../data/uploads/photos';
 import { useAction } from '../../data/use-action';
 import { Button } from '../../ui/button';
 import { FormField } from '../../ui/form-field';
@@ -27,14 +28,18 @@ interface Props {
 
 export function SpaceForm({ from, spaceId, action, onSave }: Props): ReactNode {
   const today = useToday();
-  const [sendingPhoto, setSendingPhoto] = useState(false);
-  const { control, handleSubmit, formState } = useForm({
+  const [openingPhoto, setOpeningPhoto] = useState(false);
+  const { control, handleSubmit, formState, getValues } = useForm({
     resolver: zodResolver(Form),
     defaultValues: { ...blankPerson(), ...from },
   });
   const name = useWatch({ control, name: 'name' }).trim();
-  const leave = useLeaveGuard(formState.isDirty);
-  const save = useAction(handleSubmit(async (fields) => leave(await onSave(SpaceFields.parse(fields)))));
+  const leave = useLeaveGuard(formState.isDirty || openingPhoto);
+  const photosSent = usePhotosSent();
+  const save = useAction(async () => {
+    await photosSent([getValues('photoId')]);
+    await handleSubmit(async (fields) => leave(await onSave(SpaceFields.parse(fields))))();
+  });
 
   return (
     <>
@@ -55,7 +60,7 @@ export function SpaceForm({ from, spaceId, action, onSave }: Props): ReactNode {
             value={value}
             onChange={onChange}
             spaceId={spaceId}
-            onBusy={setSendingPhoto}
+            onOpening={setOpeningPhoto}
           />
         )}
       />
@@ -81,7 +86,7 @@ export function SpaceForm({ from, spaceId, action, onSave }: Props): ReactNode {
         autoComplete="off"
       />
       <Notice tone="danger" text={save.error} />
-      <Button kind="main" label={action} busy={save.busy || sendingPhoto} onPress={save.run} />
+      <Button kind="main" label={action} busy={save.busy || openingPhoto} onPress={save.run} />
     </>
   );
 }

@@ -3,14 +3,16 @@ import { useState, type ReactNode } from 'react';
 import { useApi } from '../../data/app-services';
 import { Photo } from '../../data/photo';
 import { PhotoSender } from '../../data/photo-sender';
+import { usePhotosSent } from '../../data/uploads/photos';
 import { useAction } from '../../data/use-action';
-import { useKept } from '../../data/use-kept';
 import { Button } from '../../ui/button';
 import { DiscardChanges } from '../../ui/discard-changes';
 import { Field, Labelled } from '../../ui/field';
 import { Notice } from '../../ui/notice';
 import { OtherVersion, together } from '../../ui/other-version';
 import { RADIUS } from '../../ui/tokens';
+import { useLeaveGuard } from '../../ui/use-leave-guard';
+import { useMemoryEdits } from './use-memory-edits';
 
 interface Props {
   spaceId: string;
@@ -19,17 +21,12 @@ interface Props {
   onClose(): void;
 }
 
-/** Only what the user has changed, and the version of the text that they began from. */
-interface Edits {
-  version?: number;
-  text?: string;
-  photoId?: string | null;
-}
-
 export function MemoryEditor({ spaceId, memory, refetch, onClose }: Props): ReactNode {
   const api = useApi();
-  const [edits = {}, keep, loaded] = useKept<Edits>(`memory/${spaceId}/${memory.id}`);
-  const [sendingPhoto, setSendingPhoto] = useState(false);
+  const [edits = {}, keep, loaded] = useMemoryEdits(spaceId, memory.id);
+  const [openingPhoto, setOpeningPhoto] = useState(false);
+  useLeaveGuard(openingPhoto);
+  const photosSent = usePhotosSent();
   const { version = memory.version, text = memory.text, photoId = memory.photo?.id } = edits;
 
   function close(): void {
@@ -38,6 +35,7 @@ export function MemoryEditor({ spaceId, memory, refetch, onClose }: Props): Reac
   }
 
   const save = useAction(async () => {
+    await photosSent([photoId]);
     await api.memories.update({ ...edits, spaceId, id: memory.id, version }).finally(refetch);
     close();
   });
@@ -81,8 +79,9 @@ export function MemoryEditor({ spaceId, memory, refetch, onClose }: Props): Reac
         <PhotoSender
           spaceId={spaceId}
           label={photoId ? 'Change photo' : 'Choose a photo'}
-          onSent={(id) => keep({ ...edits, photoId: id })}
-          onBusy={setSendingPhoto}
+          ids={photoId ? [photoId] : []}
+          onChosen={([id]) => keep({ ...edits, photoId: id })}
+          onOpening={setOpeningPhoto}
         >
           {photoId && (
             <Button kind="quiet" label="Remove photo" onPress={() => keep({ ...edits, photoId: null })} />
@@ -90,7 +89,7 @@ export function MemoryEditor({ spaceId, memory, refetch, onClose }: Props): Reac
         </PhotoSender>
       </Labelled>
       <Notice tone="danger" text={save.error} />
-      <Button kind="main" label="Save" busy={save.busy || sendingPhoto} onPress={save.run} />
+      <Button kind="main" label="Save" busy={save.busy || openingPhoto} onPress={save.run} />
       {text === memory.text ? (
         <Button kind="quiet" label="Leave it as it was" onPress={close} />
       ) : (

@@ -33,7 +33,8 @@ function Form({ space: { id: spaceId, title }, onAdded }: { space: Space; onAdde
   const queue = useUploads(MEMORY_UPLOADS);
   const [words = '', keep] = useKept<string>(`memory/${spaceId}`);
   const [photos, setPhotos] = useState<{ id: string; bytes: Bytes }[]>([]);
-  const leave = useLeaveGuard(photos.length > 0);
+  const [opening, setOpening] = useState(false);
+  const leave = useLeaveGuard(opening || photos.length > 0);
   const remove = (id?: string): void => setPhotos((all) => all.filter((photo) => photo.id !== id));
 
   async function enqueue(text: string, photo: (typeof photos)[number] | undefined): Promise<void> {
@@ -75,13 +76,14 @@ function Form({ space: { id: spaceId, title }, onAdded }: { space: Space; onAdde
         <PhotoButtons
           label="Choose photos"
           most={MOST_AT_ONCE - photos.length}
+          onOpening={setOpening}
           onPhotos={(chosen) =>
             setPhotos((all) => [...all, ...chosen.map((bytes) => ({ id: newId(), bytes }))])
           }
         />
       </Labelled>
       <Notice tone="danger" text={add.error} />
-      <Button kind="main" label="Add to the board" busy={add.busy} onPress={add.run} />
+      <Button kind="main" label="Add to the board" busy={add.busy || opening} onPress={add.run} />
     </Screen>
   );
 }

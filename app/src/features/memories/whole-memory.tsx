@@ -17,6 +17,7 @@ import { Notice, Tag } from '../../ui/notice';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { RADIUS } from '../../ui/tokens';
+import { useMemoryEdits } from './use-memory-edits';
 
 interface Props {
   space: Space;
@@ -30,6 +31,7 @@ export function WholeMemory({ space, memory, onEdit, onDeleted }: Props): ReactN
   const { colors } = useTheme();
   const { saveFile } = useDevice();
   const { database } = useUserData();
+  const [edits] = useMemoryEdits(space.id, memory.id);
   const session = useSession();
   const confirm = useConfirm();
   const member = { id: useProfile().id, role: space.role };
@@ -77,6 +79,9 @@ export function WholeMemory({ space, memory, onEdit, onDeleted }: Props): ReactN
         </Text>
       ) : null}
       <Tag tone="memory" text={onMemorial && 'Chosen for the memorial page'} />
+      <Notice
+        text={edits && 'You have changes to this memory that are not saved yet. Choose Edit to see them.'}
+      />
       <Notice tone="danger" text={remove.error ?? savePhoto.error} />
       <Inline>
         {mayChange(memory, member, 'editAnyMemory') && <Button icon={Pencil} label="Edit" onPress={onEdit} />}

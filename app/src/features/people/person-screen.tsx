@@ -38,8 +38,8 @@ function Details({ saved }: { saved: Saved<'person'> | undefined }): ReactNode {
     resolver: zodResolver(PersonForm),
     defaultValues: from.data,
   });
-  const [sendingPhoto, setSendingPhoto] = useState(false);
-  const leave = useLeaveGuard(formState.isDirty || sendingPhoto);
+  const [openingPhoto, setOpeningPhoto] = useState(false);
+  const leave = useLeaveGuard(formState.isDirty || openingPhoto);
 
   const save = useAction(async (person: Person | null) => {
     await records.save('person', from, person);
@@ -71,7 +71,7 @@ function Details({ saved }: { saved: Saved<'person'> | undefined }): ReactNode {
             name={watch('name')}
             value={field.value}
             onChange={field.onChange}
-            onBusy={setSendingPhoto}
+            onOpening={setOpeningPhoto}
           />
         )}
       />
@@ -117,7 +117,7 @@ function Details({ saved }: { saved: Saved<'person'> | undefined }): ReactNode {
       <Button
         kind="main"
         label="Save"
-        busy={save.busy || sendingPhoto}
+        busy={save.busy || openingPhoto}
         onPress={handleSubmit((person) => save.run(person))}
       />
       {saved && <Button kind="quietDanger" label="Remove these details" onPress={remove} />}

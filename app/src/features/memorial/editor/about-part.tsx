@@ -22,7 +22,7 @@ export function AboutPart(form: Form): ReactNode {
         name={form.draft.name}
         value={form.draft.portraitId}
         onChange={(portraitId) => form.change({ portraitId })}
-        onBusy={form.onSendingPhotos}
+        onOpening={form.onOpeningPhotos}
       />
       <Field
         serif

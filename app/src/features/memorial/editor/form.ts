@@ -32,7 +32,7 @@ export interface Form {
   /** By path, such as `bio` or `stories.2.text`. */
   errors: Record<string, string>;
   change(fields: Fields): void;
-  onSendingPhotos(sending: boolean): void;
+  onOpeningPhotos(opening: boolean): void;
 }
 
 export function errorsIn(changes: Fields, { birthDate, deathDate }: MemorialContent): Form['errors'] {

@@ -5,6 +5,7 @@ import { useApi } from '../../../data/app-services';
 import { useMemorial } from '../../../data/memorial';
 import { Portrait } from '../../../data/portrait';
 import { WithSpace } from '../../../data/space-gate';
+import { usePhotosSent } from '../../../data/uploads/photos';
 import { useAction } from '../../../data/use-action';
 import { useKept } from '../../../data/use-kept';
 import type { ServerData } from '../../../data/use-server-data';
@@ -70,9 +71,10 @@ interface Props extends Pick<ServerData<Memorial>, 'mutate'> {
 function Editor({ spaceId, part, memorial: { draft: theirs, planned }, mutate, onDone }: Props): ReactNode {
   const api = useApi();
   const [kept, keep, loaded] = useKept<Edits>(editsKey(spaceId, part));
-  const [sendingPhotos, setSendingPhotos] = useState(false);
-  // Everything else is kept on the device, so only photos on their way could be lost by leaving.
-  useLeaveGuard(sendingPhotos);
+  const [openingPhotos, setOpeningPhotos] = useState(false);
+  // Everything else is kept on the device, so only photos that are being opened could be lost by leaving.
+  useLeaveGuard(openingPhotos);
+  const photosSent = usePhotosSent();
   const edits = kept ?? { mine: {}, base: {} };
   const { changes, clashes } = reconcile(edits, theirs);
   const draft = { ...theirs, ...changes };
@@ -81,6 +83,7 @@ function Editor({ spaceId, part, memorial: { draft: theirs, planned }, mutate, o
     if (!kept) return onDone();
     const [mistake] = Object.values(errorsIn(changes, draft));
     if (mistake) throw new PlainError(`Something above needs another look. ${mistake}`);
+    await photosSent([draft.portraitId, ...draft.photos.map(({ id }) => id)]);
     // This device may have missed a live update, and someone else's change to another field is no reason to stop.
     const newest = await api.memorial.get({ spaceId });
     await mutate(newest, { revalidate: false });
@@ -102,7 +105,7 @@ function Editor({ spaceId, part, memorial: { draft: theirs, planned }, mutate, o
         planned={planned}
         errors={save.error ? errorsIn(changes, draft) : {}}
         change={(fields) => !save.busy && keep(withChange(edits, theirs, fields))}
-        onSendingPhotos={setSendingPhotos}
+        onOpeningPhotos={setOpeningPhotos}
       />
       {clashes.map((field) => (
         <OtherVersion
@@ -124,7 +127,7 @@ function Editor({ spaceId, part, memorial: { draft: theirs, planned }, mutate, o
         </OtherVersion>
       ))}
       <Notice tone="danger" text={save.error} />
-      <Button kind="main" label="Save" busy={save.busy || sendingPhotos} onPress={save.run} />
+      <Button kind="main" label="Save" busy={save.busy || openingPhotos} onPress={save.run} />
       {kept && <DiscardChanges onDiscard={() => keep(undefined)} />}
     </>
   );

@@ -12,7 +12,7 @@ import { BoardChooser } from './board-chooser';
 import type { Form } from './form';
 import { ItemList } from './item-list';
 
-export function PhotosPart({ spaceId, draft: { photos }, errors, change, onSendingPhotos }: Form): ReactNode {
+export function PhotosPart({ spaceId, draft: { photos }, errors, change, onOpeningPhotos }: Form): ReactNode {
   const { colors } = useTheme();
   const frame = { height: 200, borderRadius: RADIUS.control, backgroundColor: colors.sunken };
   const list = { items: photos, onChange: (items: PagePhoto[]) => change({ photos: items }) };
@@ -46,8 +46,9 @@ export function PhotosPart({ spaceId, draft: { photos }, errors, change, onSendi
           spaceId={spaceId}
           label="Add photos"
           most={MOST_PHOTOS - photos.length}
-          onSent={(id) => list.onChange([...photos, { id, caption: '' }])}
-          onBusy={onSendingPhotos}
+          ids={photos.map(({ id }) => id)}
+          onChosen={(ids) => list.onChange([...photos, ...ids.map((id) => ({ id, caption: '' }))])}
+          onOpening={onOpeningPhotos}
         />
         <BoardChooser
           {...list}
