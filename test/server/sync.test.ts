@@ -225,6 +225,24 @@ test('what devices hold comes back after a restore from an older backup', async 
   expect(await laptop.words()).toEqual(await phone.words());
 });
 
+test('a device that returns long after a restore brings back no older version of what has moved on', async () => {
+  const { user, phone, laptop, syncBoth } = await pair();
+  await syncBoth();
+  await (await phone.editFirst()).type('rain');
+  await syncBoth();
+  const restore = await backUp(server, user);
+  await saveRecords(user, 'checkIn', [checkIn(user, '2026-01-05')]);
+  await syncBoth();
+  await restore();
+
+  await phone.sync();
+  const editor = await phone.editFirst();
+  // Half a minute of typing makes more revisions than a row remembers.
+  for (let round = 0; round < 20; round++) await editor.type('on').then(phone.sync);
+  await laptop.sync();
+  expect(await laptop.words()).toEqual([editor.text()]);
+});
+
 test('a check-in that displaces one note before a restore and another after it loses neither', async () => {
   const { user, phone } = await pair();
   const restore = await backUp(server, user);

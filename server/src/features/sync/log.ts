@@ -3,7 +3,7 @@ import type { Head } from '@grief/shared/contract/sync';
 import { sql } from 'kysely';
 import type { Db } from '../../db/connect';
 
-/** In each of the log and the receipts, for one account. A device leaves only those of its last exchange. */
+/** In each of the log and the receipts, for one account. */
 export const MOST_REMEMBERED = 10_000;
 
 /** A tag is given to one device only, so its coming back says exactly which answer that device has stored. */
@@ -24,21 +24,25 @@ export async function logAnswer(
 
 /**
  * A device has stored this answer, so it will never ask again what it asked before: those receipts and tags go.
- * False means that the answer is not in the log. Either the database was restored from a backup, or this is a late
- * copy of a request whose receipts have gone, and which must not be applied.
+ * Gives the mutations that they were for, or undefined if the answer is not in the log. Then either the database was
+ * restored from a backup, or this is a late copy of a request whose receipts have gone, and it must not be applied.
  */
-export async function acknowledge(trx: Db, userId: string, { seq, tag }: Head): Promise<boolean> {
-  const { rows } = await sql`
+export async function acknowledge(
+  trx: Db,
+  userId: string,
+  { seq, tag }: Head,
+): Promise<string[] | undefined> {
+  const { rows } = await sql<{ mids: string[] }>`
     with answer as (
       select seen from sync_log where (user_id, tag, seq) = (${userId}, ${tag}, ${seq})
     ), receipts as (
-      delete from sync_receipts where user_id = ${userId} and seen = (table answer)
+      delete from sync_receipts where user_id = ${userId} and seen = (table answer) returning mid
     ), tags as (
       delete from sync_log
       where user_id = ${userId} and tag <> ${tag} and (tag = (table answer) or seen = (table answer))
     )
-    table answer`.execute(trx);
-  return rows.length > 0;
+    select array(table receipts) as mids from answer`.execute(trx);
+  return rows[0]?.mids;
 }
 
 /** Bounds what is never acknowledged, as when a device is thrown away. Age alone removes nothing. */

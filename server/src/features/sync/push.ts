@@ -14,6 +14,11 @@ export interface Account {
 
 type Receipt = RecordTables['syncReceipts'];
 
+interface Batch extends SyncRequest {
+  /** The mutations of this device's previous request. */
+  justWritten: string[];
+}
+
 interface Known {
   rows: Map<string, Row>;
   /** The record that each earlier mutation went to. */
@@ -65,7 +70,12 @@ async function writeRows(
   }));
   await trx
     .with('moved', (db) => db.updateTable('syncHeads').set({ seq, usedBytes }).where('userId', '=', userId))
-    .with('receipted', (db) => db.insertInto('syncReceipts').values(receipts))
+    .with('receipted', (db) =>
+      db
+        .insertInto('syncReceipts')
+        .values(receipts)
+        .onConflict((conflict) => conflict.columns(['userId', 'mid']).doUpdateSet({ seen: null })),
+    )
     .insertInto('records')
     .values(values)
     .onConflict((conflict) =>
@@ -83,13 +93,13 @@ async function writeRows(
 export async function push(
   trx: Db,
   { userId, seq, usedBytes }: Account,
-  { mutations, seen }: SyncRequest,
+  { mutations, seen, justWritten }: Batch,
   now: Date,
 ): Promise<{ results: Result[]; seq: number }> {
   if (mutations.length === 0) return { results: [], seq };
   const known = await readKnown(trx, userId, mutations);
   const changed = new Map<string, Row>();
-  const receipts: Receipt[] = [];
+  const receipts = new Map<string, Receipt>();
 
   const results = mutations.map((mutation): Result => {
     const { mid, id, kind } = mutation;
@@ -119,10 +129,15 @@ export async function push(
       changed.set(row.id, row);
     }
     known.receipts.set(mid, own.id);
-    receipts.push({ userId, mid, recordId: own.id, seq, seen: seen?.tag ?? null });
+    receipts.set(mid, { userId, mid, recordId: own.id, seq, seen: seen?.tag ?? null });
+    // Another device may hold a version that stood for a while, and would send it back as new after a restore.
+    const replaced = own.id === id ? current?.revs[0] : undefined;
+    if (replaced && !justWritten.includes(replaced))
+      receipts.set(replaced, { userId, mid: replaced, recordId: id, seq, seen: null });
     return { mid, status: 'saved', row: own };
   });
 
   if (changed.size === 0) return { results, seq };
-  return { results, seq: await writeRows(trx, { userId, seq, usedBytes }, [...changed.values()], receipts) };
+  const account = { userId, seq, usedBytes };
+  return { results, seq: await writeRows(trx, account, [...changed.values()], [...receipts.values()]) };
 }

@@ -22,8 +22,9 @@ export const sync = signedIn.sync.handler(({ context: { db, user, clock }, input
 
   return db.transaction().execute(async (trx) => {
     const account = await lockHead(trx, userId);
-    if (seen && !(await acknowledge(trx, userId, seen))) return { reset: true };
-    const { results, seq } = await push(trx, account, input, clock.now());
+    const justWritten = seen ? await acknowledge(trx, userId, seen) : [];
+    if (!justWritten) return { reset: true };
+    const { results, seq } = await push(trx, account, { ...input, justWritten }, clock.now());
     const head = await logAnswer(trx, userId, seen, seq);
     return { reset: false, results, head, ...(await pull(trx, userId, cursor, head)) };
   });
