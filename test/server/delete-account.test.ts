@@ -103,13 +103,15 @@ test('deleting an account leaves nothing of the user in any table or file, and t
   expect(await david.names()).toEqual(['Her own deed']);
   expect(await (await fetch(memorialUrl)).text()).toContain('A gardener');
 
-  const refusal = (refreshToken) =>
+  const refusal = (refreshToken, userId = user.id) =>
     server
       .client()
-      .auth.refresh({ refreshToken })
+      .auth.refresh({ refreshToken, userId })
       .catch(({ data }) => data);
   expect(await refusal(user.refreshToken)).toEqual({ accountDeleted: true });
   expect(await refusal('unknown.token')).toBeUndefined();
+  // A shared browser has one cookie, and a sleeping tab may still take it for someone else's.
+  expect(await refusal(user.refreshToken, anna.user.id)).toBeUndefined();
 
   const returned = await server.signUp({ email: user.email });
   expect(returned.id).not.toBe(user.id);

@@ -69,9 +69,8 @@ export function createSession(
     const userId = get().profile?.id;
     const isStillWanted = (): boolean => userId !== undefined && get().profile?.id === userId;
     try {
-      const signedIn = await bare.auth.refresh(await storedToken(), {
-        signal: AbortSignal.timeout(PATIENCE_MS),
-      });
+      const asked = { ...(await storedToken()), userId };
+      const signedIn = await bare.auth.refresh(asked, { signal: AbortSignal.timeout(PATIENCE_MS) });
       if (isStillWanted()) await begin(signedIn);
     } catch (error) {
       const deleted = error instanceof ORPCError && error.data?.accountDeleted === true;

@@ -51,6 +51,11 @@ export function hashRefreshToken(
   };
 }
 
+/** All that stays of a deleted account's sign-in. With the user in it, one account's token cannot erase another's copy. */
+export function erasureHash({ config }: RequestContext, userId: string, familyHash: string): string {
+  return keyedHash(config, 'erased-sign-in', `${userId}:${familyHash}`);
+}
+
 export async function handOverTokens(
   context: RequestContext,
   user: UserRow,

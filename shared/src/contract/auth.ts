@@ -34,10 +34,10 @@ export const auth = {
     .meta(openapi({ method: 'POST', path: '/auth/email/verify' }))
     .input(Answer)
     .output(SignedIn),
-  /** If the account has been deleted, the refusal's data is `{ accountDeleted: true }`. */
+  /** If the token was `userId`'s and that account has been deleted, the refusal's data is `{ accountDeleted: true }`. */
   refresh: oc
     .meta(openapi({ method: 'POST', path: '/auth/refresh' }))
-    .input(Refresh)
+    .input(Refresh.extend({ userId: Id.optional() }))
     .output(SignedIn),
   signOut: oc
     .meta(openapi({ method: 'POST', path: '/auth/sign-out' }))

@@ -14,7 +14,7 @@ async function signInCalls({ server }, { owner }) {
   return {
     'auth.startEmail': anyone({ email }),
     'auth.verifyEmail': anyone(await codeSentTo(owner.email)),
-    'auth.refresh': anyone({ refreshToken: owner.refreshToken }),
+    'auth.refresh': anyone({ refreshToken: owner.refreshToken, userId: owner.id }),
     'auth.signOut': anyone({ refreshToken: owner.refreshToken }),
     'auth.prove': member(await codeSentTo(owner.email)),
     'auth.startEmailChange': member({ email }),

@@ -35,7 +35,7 @@ create index on sign_ins (user_id);
 
 -- The hashes of random tokens whose accounts were deleted, with nothing to say whose they were, or when.
 create table erased_sign_ins (
-  family_hash text primary key
+  hash text primary key
 );
 
 -- The shape that rate-limiter-flexible expects.

@@ -36,5 +36,5 @@ export interface UserTables {
     /** When the user last showed on this device that the account is theirs. */
     provedAt: Timestamp | null;
   };
-  erasedSignIns: { familyHash: string };
+  erasedSignIns: { hash: string };
 }

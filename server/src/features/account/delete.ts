@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { lockUser } from '../../core/access';
 import { leaveAllSpaces } from '../../core/memberships';
 import { beforeConsent, signedIn } from '../../core/procedures';
+import { erasureHash } from '../../core/sign-ins';
 
 export const contributions = signedIn.account.contributions.handler(({ context: { db, user } }) =>
   db
@@ -20,16 +21,23 @@ export const contributions = signedIn.account.contributions.handler(({ context: 
 );
 
 /** The rest goes by cascade. Triggers queue the removal of files and Apple's revocation in this transaction. */
-export const deleteAccount = beforeConsent.account.delete.handler(({ context: { db, user } }) =>
-  db.transaction().execute(async (trx) => {
+export const deleteAccount = beforeConsent.account.delete.handler(({ context }) =>
+  context.db.transaction().execute(async (trx) => {
+    const { user } = context;
     await lockUser(trx, user.id);
     await leaveAllSpaces(trx, user.id);
     await trx.deleteFrom('emailChallenges').where('email', '=', user.email).execute();
     // So that each device can be told to erase its copy.
-    await trx
-      .insertInto('erasedSignIns')
-      .expression(trx.selectFrom('signIns').select('familyHash').where('userId', '=', user.id))
+    const signIns = await trx
+      .selectFrom('signIns')
+      .select('familyHash')
+      .where('userId', '=', user.id)
       .execute();
+    for (const { familyHash } of signIns)
+      await trx
+        .insertInto('erasedSignIns')
+        .values({ hash: erasureHash(context, user.id, familyHash) })
+        .execute();
     await trx.deleteFrom('users').where('id', '=', user.id).execute();
   }),
 );

@@ -1,20 +1,20 @@
 import { ORPCError } from '@orpc/server';
-import { open, signedOut } from '../../core/procedures';
+import { open, signedOut, type RequestContext } from '../../core/procedures';
 import { keyedHash } from '../../core/secrets';
 import {
+  erasureHash,
   handOverTokens,
   hashRefreshToken,
   presentedRefreshToken,
   SIGN_IN_SECONDS,
 } from '../../core/sign-ins';
-import type { Db } from '../../db/connect';
 
 /** A device erases its copy on this word, so a missing user is not enough: that could be a wrong or restored database. */
-async function whyEnded(db: Db, familyHash: string): Promise<Error> {
-  const erased = await db
+async function whyEnded(context: RequestContext, userId: string, familyHash: string): Promise<Error> {
+  const erased = await context.db
     .selectFrom('erasedSignIns')
-    .select('familyHash')
-    .where('familyHash', '=', familyHash)
+    .select('hash')
+    .where('hash', '=', erasureHash(context, userId, familyHash))
     .executeTakeFirst();
   if (!erased) return signedOut();
   return new ORPCError('UNAUTHORIZED', {
@@ -44,7 +44,7 @@ export const refresh = open.auth.refresh.handler(async ({ context, input }) => {
     .executeTakeFirst();
   if (!signIn) {
     await db.deleteFrom('signIns').where('familyHash', '=', familyHash).execute();
-    throw await whyEnded(db, familyHash);
+    throw input.userId ? await whyEnded(context, input.userId, familyHash) : signedOut();
   }
   const user = await db
     .selectFrom('users')
