@@ -114,6 +114,12 @@ export function ProofDialog({ onProved, onClose }: Way & { onClose(): void }): R
         {appleSignIn && <ByApple apple={appleSignIn} onProved={onProved} />}
         <Button label="Cancel" onPress={onClose} />
       </Stack>
+      {passkeys && (
+        <Text variant="small" color="textSoft">
+          If none of these will work, add a passkey in Settings, under Signing in. You can use it here a week
+          later.
+        </Text>
+      )}
     </Dialog>
   );
 }
