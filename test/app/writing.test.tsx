@@ -7,6 +7,7 @@ import { useSWRConfig } from 'swr';
 import { AppServicesContext } from '../../app/src/data/app-services';
 import { useServerData } from '../../app/src/data/use-server-data';
 import { UserDataProvider } from '../../app/src/data/user-data';
+import { DOCUMENTS, useVault } from '../../app/src/data/vault/hooks';
 import { DeviceContext } from '../../app/src/device/context';
 import { editorAbilities } from '../../app/src/device/phone/editor';
 import { memoryDatabase } from '../stand-ins/memory-database';
@@ -90,6 +91,18 @@ test('work that ends after signing out has nothing to refresh, and does not fail
   expect(result.current.tasks).toMatchObject({ data: ['Order flowers'], mutate: tasks.mutate });
   unmount();
   expect(await Promise.all([tasks.mutate(), mutate('tasks')])).toEqual([undefined, undefined]);
+});
+
+test('the vault still refreshes after the same user has signed in again', async () => {
+  const wrapper = signedInWith(memoryDatabase());
+  renderHook(useVault, { wrapper }).unmount();
+  const load = jest.fn().mockResolvedValue([]);
+  const useBoth = () => ({ vault: useVault(), documents: useServerData(DOCUMENTS, load).data });
+  const { result } = renderHook(useBoth, { wrapper });
+  await waitFor(() => expect(result.current.documents).toEqual([]));
+  load.mockResolvedValue(['The will']);
+  await act(() => result.current.vault.refresh());
+  await waitFor(() => expect(result.current.documents).toEqual(['The will']));
 });
 
 test('what the server has refused stays erased when the connection then drops', async () => {

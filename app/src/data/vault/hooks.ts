@@ -1,13 +1,12 @@
 import type { VaultState } from '@grief/shared/vault/stored';
 import { useEffect } from 'react';
 import useSWR, { useSWRConfig, type ScopedMutator } from 'swr';
-import type { LocalDatabase } from '../../device/abilities/database';
 import { useDevice } from '../../device/context';
 import { useSession } from '../app-services';
 import type { UploadKind } from '../uploads/queue';
 import { useAction, type Attempt } from '../use-action';
 import { useServerData, type ServerData } from '../use-server-data';
-import { useProfile, useUserData } from '../user-data';
+import { useProfile, useUserData, type UserData } from '../user-data';
 import type { VaultClient } from './client';
 import { finishUpload, type QueuedDocument } from './flows/uploads';
 import { createKeyring, type Kept } from './keyring';
@@ -40,19 +39,19 @@ function createUserVault(client: VaultClient, mutate: ScopedMutator): UserVault 
   };
 }
 
-/** Lasts as long as the user's database is open, whichever screens come and go. */
-const vaults = new WeakMap<LocalDatabase, UserVault>();
+/** Lasts as long as the user's sign-in and its SWR cache, whichever screens come and go. */
+const vaults = new WeakMap<UserData, UserVault>();
 
 export function useVault(): UserVault {
-  const { database } = useUserData();
+  const data = useUserData();
   const { keyStore, tabs } = useDevice();
   const { api, fetch } = useSession();
   const { mutate } = useSWRConfig();
   const userId = useProfile().id;
   const vault =
-    vaults.get(database) ??
+    vaults.get(data) ??
     createUserVault({ userId, api, fetch, keyring: createKeyring(keyStore, tabs, userId) }, mutate);
-  vaults.set(database, vault);
+  vaults.set(data, vault);
   return vault;
 }
 
