@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { memoryDatabase } from '../stand-ins/memory-database';
+import { photoAbilities } from '../stand-ins/phone-photos';
 import { createFamily } from '../support/family';
 import { addMemory, sendForm } from '../support/memories';
 import { openApp, press, server, type } from './phone';
@@ -30,6 +31,24 @@ test('a memory is photographed, changed, printed and deleted', async () => {
   expect(await screen.findByText('Gather your memories of Tom')).toBeOnTheScreen();
 });
 
+test('a change that is given up while its photo is being sent is not saved afterwards', async () => {
+  const { spaceId, viewer } = await createFamily(server);
+  await addMemory(viewer, spaceId, 'The tin of string');
+  let findSignal;
+  const signal = new Promise((resolve) => (findSignal = resolve));
+  const upload = (request) => signal.then(() => photoAbilities().upload(request));
+  const device = await openApp(viewer, '/memories', { upload });
+  await press(/The tin of string/, 'link');
+  await press('Edit');
+  await press('Take a photo');
+  await screen.findByText('Remove photo');
+  await press('Save');
+  await press('Leave it as it was');
+  findSignal();
+  await waitFor(() => expect(device.toast).toHaveBeenCalledWith(expect.stringContaining('Saving stopped')));
+  expect((await viewer.api.memories.list({ spaceId })).memories).toMatchObject([{ photo: null }]);
+});
+
 test('words that a full phone cannot keep are not left without a question', async () => {
   const { viewer } = await createFamily(server);
   const device = await openApp(viewer, '/memories');
@@ -54,7 +73,6 @@ test("a memorial is written, published and shared, and a visitor's memory approv
   await press(/Photos/);
   await press('Add photos');
   await type('Caption for photo 1', 'Plot fourteen');
-  await screen.findByRole('button', { name: 'Save', busy: false });
   await press('Save');
   await screen.findByText(/^A photo could not be sent/);
   screen.unmount();

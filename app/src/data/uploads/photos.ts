@@ -1,4 +1,4 @@
-import { useSyncExternalStore } from 'react';
+import { useEffect, useRef, useSyncExternalStore } from 'react';
 import { useDevice } from '../../device/context';
 import { PlainError } from '../api';
 import { useQueue } from './hooks';
@@ -12,15 +12,28 @@ export function useIsUnsent(id: string): boolean {
   return useSyncExternalStore(subscribe, () => get().some((upload) => upload.id === id));
 }
 
-/** For a form that is saved on the server, which must have its photos first. What it gives waits for them, or throws. */
-export function usePhotosSent(): (ids: (string | null | undefined)[]) => Promise<void> {
-  const { network } = useDevice();
+/**
+ * For a form that is saved on the server, which must have its photos first. What it gives waits for them, or throws.
+ * That can take minutes, so it gives false if the form was left or its photos changed: the save must then stop.
+ */
+export function usePhotosSent(ids: (string | null | undefined)[]): () => Promise<boolean> {
+  const { network, toast } = useDevice();
   const queue = useQueue(PHOTO_UPLOADS);
-  return async (ids) => {
+  const changes = useRef(0);
+  const chosen = ids.join();
+  useEffect(() => () => void changes.current++, [chosen]);
+
+  return async () => {
+    const before = changes.current;
     const anyUnsent = (): boolean => queue.get().some(({ id }) => ids.includes(id));
     await queue.reload();
-    if (anyUnsent()) await queue.retry();
-    if (!anyUnsent()) return;
+    if (!anyUnsent()) return true;
+    await queue.retry();
+    if (changes.current !== before) {
+      toast('Saving stopped while a photo was still being sent.');
+      return false;
+    }
+    if (!anyUnsent()) return true;
     throw new PlainError(
       network.isOnline()
         ? 'A photo could not be sent, so this has not been saved yet. Please try again, or remove the photo.'

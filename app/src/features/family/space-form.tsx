@@ -29,15 +29,15 @@ interface Props {
 export function SpaceForm({ from, spaceId, action, onSave }: Props): ReactNode {
   const today = useToday();
   const [openingPhoto, setOpeningPhoto] = useState(false);
-  const { control, handleSubmit, formState, getValues } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(Form),
     defaultValues: { ...blankPerson(), ...from },
   });
   const name = useWatch({ control, name: 'name' }).trim();
   const leave = useLeaveGuard(formState.isDirty || openingPhoto);
-  const photosSent = usePhotosSent();
+  const photosSent = usePhotosSent([useWatch({ control, name: 'photoId' })]);
   const save = useAction(async () => {
-    await photosSent([getValues('photoId')]);
+    if (!(await photosSent())) return;
     await handleSubmit(async (fields) => leave(await onSave(SpaceFields.parse(fields))))();
   });
 

@@ -26,8 +26,8 @@ export function MemoryEditor({ spaceId, memory, refetch, onClose }: Props): Reac
   const [edits = {}, keep, loaded] = useMemoryEdits(spaceId, memory.id);
   const [openingPhoto, setOpeningPhoto] = useState(false);
   useLeaveGuard(openingPhoto);
-  const photosSent = usePhotosSent();
   const { version = memory.version, text = memory.text, photoId = memory.photo?.id } = edits;
+  const photosSent = usePhotosSent([photoId]);
 
   function close(): void {
     keep(undefined);
@@ -35,7 +35,7 @@ export function MemoryEditor({ spaceId, memory, refetch, onClose }: Props): Reac
   }
 
   const save = useAction(async () => {
-    await photosSent([photoId]);
+    if (!(await photosSent())) return;
     await api.memories.update({ ...edits, spaceId, id: memory.id, version }).finally(refetch);
     close();
   });

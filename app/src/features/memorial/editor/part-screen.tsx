@@ -74,16 +74,16 @@ function Editor({ spaceId, part, memorial: { draft: theirs, planned }, mutate, o
   const [openingPhotos, setOpeningPhotos] = useState(false);
   // Everything else is kept on the device, so only photos that are being opened could be lost by leaving.
   useLeaveGuard(openingPhotos);
-  const photosSent = usePhotosSent();
   const edits = kept ?? { mine: {}, base: {} };
   const { changes, clashes } = reconcile(edits, theirs);
   const draft = { ...theirs, ...changes };
+  const photosSent = usePhotosSent([draft.portraitId, ...draft.photos.map(({ id }) => id)]);
 
   const save = useAction(async () => {
     if (!kept) return onDone();
     const [mistake] = Object.values(errorsIn(changes, draft));
     if (mistake) throw new PlainError(`Something above needs another look. ${mistake}`);
-    await photosSent([draft.portraitId, ...draft.photos.map(({ id }) => id)]);
+    if (!(await photosSent())) return;
     // This device may have missed a live update, and someone else's change to another field is no reason to stop.
     const newest = await api.memorial.get({ spaceId });
     await mutate(newest, { revalidate: false });
