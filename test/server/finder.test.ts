@@ -43,6 +43,7 @@ test.each([
   ['Texas', 'US', 'Houston, Texas'],
   ['Washington', 'US', 'District of Columbia'],
   ['Manchster', 'GB', 'Manchester, England, United Kingdom'],
+  ['Nanchester', 'GB', 'Manchester, England'],
   ['Glasgo', 'GB', 'Glasgow'],
   ['Otely', 'GB', 'Otley'],
   ['Reading Berks', 'GB', 'Reading, England'],

@@ -28,10 +28,10 @@ export function nameKey(name: string): string {
     .replace(/[^\p{L}\p{N}]+/gu, '');
 }
 
-/** Every key that is one slip away: a letter after the first is added, lost, changed or swapped with the next. */
+/** Every key that is one slip away: a letter added, lost, changed or swapped with the next. */
 export function slipsOf(key: string): Set<string> {
   const slips = new Set<string>();
-  for (let at = 1; at <= key.length; at++) {
+  for (let at = 0; at <= key.length; at++) {
     const [before, after] = [key.slice(0, at), key.slice(at)];
     slips.add(before + after.slice(1));
     slips.add(before + after.charAt(1) + after.charAt(0) + after.slice(2));

@@ -43,14 +43,16 @@ function readAsTown(words: string[], lookUp: LookUp): Match[] {
 const lettersOf = (key: string): string => [...new Set(key)].sort().join('');
 
 /**
- * Nearly any short word is one slip from some town, as "large" is from Larne. So a short one leads only to a
- * city at home, unless its letters are just jumbled or doubled, which seldom makes a word.
+ * Nearly any short word is one slip from some town, as "large" is from Larne. So a short one keeps its first
+ * letter, and leads only to a city at home unless its letters are just jumbled or doubled, which seldom makes a word.
  */
 function oneSlipFrom(gazetteer: Gazetteer, key: string, home: string | undefined): Match[] {
   if (key.length < 5 || key.length > 30) return [];
-  return [...slipsOf(key)].flatMap((meant) =>
+  const short = key.length < 8;
+  const slips = [...slipsOf(key)].filter((meant) => !short || meant[0] === key[0]);
+  return slips.flatMap((meant) =>
     gazetteer.named(meant).filter(({ population, country, byOwnName }) => {
-      if (key.length < 8 && lettersOf(key) !== lettersOf(meant))
+      if (short && lettersOf(key) !== lettersOf(meant))
         return byOwnName && country === home && population >= 75_000;
       return population >= (!byOwnName ? 1_000_000 : country === home ? 2000 : 100_000);
     }),
