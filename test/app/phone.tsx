@@ -75,7 +75,7 @@ export async function openApp(user, path = '/', abilities = {}) {
 
 /** Finds and presses in one step, since a screen may draw the control afresh at any moment. */
 export async function press(name, role = /button|link|radio|checkbox|tab/) {
-  await waitFor(() => void fireEvent.press(screen.getByRole(role, { name })));
+  await waitFor(() => void fireEvent.press(screen.getByRole(role, { name, busy: false, disabled: false })));
 }
 
 export async function type(label, text) {

@@ -1,17 +1,22 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { createServer as createSocket } from 'node:net';
+import { createConnection, createServer as createSocket } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { connect } from '@grief/server/db/connect';
 import { clientsOf } from './clients';
 import { createTestDatabase } from './database';
 
+/**
+ * Hanging up on one call leaves the port in TIME_WAIT. For a minute Linux gives it to nobody who asks for any port,
+ * while a server that names it can still listen there.
+ */
 export async function freePort() {
-  const socket = createSocket().listen(0, '127.0.0.1');
+  const socket = createSocket((call) => call.end()).listen(0, '127.0.0.1');
   await once(socket, 'listening');
   const { port } = socket.address();
+  await once(createConnection(port, '127.0.0.1').resume(), 'close');
   await new Promise((closed) => socket.close(closed));
   return String(port);
 }
