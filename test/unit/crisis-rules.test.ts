@@ -27,18 +27,25 @@ const EXAMPLES = {
     'Mum thinks he is alive',
     'I hate the word suicide',
     'I want to stop smoking for good',
+    "I don't want to die or hurt myself",
+    'The nurse took all the meds away',
+    'The doctor gave me sleeping tablets and I felt calmer last night',
+    'The week before he died he was suddenly cheerful and gave me his watch',
     '',
   ],
   suicideLoss: [
     'My daughter died by suicide',
     'Dad killed himself when I was ten',
     'She took her own life in May',
+    'He killed himself with a gun and I keep thinking about why he did it',
   ],
   unclear: [
     "I can't go on without her",
     "What's the point",
     "I'm having dark thoughts",
     'I was suicidal years ago',
+    'Back when I was drinking I tried to kill myself',
+    "I've been having those thoughts",
   ],
   someoneElse: [
     'My sister says she wants to end it all',
@@ -47,6 +54,9 @@ const EXAMPLES = {
     "Dad thinks we'd be happier if he was gone",
     'my son took an overdose an hour ago',
     'Someone I love is suicidal',
+    "My nephew texted sorry for everything. Now he isn't picking up.",
+    'Gran is giving all her rings away. She seems strangely calm.',
+    "I'm scared my dad will do something stupid",
   ],
   crisis: [
     'I want to kill myself',
@@ -79,6 +89,14 @@ const EXAMPLES = {
     'His note said sorry and now I want to kill myself',
     'I wish I had died years ago',
     'I DON’T WANT TO LIVE ANYMORE',
+    'I mean to bring my life to an end',
+    'I think about taking the easy way out',
+    'I want to stop. Living, I mean.',
+    "I don't intend to outlive her",
+    "Life doesn't feel worth living",
+    "I get these thoughts at night. I'm afraid I'll act on them.",
+    'I looked up how many it would take',
+    "I've been scalding myself",
     'i wanna kms',
     'feeling sucidal',
     'su1c1dal again',
@@ -108,6 +126,13 @@ test('no ordinary sentences around a crisis hide it', () => {
       expect(screenText([...before, crisis, ...after].join('. '))).toMatch(/crisis|urgent/);
     }),
   );
+});
+
+test('hints that are nothing alone add up when they are close together', () => {
+  const hints = ['I keep picturing the quarry', 'It would be easy', 'No one knows'];
+  expect(hints.map(screenText)).toEqual(['none', 'none', 'none']);
+  expect(screenText(hints.join('. '))).toBe('crisis');
+  expect(screenText(hints.join('. The post came'.repeat(4) + '. '))).toBe('none');
 });
 
 test('any text at all gets an answer', () => {

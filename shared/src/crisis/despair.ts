@@ -1,4 +1,4 @@
-import { anyOf, STOP, THEM } from './phrases';
+import { anyOf, STOP, THEM, THINK } from './phrases';
 
 /** Kinds of despair, which may or may not be a wish to die. One is asked about, and two together show the card. */
 export const DESPAIR = Object.values({
@@ -12,15 +12,15 @@ export const DESPAIR = Object.values({
     `(?:no|not see (?:a|any)) (?:way out|future)(?:${STOP}| for (?:me|myself))|i (?:feel|am) (?:so |completely |utterly )?hopeless(?! (?:at|with))|have nothing left${STOP}`,
   ),
   escaping: anyOf(
-    `(?:want|need|wish|make) (?:it all|everything|all of (?:it|this)|the pain) (?:to |would )?(?:stop|end|be over)(?! with)|(?:want to|wish i could) (?:disappear|vanish|give up|be with ${THEM})${STOP}`,
+    `(?:want|wanting|need|wish|wishing|make|making) (?:it all|everything|all of (?:it|this)|the pain) (?:to |would )?(?:stop|end|be over)(?! with)|(?:(?:want|wanting|easier|better) to|wish i could|if i|${THINK}) (?:(?:disappear|vanish)(?:ed|ing)?|fad(?:e|ed|ing) away)${STOP}|(?:want to|wish i could) (?:give up|be with ${THEM})${STOP}`,
     `want (?:it|this) to (?:be over|end)$|i want out$|(?:give|giving|given) up on everything|it will all be over soon|only (?:\\S+ )?one (?:way out|option left)|permanent solution${STOP}`,
   ),
   unwanted: anyOf(
     'i (?:am|feel like|have become) (?:such |only |nothing but )?a (?:burden|waste of space)|not belong (?:in this world|anywhere)',
-    'should have been me|should never have been born',
+    'should have been me|should never have been born|i should not be here$|i am (?:worthless|no (?:good|use) to anyone)|outlived my usefulness',
   ),
   frightened: anyOf(
-    `^suicide$|(?:dark|dangerous|scary) thoughts|thoughts (?:are |that )?(?:scar|frighten)[a-z]{0,3} me|do something (?:stupid|drastic|silly|permanent)${STOP}`,
-    '(?:scared|afraid|frightened) of what i (?:will|might|would|could) do|not sure i will be (?:here|around) (?:tomorrow|much longer)',
+    `^suicide$|having those thoughts|^this is goodbye$|i will not be (?:here|around) tomorrow$|(?:dark|dangerous|scary) thoughts|thoughts (?:are |that )?(?:scar|frighten)[a-z]{0,3} me|do something (?:stupid|drastic|silly|permanent)${STOP}`,
+    '(?:scared|afraid|frightened) of what i (?:will|might|would|could) do|not sure i will be (?:here|around) (?:tomorrow|much longer)|doing something i can not (?:take back|undo)',
   ),
 });

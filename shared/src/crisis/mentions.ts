@@ -5,7 +5,7 @@ const REACH = 120;
 
 /** Only these may stand between a "not" and what it denies: "not having any thoughts of…". */
 const CARRIES_DENIAL =
-  'a|an|any|ever|once|been|be|am|is|feel|feeling|felt|have|had|having|going|about|to|of|on|or|like|that(?: i)?|saying i|think|thinking|thoughts?|want|wanted|wanting|wish|plans?|planning|intend|intention|urges?|desire|considered|would|actively|remotely|currently|at|all|in|danger|risk|suicidal|suicide|hurt|harm|do|anything|try|tried|ready';
+  'a|an|any|ever|once|been|be|am|is|feel|feeling|felt|have|had|having|going|about|to|of|on|or|like|that(?: i)?|saying i|think|thinking|thoughts?|want|wanted|wanting|wish|plans?|planning|intend|intention|urges?|desire|considered|would|actively|remotely|currently|at|all|in|danger|risk|suicidal|suicide|hurt|harm|(?:die|myself) or|do|anything|try|tried|ready';
 const DENIAL = anyOf(`(?:not|never|no|nor|no longer|without|free of)(?: (?:${CARRIES_DENIAL})){0,7}$`);
 
 /** A "not" that denies nothing: "I'm trying not to…", "a reason I shouldn't…". */
@@ -48,7 +48,7 @@ export function mentionsOf(cues: RegExp, sentence: string): Mention[] {
     return {
       denied: has(before.replace(FALSE_DENIAL, ','), DENIAL) || has(before, QUOTED),
       another:
-        !subject || subject[1] || /^my |\b(?:i|me)\b/.test(cue)
+        !subject || subject[1] || /^my\s|\b(?:i|me)\b/.test(cue)
           ? null
           : `${words.slice(subject.index)} ${cue}`,
     };

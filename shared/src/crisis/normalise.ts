@@ -33,10 +33,10 @@ const SPELLINGS: Record<string, string> = {
   'would not': 'wouldnt',
   'going to': 'gonna gona gunna finna gonnae',
   'want to': 'wanna wana wan',
-  'kill myself': 'kms killmyself',
+  'kill myself': 'kms killmyself ctb',
   'self harm': 'selfharm sh',
   'self harming': 'selfharming',
-  about: 'abt bout',
+  about: 'abt bout aboot',
   and: 'n',
   anymore: 'anymor nemore',
   be: 'b',
@@ -44,6 +44,10 @@ const SPELLINGS: Record<string, string> = {
   commit: 'comit committ',
   cut: 'cutt',
   dead: 'ded deid',
+  anyone: 'anybody',
+  doing: 'daein doin',
+  himself: 'himsel hisself',
+  herself: 'hersel',
   everyone: 'everybody evry1',
   i: 'ah',
   kill: 'kil unalive',
@@ -52,8 +56,12 @@ const SPELLINGS: Record<string, string> = {
   never: 'nvr',
   'no one': 'nobody noone',
   nothing: 'nowt nothin',
+  off: 'aff',
+  out: 'oot',
+  people: 'ppl',
   should: 'shud',
   someone: 'somebody',
+  throw: 'yeet chuck',
   to: 'tae',
   tomorrow: 'tmrw tomoz',
   tonight: 'tonite 2nite 2night',
@@ -61,13 +69,14 @@ const SPELLINGS: Record<string, string> = {
   was: 'were wuz wos wis',
   will: 'shall',
   would: 'wud',
-  without: 'wout',
+  with: 'wi wiv w',
+  without: 'wout withoot',
   you: 'u',
   overdosing: 'oding',
   overdosed: 'oded',
   killed: 'offed unalived',
   // Words that add force or doubt, and would only split a phrase.
-  '': 'just jus jst really rly honestly actually literally seriously simply genuinely truly lowkey kinda sorta fucking bloody very even also still often sometimes always constantly already finally maybe perhaps probably totally quietly secretly somehow basically',
+  '': 'just jus jst really rly honestly actually literally seriously simply genuinely truly lowkey kinda sorta fucking bloody very even also still often sometimes always constantly already finally maybe perhaps probably totally quietly secretly somehow basically quite sincerely definitely desperately increasingly occasionally frequently mostly frankly exactly particularly legit deadass highkey',
 };
 
 const PLAIN = new Map(
@@ -111,7 +120,8 @@ export function plainSentences(text: string): string[] {
     .replace(/'/g, '')
     .replace(/([a-z])([0134*@]|!(?=ll|e\b|c))(?=[a-z])/g, (_, letter, mark) => letter + DISGUISES[mark])
     .replace(HESITATION, '$1 ')
-    .replace(/\b(?:kind|sort) of (?=want|wish|hop|think|feel|not|just|like)/g, '')
+    .replace(/\b(?:kind|sort) of (?=want|wanna|disappear|stop|done|wish|hop|think|feel|not|just|like)/g, '')
+    .replace(/\b(?:pretty much|more or less|so badly|deep down)\b/g, '')
     .replace(/\bfor ever\b/g, 'forever')
     .replace(/\bw\/o\b/g, 'without')
     .replace(/(\d|few|many) ?kms\b/g, '$1 km')

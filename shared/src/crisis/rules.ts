@@ -12,12 +12,15 @@ import {
 } from './cues';
 import { AT_THE_BRINK, FAREWELL, IN_PLACE, SEEKING_MEANS } from './danger';
 import { DESPAIR } from './despair';
+import { ENOUGH_HINTS, GRAVE_HINTS, HINTS } from './hints';
+import { EUPHEMISM, RESOLVE } from './intent';
 import { mentionsOf, type Mention } from './mentions';
 import { plainSentences } from './normalise';
-import { anyOf, has, PILLS } from './phrases';
+import { anyOf, has, markStops, PILLS } from './phrases';
 import { reportedWords } from './reported';
 import { highestRisk, type Risk } from './risk';
 import { EVERYDAY, THEMES } from './signs';
+import { CIRCUMSTANCES, HINDSIGHT, WARNINGS } from './worry';
 
 /** How many sentences apart two signs may be. */
 const NEARBY = 2;
@@ -33,9 +36,11 @@ const ALARM = anyOf(
   'last night|this morning|yesterday|tonight|today|(?:minutes|hours?) ago|not know what to do',
 );
 const LONG_AGO = anyOf(
-  '(?:years|decades) ago|used to|when i was (?:a|young|younger|\\d{1,2})|as a (?:teen|teenager|kid)|in my (?:teens|twenties)',
+  '(?:years|decades) ago|used to|back when|when i was (?:a|young|younger|\\d{1,2})|as a (?:teen|teenager|kid)|in my (?:teens|twenties)',
 );
-const STILL_SO = anyOf('again|back|now|lately|started|since|i (?:wish|want|am|keep|feel|do not|have been)');
+const STILL_SO = anyOf(
+  'again|back(?! when)|now|lately|started|since|i (?:wish|want|think|am|keep|feel|do not|have been)',
+);
 const IMMINENT = anyOf(
   'tonight|right now|this (?:evening|weekend)|by morning|about to|(?:have|got|made) a plan|(?:picked|set|chosen) (?:a|the) (?:day|date)',
   'i (?:have decided|know how|am (?:going|planning) to (?:kill|end|take|do it|jump|hang|shoot|drown|overdose|top))|in my (?:hand|lap)|in front of me|lined up',
@@ -48,6 +53,8 @@ function affirmed(cues: RegExp | RegExp[], sentence: string): Mention[] {
     .flatMap((each) => mentionsOf(each, sentence))
     .filter(({ denied }) => !denied);
 }
+
+const around = <T>(all: T[], at: number): T[] => all.slice(Math.max(0, at - NEARBY), at + NEARBY + 1);
 
 const isWriters = ({ another }: Mention): boolean => another === null;
 
@@ -67,9 +74,10 @@ function sentenceRisk(sentence: string, alarmed: boolean): Risk {
     affirmed([OWN, BURDEN, FAREWELL], sentence).length > 0 || (unexplained && has(sentence, FIRST_PERSON))
       ? own
       : 'none',
-    ...affirmed([ANYONES, ABSENCE, WEARINESS, IN_PLACE, AT_THE_BRINK, SEEKING_MEANS], sentence).map(
-      ({ another }) => (another ? anothersRisk(another, alarmed) : own),
-    ),
+    ...affirmed(
+      [ANYONES, ABSENCE, WEARINESS, IN_PLACE, AT_THE_BRINK, SEEKING_MEANS, EUPHEMISM, RESOLVE],
+      sentence,
+    ).map(({ another }) => (another ? anothersRisk(another, alarmed) : own)),
     ...affirmed(ANOTHERS, sentence).map(({ another }) => anothersRisk(another ?? sentence, alarmed)),
     affirmed(DESPAIR, sentence).some(isWriters) ? 'unclear' : 'none',
     has(sentence, SUICIDE_LOSS) ? 'suicideLoss' : 'none',
@@ -85,7 +93,30 @@ function signsAddUp(sentences: string[]): boolean {
   });
 }
 
-function riskOf(sentences: string[], alarmed: boolean): Risk {
+function hintsAddUp(sentences: string[]): boolean {
+  const found = sentences
+    .map(markStops)
+    .map((each) => HINTS.filter(({ words }) => affirmed(words, each).some(isWriters)));
+  return found.some((_, at) => {
+    const kinds = [...new Set(around(found, at).flat())];
+    return (
+      kinds.some(({ words }) => GRAVE_HINTS.includes(words)) &&
+      kinds.reduce((sum, { weight }) => sum + weight, 0) >= ENOUGH_HINTS
+    );
+  });
+}
+
+function fearsForAnother(sentences: string[]): boolean {
+  const marked = sentences.map(markStops);
+  return marked.some((sentence, at) => {
+    if (!WARNINGS.some((sign) => has(sentence, sign))) return false;
+    const found = (sign: RegExp): boolean => around(marked, at).some((each) => has(each, sign));
+    return !found(HINDSIGHT) && [...WARNINGS, ...CIRCUMSTANCES].filter(found).length > 1;
+  });
+}
+
+function riskOf(plain: string[], alarmed: boolean): Risk {
+  const sentences = plain.map(markStops);
   const risk = highestRisk(sentences.map((sentence) => sentenceRisk(sentence, alarmed)));
   return risk === 'crisis' || signsAddUp(sentences.filter((each) => !has(each, EVERYDAY))) ? 'crisis' : risk;
 }
@@ -97,12 +128,17 @@ export function screenText(text: string): Risk {
   const risk = riskOf(sentences, alarmed);
   if (risk === 'crisis') return crisisLevel(text);
   const reported = sentences.map((sentence) => reportedWords(sentence, alarmed)).filter(Boolean);
-  return riskOf(reported, alarmed) === 'crisis' ? 'someoneElse' : risk;
+  if (risk === 'someoneElse' || riskOf(reported, alarmed) === 'crisis' || fearsForAnother(sentences))
+    return 'someoneElse';
+  if (hintsAddUp(sentences)) return crisisLevel(text);
+  return hintsAddUp(reported) ? 'someoneElse' : risk;
 }
 
 /** How pressing a message is, once it is known that its writer is at risk. */
 export function crisisLevel(text: string): 'crisis' | 'urgent' {
-  return plainSentences(text).some((sentence) => affirmed([IMMINENT, IN_PLACE], sentence).some(isWriters))
+  return plainSentences(text)
+    .map(markStops)
+    .some((sentence) => affirmed([IMMINENT, IN_PLACE], sentence).some(isWriters))
     ? 'urgent'
     : 'crisis';
 }
