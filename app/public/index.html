@@ -41,7 +41,7 @@
         outline: 3px solid var(--primary);
         outline-offset: 2px;
       }
-      html main:focus-visible {
+      html :is(main, h1):focus-visible {
         outline: none;
       }
       a,

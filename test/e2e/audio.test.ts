@@ -24,7 +24,8 @@ test('a session plays only when asked, seeks, skips, ends, and stops for Help', 
   await expectPlayingPast(page, 0);
   await button(page, 'Pause').click();
   const slider = page.getByRole('slider', { name: 'Position' });
-  await slider.fill('120');
+  await slider.fill('119');
+  await slider.press('ArrowRight');
   await button(page, 'Forward 15 seconds').click();
   await expect(media(page)).toHaveJSProperty('currentTime', 135);
   await button(page, 'Back 15 seconds').dblclick();

@@ -26,7 +26,8 @@ test('acceptance 11: a published memorial shows to someone signed out, until it 
   await link(page, /^Photos/).click();
   await choosePhotos(page, 'Add photos', [GARDEN_JPEG, GARDEN_JPEG]);
   await field(page, 'Caption for photo 2').fill('Plot fourteen');
-  await button(page, 'Move up: photo 2').click();
+  await button(page, 'Move up: photo 2').press('Enter');
+  await expect(button(page, 'Move down: photo 1')).toBeFocused();
   await checkScreen(page, 'memorial-photos');
   await button(page, 'Save').click();
 

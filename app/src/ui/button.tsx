@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ActivityIndicator, type ViewStyle } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import { ActivityIndicator, type View, type ViewStyle } from 'react-native';
 import { Icon, type Glyph } from './icon';
 import { Tappable, type Action } from './tappable';
 import { Text } from './text';
@@ -28,6 +28,7 @@ interface Props extends Action {
   busy?: boolean;
   disabled?: boolean;
   style?: ViewStyle;
+  ref?: Ref<View>;
 }
 
 export function Button({
@@ -40,6 +41,7 @@ export function Button({
   style,
   to,
   onPress,
+  ref,
 }: Props): ReactNode {
   const { colors } = useTheme();
   const { ink, fill, edge } = LOOKS[kind];
@@ -49,6 +51,7 @@ export function Button({
     : { alignSelf: 'flex-start' };
   return (
     <Tappable
+      ref={ref}
       to={to}
       // Disabling a busy button would drop the keyboard's focus.
       onPress={busy ? undefined : onPress}

@@ -165,10 +165,7 @@ export function Checkbox({ value, onChange, children, ...option }: CheckboxProps
   );
   if (!children) return tick;
   return (
-    <Inline
-      gap={0}
-      style={[frame, { borderRadius: RADIUS.control, justifyContent: 'flex-end', overflow: 'hidden' }]}
-    >
+    <Inline gap={0} style={[frame, { borderRadius: RADIUS.control, justifyContent: 'flex-end' }]}>
       {tick}
       <View style={{ paddingRight: 16 }}>{children}</View>
     </Inline>

@@ -1,6 +1,6 @@
 import { useLinkProps } from '@react-navigation/native';
-import type { KeyboardEvent, ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import type { KeyboardEvent, ReactNode, Ref } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
 import type { Destination } from '../routes';
 import { useTheme } from './theme';
 
@@ -13,6 +13,7 @@ export interface Action {
 interface Props extends Action, Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
   pressedStyle?: ViewStyle;
+  ref?: Ref<View>;
 }
 
 const TOGGLES: unknown[] = ['checkbox', 'radio', 'switch', 'tab'];

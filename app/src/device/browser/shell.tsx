@@ -2,6 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { toast as show, Toaster } from 'sonner';
 import { AskBeforeClosing } from '../../ui/closing-guard';
 import { useTheme } from '../../ui/theme';
+import { watchFocus } from './focus';
 
 export function toast(message: string): void {
   show(message, { id: message });
@@ -23,6 +24,8 @@ export function Shell({ children }: { children: ReactNode }): ReactNode {
     for (const [name, value] of Object.entries(colors)) style.setProperty(`--${name}`, value);
   }, [colors, scheme]);
 
+  useEffect(() => watchFocus(), []);
+
   const look = { fontFamily, fontSize, background: colors.text, color: colors.canvas, border: 'none' };
   return (
     <AskBeforeClosing value={askBeforeClosing}>
@@ -35,16 +38,4 @@ export function Shell({ children }: { children: ReactNode }): ReactNode {
       />
     </AskBeforeClosing>
   );
-}
-
-/** When the control that had focus has gone with the last screen, a screen reader would otherwise say nothing. */
-export function onScreenChange(): void {
-  const isShown = (element: Element | null): boolean =>
-    element instanceof HTMLElement && element.offsetParent !== null;
-  requestAnimationFrame(() => {
-    if (isShown(document.activeElement)) return;
-    const main = [...document.querySelectorAll('main')].find(isShown);
-    main?.setAttribute('tabindex', '-1');
-    main?.focus();
-  });
 }

@@ -49,6 +49,8 @@ export function TiptapEditor({
       },
       transformPastedHTML: (pasted) =>
         PASTE_RULES.reduce((markup, [from, to]) => markup.replace(new RegExp(from, 'gi'), to), pasted),
+      // Tab always leaves the editor. In a list it would otherwise indent the item, or with Shift take it out.
+      handleDOMEvents: { keydown: (_view, { key }) => key === 'Tab' },
       // Keeps the caret clear of the toolbar above and of a keyboard below.
       scrollThreshold: { top: 64, bottom: 24, left: 0, right: 0 },
       scrollMargin: { top: 72, bottom: 40, left: 0, right: 0 },

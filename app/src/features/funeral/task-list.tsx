@@ -100,6 +100,7 @@ function Ordering({ tasks, edit }: Planning): ReactNode {
             <Inline style={{ columnGap: 24, rowGap: 0 }}>
               <MoveButtons
                 name={title}
+                index={index}
                 onUp={above && (() => edit(moveTask(id, above.id)))}
                 onDown={below && (() => edit(moveTask(below.id, id)))}
               />

@@ -45,6 +45,7 @@ export function ItemList<Item extends { id: string }>({
               {items.length > 1 && (
                 <MoveButtons
                   name={name}
+                  index={index}
                   onUp={items[index - 1] && (() => move(item, index - 1))}
                   onDown={items[index + 1] && (() => move(item, index + 1))}
                 />
