@@ -68,6 +68,8 @@ test('near me shows a map whose pins follow the filter', async ({ server, open }
   await page.getByRole('button', { name: 'Near me' }).click();
   await expect(page.locator('.maplibregl-marker')).toHaveCount(3);
   await checkScreen(page, 'finder');
+  await page.getByRole('region', { name: 'Map' }).press('Shift+Tab');
+  await expect(page.getByRole('radio', { name: 'Crematoria' })).toBeFocused();
   await page.getByRole('radio', { name: 'Crematoria' }).click();
   await expect(page.locator('.maplibregl-marker')).toHaveCount(1);
   await page.locator('.maplibregl-marker').click();

@@ -101,9 +101,9 @@ export async function checkScreen(page, name) {
   expect(await page.evaluate(outOfKeyboardReach), `${name} by keyboard`).toEqual([]);
   await show('dark', PHONE, 'dark');
   await expectAccessible(['color-contrast']);
+  if (process.env.SCREENSHOTS) await show('laptop', LAPTOP, 'light');
   await show('large-text', { width: 320, height: 568 }, 'light', '200%');
   await expect.poll(() => page.evaluate(overflowing), `${name} at 200% text`).toEqual([]);
-  if (process.env.SCREENSHOTS) await show('laptop', LAPTOP, 'light');
 
   await page.emulateMedia({ colorScheme: null, reducedMotion: null });
   await page.evaluate(() => void (document.documentElement.style.fontSize = ''));

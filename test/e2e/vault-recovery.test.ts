@@ -95,6 +95,7 @@ test('a new device is unlocked by another device, by a relative, or after starti
   await expect(phone.getByText('Another device is asking to open your vault')).toBeVisible();
   await press(phone, 'Back');
   await expect(number(phone)).toHaveText(await number(laptop).textContent());
+  await number(phone).scrollIntoViewIfNeeded();
   await checkScreen(phone, 'vault-request');
   await checkScreen(laptop, 'vault-waiting');
   await press(phone, 'Yes, the numbers match');

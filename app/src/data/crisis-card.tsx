@@ -33,8 +33,8 @@ function Helplines({ risk }: { risk: CardRisk }): ReactNode {
       {risk === 'urgent' && <EmergencyCall country={country} main />}
       <FirstLines country={country} main={risk !== 'urgent' || !country} />
       {risk !== 'urgent' && <EmergencyCall country={country} />}
-      <Button kind="helpOutline" icon={Wind} label="Breathe for a minute" to={{ screen: 'Breathing' }} />
       <Text variant="small">No person is watching what you write here, and this app cannot send help.</Text>
+      <Button kind="quiet" icon={Wind} label="Breathe for a minute" to={{ screen: 'Breathing' }} />
       <CountryPicker region={region} onChange={setRegion} />
     </Card>
   );

@@ -17,12 +17,13 @@ interface Props {
   onPhotos(photos: Bytes[]): unknown;
   /** Photos that are still being opened are nowhere else yet, so their form must wait for them. */
   onOpening(opening: boolean): void;
+  fillsRow?: boolean;
   /** More buttons for the same row. */
   children?: ReactNode;
 }
 
 /** Photos from the library or the camera. */
-export function PhotoButtons({ label, most = 1, onPhotos, onOpening, children }: Props): ReactNode {
+export function PhotoButtons({ label, most = 1, onPhotos, onOpening, fillsRow, children }: Props): ReactNode {
   const { choosePhotos, takePhoto } = useDevice();
   const [opened, setOpened] = useState<number>();
 
@@ -59,11 +60,19 @@ export function PhotoButtons({ label, most = 1, onPhotos, onOpening, children }:
       throw new PlainError(`There was room for ${most} of those photos, so the rest were left out.`);
   });
 
+  const style = { flexGrow: fillsRow ? 1 : 0 };
   return (
     <Stack>
       <Inline>
-        <Button icon={ImagePlus} label={label} onPress={() => pick.run(() => choosePhotos(most))} />
-        {takePhoto && <Button icon={Camera} label="Take a photo" onPress={() => pick.run(takePhoto)} />}
+        <Button
+          icon={ImagePlus}
+          label={label}
+          onPress={() => pick.run(() => choosePhotos(most))}
+          style={style}
+        />
+        {takePhoto && (
+          <Button icon={Camera} label="Take a photo" onPress={() => pick.run(takePhoto)} style={style} />
+        )}
         {children}
       </Inline>
       {opened !== undefined && <ProgressBar label="Opening" done={opened} />}

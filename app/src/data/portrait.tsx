@@ -47,7 +47,7 @@ export function Portrait({ name, photoId, size = 56 }: Props): ReactNode {
           {initial.toUpperCase()}
         </Text>
       ) : (
-        <Icon glyph={Heart} color="memory" />
+        <Icon glyph={Heart} color="memory" size={size * 0.4} />
       )}
       {photoId && <Photo id={photoId} size="small" style={StyleSheet.absoluteFill} />}
     </View>

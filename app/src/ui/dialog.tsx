@@ -5,6 +5,7 @@ import { Button } from './button';
 import { Card } from './card';
 import { Stack } from './layout';
 import { Text } from './text';
+import { useTheme } from './theme';
 
 /** Shown for as long as it is rendered. Give it a button that calls `onClose`. */
 export function Dialog({
@@ -16,6 +17,7 @@ export function Dialog({
   onClose: () => void;
   children: ReactNode;
 }): ReactNode {
+  const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
   const margins = { padding: 16, paddingTop: top + 16, paddingBottom: bottom + 16 };
   return (
@@ -25,7 +27,15 @@ export function Dialog({
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[margins, { flexGrow: 1, justifyContent: 'center', alignItems: 'center' }]}
         >
-          <Card style={{ width: '100%', maxWidth: 480, gap: 16, paddingVertical: 24 }}>
+          <Card
+            style={{
+              width: '100%',
+              maxWidth: 480,
+              gap: 16,
+              paddingVertical: 24,
+              borderColor: colors.outline,
+            }}
+          >
             <Text variant="heading" level={2}>
               {title}
             </Text>

@@ -3,7 +3,7 @@ import { Card } from './card';
 import { IconBadge, type Glyph } from './icon';
 import { Stack } from './layout';
 import { Text } from './text';
-import type { Tone } from './tokens';
+import { COLUMN, type Tone } from './tokens';
 
 interface Props {
   icon: Glyph;
@@ -19,7 +19,7 @@ export function EmptyState({ icon, tone, title, text, children }: Props): ReactN
   return (
     <Card style={{ paddingVertical: 24, gap: 16 }}>
       <IconBadge glyph={icon} tone={tone} size={56} />
-      <Stack gap={8}>
+      <Stack gap={8} style={{ maxWidth: COLUMN.reading }}>
         <Text variant="heading" level={2}>
           {title}
         </Text>

@@ -157,12 +157,16 @@ const COUNTRY_OPTIONS = Object.entries(COUNTRIES)
 export function CountryPicker({
   region,
   onChange,
+  nameOnly,
 }: {
   region: string | null;
   onChange: (region: string) => void;
+  /** Where no numbers are on the screen. */
+  nameOnly?: boolean;
 }): ReactNode {
   const [choosing, setChoosing] = useState(false);
   const country = countryOf(region);
+  const whoseNumbers = country ? `Numbers for: ${country.name}` : 'We have no numbers for where you are.';
 
   function choose(chosen: string): void {
     onChange(chosen);
@@ -171,14 +175,13 @@ export function CountryPicker({
 
   return (
     <Inline gap={0} style={{ justifyContent: 'space-between', columnGap: 16 }}>
-      <Text color="textSoft">
-        {country ? `Numbers for: ${country.name}` : 'We have no numbers for where you are.'}
-      </Text>
+      <Text color="textSoft">{nameOnly ? (country?.name ?? 'Somewhere else') : whoseNumbers}</Text>
       <Button kind="quiet" label="Change country" onPress={() => setChoosing(true)} />
       {choosing && (
         <Dialog title="Where are you now?" onClose={() => setChoosing(false)}>
           <Button label="Close" onPress={() => setChoosing(false)} />
           <Choice
+            chips
             label="Country"
             labelHidden
             options={COUNTRY_OPTIONS}

@@ -40,7 +40,7 @@ export function ListScreen<Item extends { id: string }>({
         // However tall the window, a list with more to come can be scrolled.
         contentContainerStyle={[
           usePageMargins(),
-          { gap: 12, paddingTop: 16, paddingBottom: 48 },
+          { gap: 12, paddingTop: 20, paddingBottom: 48 },
           count < items.length && { minHeight: '110%' },
         ]}
       >

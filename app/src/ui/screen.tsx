@@ -40,13 +40,12 @@ export function Title({ title, eyebrow, intro }: TitleProps): ReactNode {
 }
 
 interface FrameProps {
-  wide?: boolean;
   headerStart?: ReactNode;
   children: ReactNode;
 }
 
 /** The header and the room under it, for a screen that does its own scrolling: a long list, a chat, an editor. */
-export function Frame({ wide, headerStart, children }: FrameProps): ReactNode {
+export function Frame({ headerStart, children }: FrameProps): ReactNode {
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
   return (
@@ -54,7 +53,8 @@ export function Frame({ wide, headerStart, children }: FrameProps): ReactNode {
       behavior="padding"
       style={{ flex: 1, backgroundColor: colors.canvas, paddingTop: top }}
     >
-      <View style={usePageMargins(wide)}>
+      {/* Always the wide column, so that Back and help are in the same place on every screen. */}
+      <View style={[usePageMargins(true), { borderBottomWidth: 1, borderColor: colors.line }]}>
         <Header start={headerStart} />
       </View>
       <View role="main" style={{ flex: 1, paddingBottom: bottom }}>
@@ -64,15 +64,19 @@ export function Frame({ wide, headerStart, children }: FrameProps): ReactNode {
   );
 }
 
+interface ScreenProps extends FrameProps, TitleProps {
+  wide?: boolean;
+}
+
 /** A titled page that scrolls. */
-export function Screen({ wide, headerStart, children, ...title }: FrameProps & TitleProps): ReactNode {
+export function Screen({ wide, headerStart, children, ...title }: ScreenProps): ReactNode {
   const scroller = useRef<ScrollView>(null);
   return (
-    <Frame wide={wide} headerStart={headerStart}>
+    <Frame headerStart={headerStart}>
       <ScrollView
         ref={scroller}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[usePageMargins(wide), { gap: 24, paddingTop: 16, paddingBottom: 48 }]}
+        contentContainerStyle={[usePageMargins(wide), { gap: 24, paddingTop: 20, paddingBottom: 48 }]}
       >
         <Title {...title} />
         <PageScrollContext value={scroller}>{children}</PageScrollContext>

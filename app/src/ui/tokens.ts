@@ -21,7 +21,7 @@ export const PALETTES = {
   dark: {
     canvas: '#191613',
     surface: '#24201C',
-    sunken: '#12100E',
+    sunken: '#2D2823',
     text: '#E4DACB',
     textSoft: '#C4B8A7',
     line: '#3A342D',

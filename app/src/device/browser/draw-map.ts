@@ -32,7 +32,7 @@ export function drawMap(
     container,
     style: styleUrl,
     bounds,
-    fitBoundsOptions: { padding: 40 },
+    fitBoundsOptions: { padding: { top: 40, bottom: 40, left: 40, right: 88 } },
     cooperativeGestures: true,
     dragRotate: false,
   });

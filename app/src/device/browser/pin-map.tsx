@@ -1,6 +1,13 @@
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { useTheme } from '../../ui/theme';
+import { TARGET } from '../../ui/tokens';
 import type { PinMapProps } from '../abilities/finder';
+
+// The frame would cut off a focus ring drawn outside the map.
+const MAP_CSS = `
+  .maplibregl-canvas:focus-visible { outline-offset: -8px; }
+  .maplibregl-map .maplibregl-ctrl-group button { width: ${TARGET.least}px; height: ${TARGET.least}px; }
+`;
 
 export function PinMap(props: PinMapProps): ReactNode {
   const theme = useTheme();
@@ -17,5 +24,10 @@ export function PinMap(props: PinMapProps): ReactNode {
     return () => void drawing.then((map) => map?.remove());
   }, []);
 
-  return <div ref={container} style={{ position: 'absolute', inset: 0 }} />;
+  return (
+    <>
+      <style>{MAP_CSS}</style>
+      <div ref={container} style={{ position: 'absolute', inset: 0 }} />
+    </>
+  );
 }

@@ -31,6 +31,25 @@ function useReducedMotion(): boolean | undefined {
   return reduced;
 }
 
+function disc(across: number): ViewStyle {
+  return {
+    width: across,
+    height: across,
+    borderRadius: RADIUS.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+  };
+}
+
+function StillDisc({ children }: { children: ReactNode }): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden style={[disc(200), { backgroundColor: colors.primarySoft }]}>
+      <View style={[disc(112), { backgroundColor: colors.primary }]}>{children}</View>
+    </View>
+  );
+}
+
 function Rings({ step, stopwatch: { read, running }, children }: Props & { children: ReactNode }): ReactNode {
   const { colors, textScale } = useTheme();
   const { width, height } = useWindowDimensions();
@@ -58,13 +77,6 @@ function Rings({ step, stopwatch: { read, running }, children }: Props & { child
     extrapolate: 'clamp',
   });
   const size = Math.min(320, width - 2 * PAGE_MARGIN, height * 0.38);
-  const disc = (across: number): ViewStyle => ({
-    width: across,
-    height: across,
-    borderRadius: RADIUS.round,
-    alignItems: 'center',
-    justifyContent: 'center',
-  });
   return (
     <View aria-hidden style={[disc(size), { borderWidth: 1, borderColor: colors.line }]}>
       {RINGS.map(({ outputRange, color, opacity }, index) => (
@@ -85,7 +97,7 @@ function Rings({ step, stopwatch: { read, running }, children }: Props & { child
   );
 }
 
-/** What to do now, and for how long. With reduced motion it is only the words and the count. */
+/** What to do now, and for how long. With reduced motion only the words and the count change. */
 export function Guide({ step, stopwatch }: Props): ReactNode {
   const reduced = useReducedMotion();
   const words = stopwatch.running ? step.words : 'Paused';
@@ -93,17 +105,13 @@ export function Guide({ step, stopwatch }: Props): ReactNode {
   useEffect(() => AccessibilityInfo.announceForAccessibility(words), [words]);
 
   const count = (
-    <Text
-      aria-hidden
-      variant="display"
-      color={reduced ? 'primary' : 'onPrimary'}
-      style={{ fontVariant: ['tabular-nums'] }}
-    >
+    <Text aria-hidden variant="display" color="onPrimary" style={{ fontVariant: ['tabular-nums'] }}>
       {step.endsAt - stopwatch.seconds}
     </Text>
   );
   return (
-    <Stack gap={20} style={{ alignItems: 'center', paddingVertical: reduced ? 16 : 0 }}>
+    <Stack gap={20} style={{ alignItems: 'center' }}>
+      {reduced && <StillDisc>{count}</StillDisc>}
       {reduced === false && (
         <Rings step={step} stopwatch={stopwatch}>
           {count}
@@ -112,7 +120,6 @@ export function Guide({ step, stopwatch }: Props): ReactNode {
       <Text role="status" variant="title" color="primary" style={{ textAlign: 'center' }}>
         {words}
       </Text>
-      {reduced && count}
     </Stack>
   );
 }

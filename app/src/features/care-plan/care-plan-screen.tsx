@@ -1,6 +1,7 @@
 import { addDays, formatDay } from '@grief/shared/dates';
 import { newId } from '@grief/shared/ids';
 import { CarePlanItem } from '@grief/shared/records/care-plan-item';
+import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { checked } from '../../data/api';
@@ -43,7 +44,12 @@ export function CarePlanScreen(): ReactNode {
       <AddItem plan={plan} />
       <Stack gap={8}>
         <Regenerate plan={plan} />
-        <Button kind="quiet" label="Birthdays and other hard dates" to={{ screen: 'HardDates' }} />
+        <Button
+          kind="quiet"
+          icon={CalendarHeart}
+          label="Birthdays and other hard dates"
+          to={{ screen: 'HardDates' }}
+        />
       </Stack>
     </Screen>
   );
@@ -66,7 +72,7 @@ function PlanItem({ plan, item }: { plan: CarePlan; item: Item }): ReactNode {
         {to && <Button kind="quiet" label="Open" spokenLabel={`Open: ${text}`} to={to} />}
         {source === 'manual' && (
           <Button
-            kind="quiet"
+            kind="quietDanger"
             label="Remove"
             spokenLabel={`Remove: ${text}`}
             onPress={() => save.run(null)}

@@ -59,7 +59,7 @@ export function Conversation({ threadId, saved, onSaved, template, children }: P
 
   return (
     <Frame>
-      {pinned && <View style={[margins, { paddingBottom: 8 }]}>{top}</View>}
+      {pinned && <View style={[margins, { paddingVertical: 8 }]}>{top}</View>}
       <ScrollView
         {...following.scrollProps}
         keyboardShouldPersistTaps="handled"

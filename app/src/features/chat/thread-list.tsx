@@ -103,7 +103,12 @@ function ThreadCard({
         <Text variant="small" color="textSoft">
           {guided ? `${STATUS_WORDS[thread.status]} · ${day}` : day}
         </Text>
-        <Button kind="quiet" label="Delete" spokenLabel={`Delete ${thread.title}`} onPress={remove.run} />
+        <Button
+          kind="quietDanger"
+          label="Delete"
+          spokenLabel={`Delete ${thread.title}`}
+          onPress={remove.run}
+        />
       </Inline>
       <Notice tone="danger" text={remove.error} />
     </Card>

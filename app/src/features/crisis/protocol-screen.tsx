@@ -65,8 +65,8 @@ export function ProtocolScreen(): ReactNode {
       <Section title="It can be wrong">
         <Text>
           The checks are made for English. They miss some people who are at risk, and sometimes show helplines
-          to someone who is not. They are not a diagnosis, and no clinician has reviewed them. Get help now is
-          at the top of every screen, whatever you have written.
+          to someone who is not. They are not a diagnosis, and no clinician has reviewed them. “Get help now”
+          is at the top of every screen, whatever you have written.
         </Text>
         <Text>The AI features are for adults, and you can turn them off in Settings.</Text>
       </Section>

@@ -68,9 +68,9 @@ function Hub({ space }: { space: Space }): ReactNode {
   const params = { spaceId: space.id };
   const half = wide && { flex: 1 };
   return (
-    <Frame wide>
+    <Frame>
       <ScrollView
-        contentContainerStyle={[usePageMargins(true), { gap: 24, paddingTop: 8, paddingBottom: 48 }]}
+        contentContainerStyle={[usePageMargins(true), { gap: 24, paddingTop: 20, paddingBottom: 48 }]}
       >
         <Heading space={space} />
 

@@ -50,7 +50,7 @@ export function ResultDialog({
           </>
         )}
         <Button icon={Navigation} label="Directions" onPress={() => openLink(mapLinks.directions(result))} />
-        <Button kind="quiet" label="Close" onPress={onClose} style={{ alignSelf: 'center' }} />
+        <Button label="Close" onPress={onClose} />
       </Stack>
     </Dialog>
   );

@@ -63,11 +63,12 @@ export function TaskList(planning: Planning): ReactNode {
       </EmptyState>
     );
   }
+  // The two buttons keyed "order" are one element, so that it keeps the keyboard's focus.
   if (ordering && mayEdit) {
     return (
       <>
         <Ordering {...planning} />
-        <Button kind="main" label="Finish ordering" onPress={() => setOrdering(false)} />
+        <Button key="order" kind="main" label="Keep this order" onPress={() => setOrdering(false)} />
       </>
     );
   }
@@ -83,7 +84,13 @@ export function TaskList(planning: Planning): ReactNode {
       </Stack>
       {add}
       {mayEdit && tasks.length > 1 && (
-        <Button kind="quiet" icon={ArrowUpDown} label="Change the order" onPress={() => setOrdering(true)} />
+        <Button
+          key="order"
+          kind="quiet"
+          icon={ArrowUpDown}
+          label="Change the order"
+          onPress={() => setOrdering(true)}
+        />
       )}
     </>
   );

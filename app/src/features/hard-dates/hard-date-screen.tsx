@@ -44,7 +44,7 @@ function Details({ saved }: { saved: Saved<'hardDate'> | undefined }): ReactNode
         name="label"
         serif
         label="What is the day?"
-        hint="Such as Our wedding day, or The due date."
+        hint="Such as “Our wedding day” or “The due date”."
       />
       <Controller
         control={control}

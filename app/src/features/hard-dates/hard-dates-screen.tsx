@@ -12,7 +12,7 @@ import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Checkbox } from '../../ui/choice';
 import { EmptyState } from '../../ui/empty-state';
-import { Section, Stack } from '../../ui/layout';
+import { Section } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { LoadingScreen } from '../../ui/screen-boundary';
@@ -64,26 +64,25 @@ export function HardDatesScreen(): ReactNode {
       </Card>
       <Section title="Your dates" hint="Untick any that you would rather not hear about.">
         {occasions.map(({ key, title, day }) => (
-          <Stack key={key} gap={0}>
-            <Checkbox
-              serif
-              label={title}
-              hint={day ? formatDay(day) : 'This day has passed'}
-              value={!leftOut.includes(key)}
-              onChange={(wanted) =>
-                choose.run({ leftOut: wanted ? leftOut.filter((other) => other !== key) : [...leftOut, key] })
-              }
-            />
+          <Checkbox
+            key={key}
+            serif
+            label={title}
+            hint={day ? formatDay(day) : 'This day has passed'}
+            value={!leftOut.includes(key)}
+            onChange={(wanted) =>
+              choose.run({ leftOut: wanted ? leftOut.filter((other) => other !== key) : [...leftOut, key] })
+            }
+          >
             {added?.some(({ id }) => id === key) && (
               <Button
                 kind="quiet"
                 label="Change"
                 spokenLabel={`Change ${title}`}
                 to={{ screen: 'HardDate', params: { id: key } }}
-                style={{ alignSelf: 'flex-end' }}
               />
             )}
-          </Stack>
+          </Checkbox>
         ))}
         <Button icon={Plus} label="Add a date" to={{ screen: 'HardDate' }} />
       </Section>

@@ -29,7 +29,7 @@ export function CheckInRow({ checkIn }: { checkIn: Saved<'checkIn'> }): ReactNod
     <Card style={{ paddingTop: 8 }}>
       <Inline gap={4} style={{ justifyContent: 'space-between', marginBottom: -8 }}>
         <Text variant="label">{dayName(date)}</Text>
-        <Button kind="quiet" label="Delete" spokenLabel={asked} onPress={remove.run} />
+        <Button kind="quietDanger" label="Delete" spokenLabel={asked} onPress={remove.run} />
       </Inline>
       <Inline gap={8}>
         <MoodTag mood={mood} />

@@ -1,4 +1,4 @@
-import BookOpen from 'lucide-react-native/icons/book-open';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { search } from '../../data/journal-search';
@@ -45,7 +45,7 @@ export function JournalScreen({ route, navigation }: ScreenProps<'Journal'>): Re
       <SyncNotice />
       {tab === 'entries' && entries.length === 0 && (
         <EmptyState
-          icon={BookOpen}
+          icon={NotebookPen}
           title="A place to put it down"
           text="Write a line or a page, whenever you want to. It needn't make sense, and it isn't shared with your family."
         >

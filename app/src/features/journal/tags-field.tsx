@@ -32,7 +32,7 @@ export function TagsField({
   }
 
   return (
-    <Stack gap={16}>
+    <Stack gap={24}>
       <MultiChoice
         chips
         label="Tags"

@@ -27,7 +27,7 @@ export function PageSummary({ memorial, publishes }: { memorial: Memorial; publi
       <Card tone="memory" style={{ gap: 16 }}>
         <Inline gap={16}>
           <Portrait name={draft.name} photoId={draft.portraitId} size={88} />
-          <Stack gap={4} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 180 }}>
+          <Stack gap={4} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 260 }}>
             <Text variant="heading" level={2}>
               {draft.name || 'In memory'}
             </Text>

@@ -54,11 +54,11 @@ function Board({ space }: { space: Space }): ReactNode {
   }
 
   return (
-    <Frame wide>
+    <Frame>
       <ScrollView
         scrollEventThrottle={100}
         onScroll={({ nativeEvent }) => follow(nativeEvent)}
-        contentContainerStyle={{ paddingHorizontal: margin, paddingTop: 16, paddingBottom: 48 }}
+        contentContainerStyle={{ paddingHorizontal: margin, paddingTop: 20, paddingBottom: 48 }}
       >
         <BoardTop space={space} board={board} />
         {bands.map((band, index) => (

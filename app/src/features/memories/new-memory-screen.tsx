@@ -74,6 +74,7 @@ function Form({ space: { id: spaceId, title }, onAdded }: { space: Space; onAdde
           </Grid>
         )}
         <PhotoButtons
+          fillsRow
           label="Choose photos"
           most={MOST_AT_ONCE - photos.length}
           onOpening={setOpening}

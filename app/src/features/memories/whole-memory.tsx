@@ -3,7 +3,7 @@ import type { Space } from '@grief/shared/contract/spaces';
 import Download from 'lucide-react-native/icons/download';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSession } from '../../data/app-services';
 import { Photo } from '../../data/photo';
 import { loadPhoto } from '../../data/photo-cache';
@@ -29,6 +29,7 @@ interface Props {
 export function WholeMemory({ space, memory, onEdit, onDeleted }: Props): ReactNode {
   const { id, photo, text, authorName, onMemorial } = memory;
   const { colors } = useTheme();
+  const tallest = useWindowDimensions().height * 0.7;
   const { saveFile } = useDevice();
   const { database } = useUserData();
   const [edits] = useMemoryEdits(space.id, memory.id);
@@ -66,6 +67,7 @@ export function WholeMemory({ space, memory, onEdit, onDeleted }: Props): ReactN
           label={`Photo from ${authorName}`}
           style={{
             aspectRatio: photo.width / photo.height,
+            maxWidth: (tallest * photo.width) / photo.height,
             borderRadius: RADIUS.card,
             backgroundColor: colors.sunken,
           }}

@@ -48,7 +48,7 @@ export function ConsentScreen({ navigation }: ScreenProps<'Onboarding'>): ReactN
         <Button kind="main" label="Yes, I agree" onPress={agree} />
         <Button label="No, sign me out" onPress={session.end} />
         <Text variant="small" color="textSoft">
-          If you say no, we keep nothing. Get help now is open either way.
+          If you say no, we keep nothing. You can still use “Get help now”.
         </Text>
       </Stack>
     </Screen>

@@ -1,5 +1,5 @@
 import { DAILY_MESSAGES } from '@grief/shared/contract/chat';
-import Compass from 'lucide-react-native/icons/compass';
+import Footprints from 'lucide-react-native/icons/footprints';
 import Headphones from 'lucide-react-native/icons/headphones';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
@@ -15,7 +15,7 @@ export function Benefits(): ReactNode {
       {/* Under 18 the AI stays off, with premium too. */}
       {adult && (
         <>
-          <Point icon={Compass} title="Every guided session" text="Led by the AI, one step at a time" />
+          <Point icon={Footprints} title="Every guided session" text="Led by the AI, one step at a time" />
           <Point
             icon={MessageCircle}
             title={`Up to ${DAILY_MESSAGES.premium} AI messages a day`}

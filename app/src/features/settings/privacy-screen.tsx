@@ -1,4 +1,4 @@
-import Archive from 'lucide-react-native/icons/archive';
+import FolderLock from 'lucide-react-native/icons/folder-lock';
 import Globe from 'lucide-react-native/icons/globe';
 import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -30,7 +30,7 @@ const HELD = [
     readers: 'The same as for your writing. They go to no AI company.',
   },
   {
-    icon: Archive,
+    icon: FolderLock,
     title: 'Documents in the vault',
     kept: 'Each is locked on your device before it is sent. The server knows only its size, its date and who it is shared with.',
     readers:

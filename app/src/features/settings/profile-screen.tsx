@@ -48,7 +48,11 @@ export function ProfileScreen(): ReactNode {
         onChange={(chosen) => setChanges({ ...changes, focus: chosen })}
       />
       <Labelled label="Your country" hint="For helplines, practical steps and distances.">
-        <CountryPicker region={region} onChange={(chosen) => setChanges({ ...changes, region: chosen })} />
+        <CountryPicker
+          nameOnly
+          region={region}
+          onChange={(chosen) => setChanges({ ...changes, region: chosen })}
+        />
       </Labelled>
       <Notice tone="danger" text={save.error} />
       <Button kind="main" label="Save" busy={save.busy} onPress={save.run} />

@@ -7,7 +7,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Lamp from 'lucide-react-native/icons/lamp';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import Sprout from 'lucide-react-native/icons/sprout';
+import Leaf from 'lucide-react-native/icons/leaf';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactNode } from 'react';
@@ -49,7 +49,7 @@ export function SettingsScreen(): ReactNode {
               to={{ screen: 'HardDates' }}
             />
             <LinkLine
-              icon={Sprout}
+              icon={Leaf}
               title="Care plan"
               hint="A few small things each week"
               to={{ screen: 'CarePlan' }}

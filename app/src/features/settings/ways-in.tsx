@@ -39,6 +39,7 @@ export function PasskeyList(): ReactNode {
                 text={usedAt ? `Last used ${formatDayOf(usedAt)}` : `Added ${formatDayOf(createdAt)}`}
               />
               <Button
+                kind="quietDanger"
                 label="Remove"
                 spokenLabel={`Remove the passkey from ${name}`}
                 onPress={() => remove.run(id)}

@@ -6,7 +6,8 @@ import { LAMP } from './lamp-paths';
 
 /** A lamp left on, beside a book and a cup. */
 export function Lamp({ size }: { size: number }): ReactNode {
-  const { colors } = useTheme();
+  const { colors, scheme } = useTheme();
+  const lit = scheme === 'dark' ? colors.memory : colors.surface;
   const ink = {
     stroke: colors.primary,
     strokeWidth: 2.5,
@@ -19,7 +20,7 @@ export function Lamp({ size }: { size: number }): ReactNode {
         <Path d="M33.300 200a118 118 0 1 1 173.400 0z" fill={colors.memorySoft} opacity={0.55} />
         <Circle cx={120} cy={100} r={76} fill={colors.memorySoft} />
         <Path d={LAMP.bulb} fill={colors.memory} opacity={0.45} />
-        <Path d={LAMP.shade} fill={colors.surface} {...ink} />
+        <Path d={LAMP.shade} fill={lit} {...ink} />
         <Path d={LAMP.stemAndCord} {...ink} />
         <Circle cx={146} cy={129} r={3} fill={colors.primary} />
         <Path d={LAMP.base} fill={colors.primarySoft} {...ink} />

@@ -21,7 +21,7 @@ export function WelcomeScreen(): ReactNode {
   const { challenge } = useChallenge();
   const wide = useIsWide();
   return (
-    <Frame wide>
+    <Frame>
       <ScrollView
         contentContainerStyle={[
           usePageMargins(true),

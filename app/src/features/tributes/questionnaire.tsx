@@ -1,11 +1,13 @@
 import { ANSWER_LENGTH, type AnswerId } from '@grief/shared/records/tribute-draft';
 import { text } from '@grief/shared/text';
 import { pagesOf, QUESTIONS } from '@grief/shared/tributes/questions';
-import { useState, type ReactNode } from 'react';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useAiAllowed } from '../../data/ai';
 import { nameOf, usePeople } from '../../data/people';
 import type { OpenDraft } from '../../data/records/hooks';
 import { SaveStatus } from '../../data/records/save-status';
+import { useDevice } from '../../device/context';
 import { Button } from '../../ui/button';
 import { Choice, optionsOf } from '../../ui/choice';
 import { Field } from '../../ui/field';
@@ -32,6 +34,8 @@ export function Questionnaire(props: Props): ReactNode {
   const tribute = draft.value;
   const pages = pagesOf(tribute);
   const page = pages[step];
+  const { onScreenChange } = useDevice();
+  useEffect(() => onScreenChange?.(), [onScreenChange, step]);
 
   function choosePerson(id: string): void {
     const about = aboutPerson(people.find((person) => person.id === id));
@@ -75,7 +79,9 @@ export function Questionnaire(props: Props): ReactNode {
       <Stack gap={8}>
         {page && <Button kind="main" label="Continue" onPress={() => setStep(step + 1)} />}
         <SaveStatus draft={draft} />
-        {step > 0 && <Button kind="quiet" label="The part before" onPress={() => setStep(step - 1)} />}
+        {step > 0 && (
+          <Button kind="quiet" icon={ChevronLeft} label="The part before" onPress={() => setStep(step - 1)} />
+        )}
         <Button
           kind="quiet"
           label={hasWords(tribute) ? 'Return to my draft' : 'Skip the questions, and write it myself'}

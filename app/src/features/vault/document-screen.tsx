@@ -75,7 +75,7 @@ function Preview(props: Props): ReactNode {
   return (
     <Frame>
       <ScrollView style={scrollsItself && { flexGrow: 0, maxHeight: '40%' }}>
-        <Stack gap={16} style={[margins, { paddingVertical: 16 }]}>
+        <Stack gap={16} style={[margins, { paddingTop: 20, paddingBottom: 8 }]}>
           <Heading {...props} bytes={opened?.bytes} />
           <Notice tone="danger" text={open.error}>
             <Button label="Try again" onPress={open.run} />

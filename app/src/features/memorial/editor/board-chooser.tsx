@@ -78,7 +78,7 @@ export function BoardChooser<Item extends { id: string }>(props: Props<Item>): R
         icon={Images}
         label="Choose from the board"
         onPress={() => setOpen(true)}
-        style={{ alignSelf: 'flex-start' }}
+        style={{ flexGrow: 1 }}
       />
       {open && (
         <Dialog title="From the memory board" onClose={() => setOpen(false)}>

@@ -5,7 +5,6 @@ import { Photo } from '../../../data/photo';
 import { PhotoSender } from '../../../data/photo-sender';
 import { EmptyState } from '../../../ui/empty-state';
 import { Field } from '../../../ui/field';
-import { Stack } from '../../../ui/layout';
 import { useTheme } from '../../../ui/theme';
 import { RADIUS } from '../../../ui/tokens';
 import { BoardChooser } from './board-chooser';
@@ -41,15 +40,15 @@ export function PhotosPart({ spaceId, draft: { photos }, errors, change, onOpeni
           )}
         </ItemList>
       )}
-      <Stack>
-        <PhotoSender
-          spaceId={spaceId}
-          label="Add photos"
-          most={MOST_PHOTOS - photos.length}
-          ids={photos.map(({ id }) => id)}
-          onChosen={(ids) => list.onChange([...photos, ...ids.map((id) => ({ id, caption: '' }))])}
-          onOpening={onOpeningPhotos}
-        />
+      <PhotoSender
+        fillsRow
+        spaceId={spaceId}
+        label="Add photos"
+        most={MOST_PHOTOS - photos.length}
+        ids={photos.map(({ id }) => id)}
+        onChosen={(ids) => list.onChange([...photos, ...ids.map((id) => ({ id, caption: '' }))])}
+        onOpening={onOpeningPhotos}
+      >
         <BoardChooser
           {...list}
           spaceId={spaceId}
@@ -58,7 +57,7 @@ export function PhotosPart({ spaceId, draft: { photos }, errors, change, onOpeni
         >
           {({ id }) => <Photo id={id} fit="contain" style={frame} />}
         </BoardChooser>
-      </Stack>
+      </PhotoSender>
     </>
   );
 }

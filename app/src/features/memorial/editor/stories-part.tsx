@@ -81,6 +81,7 @@ export function StoriesPart({ spaceId, draft: { stories }, errors, change }: For
           onPress={() =>
             list.onChange([...stories, { id: newId(), text: '', author: displayName, memoryId: null }])
           }
+          style={{ flexGrow: 1 }}
         />
         <BoardChooser {...list} spaceId={spaceId} most={MOST_STORIES} itemFrom={storyFrom}>
           {({ text }) => <Text variant="excerpt">{text}</Text>}

@@ -1,5 +1,5 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import Archive from 'lucide-react-native/icons/archive';
+import FolderLock from 'lucide-react-native/icons/folder-lock';
 import Download from 'lucide-react-native/icons/download';
 import Images from 'lucide-react-native/icons/images';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
@@ -80,7 +80,7 @@ export function ExportScreen(): ReactNode {
         />
         <Point icon={Images} tone="memory" title="Your memories and photos" text="All that you have added" />
         <Point
-          icon={Archive}
+          icon={FolderLock}
           title="Your documents"
           text="They are not locked in the copy, so keep it somewhere private"
         />
