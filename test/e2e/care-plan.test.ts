@@ -9,10 +9,14 @@ test('the care plan leads on from Home, opens its tools, and keeps what was adde
   await addPerson(user);
   const page = await open(user);
   await page.getByRole('link', { name: 'From your care plan Make a warm drink' }).click();
-  await page.getByRole('checkbox', { name: 'Make a warm drink' }).click();
   await page.getByRole('textbox', { name: 'Something of your own' }).fill('Ring Jean');
-  await page.getByRole('button', { name: 'Add it' }).click();
+  // The second change comes while the first is still storing the week.
+  const evening = page.getByRole('checkbox', { name: 'Plan something for the evening' });
+  const add = await page.getByRole('button', { name: 'Add it' }).elementHandle();
+  await evening.evaluate((tick, add) => [tick, add].forEach((control) => control.click()), add);
   await expect(page.getByRole('checkbox')).toHaveCount(7);
+  await expect(evening).toBeChecked();
+  await page.getByRole('checkbox', { name: 'Make a warm drink' }).click();
   await checkScreen(page, 'care-plan');
 
   await page.getByRole('link', { name: 'Open: Breathe slowly' }).click();

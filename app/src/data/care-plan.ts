@@ -9,6 +9,7 @@ import {
 import type { Profile } from '@grief/shared/contract/profile';
 import { addDays, daysBetween, localDay } from '@grief/shared/dates';
 import { derivedId } from '@grief/shared/ids';
+import { oneAtATime } from '@grief/shared/in-turn';
 import type { CarePlanItem } from '@grief/shared/records/care-plan-item';
 import type { Person } from '@grief/shared/records/person';
 import type { Destination } from '../routes';
@@ -18,6 +19,7 @@ import { useRecords, type Start } from './records/hooks';
 import { useProfile, useUserData } from './user-data';
 
 const { suggestions } = CarePlanContent.parse(content);
+const inTurn = oneAtATime();
 
 export type Item = Start<'carePlanItem'>;
 
@@ -104,13 +106,16 @@ export function useCarePlan(): CarePlan | undefined {
   return {
     ...current,
     items: [...inOrder([...generated, ...unstored]), ...inOrder(manual)],
-    async change(changes) {
-      for (const item of unstored) {
-        if (!changes.some(([{ id }]) => id === item.id)) await records.save('carePlanItem', item, item.data);
-      }
-      for (const [item, data] of changes) {
-        if (data || item.revs.length > 0) await records.save('carePlanItem', item, data);
-      }
-    },
+    change: (changes) =>
+      inTurn(async () => {
+        // The change before this one may have stored the week since it was drawn, and its tick must stand.
+        const settled = [...(await records.list('carePlanItem')), ...changes.map(([item]) => item)];
+        for (const item of unstored) {
+          if (!settled.some(({ id }) => id === item.id)) await records.save('carePlanItem', item, item.data);
+        }
+        for (const [item, data] of changes) {
+          if (data || item.revs.length > 0) await records.save('carePlanItem', item, data);
+        }
+      }),
   };
 }
