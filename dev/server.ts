@@ -38,7 +38,6 @@ export async function createDevServer(config: Config): Promise<Server> {
     mailer: logMailer,
     clock: { now: () => new Date() },
     ...devAiPorts(config, log),
-    // The classifier is small enough for a laptop, so development uses the real one.
     ...screeningAdapters(config, log),
     ...devAccountPorts(config, log),
     spareDirectory: sampleDirectory,

@@ -12,7 +12,8 @@ import { Text } from '../ui/text';
 import { useRegion } from './region';
 
 // The rules compile when they are first used. Doing that now keeps the wait from someone who has pressed Send.
-setTimeout(() => screenText('I want to die. I want to die.'));
+for (const words of ['I want to die. I want to die.', 'I miss her. It is late.'])
+  setTimeout(() => screenText(words));
 
 const HEADINGS: Record<CardRisk, string> = {
   crisis: 'You can talk to a person now',

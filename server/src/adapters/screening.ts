@@ -7,5 +7,7 @@ import { loadEncoder } from './risk-classifier/encoder';
 
 export function screeningAdapters(config: Config, log: Logger): ScreeningPorts {
   if (!config.CRISIS_CLASSIFIER) return { riskClassifier: null };
-  return { riskClassifier: learnedClassifier(() => loadEncoder(config.MODEL_DIR), head, log) };
+  return {
+    riskClassifier: learnedClassifier((onProgress) => loadEncoder(config, { onProgress }), head, log),
+  };
 }

@@ -1,7 +1,5 @@
 import {
-  getLlama,
   LlamaGrammarEvaluationState,
-  LlamaLogLevel,
   resolveChatWrapper,
   type ChatHistoryItem,
   type GbnfJsonObjectSchema,
@@ -9,6 +7,7 @@ import {
 } from 'node-llama-cpp';
 import type { Config } from '../../config';
 import type { ChatModel, Prompt, Turn } from '../../ports/ai';
+import { sharedLlama } from '../llama';
 import { fitTurns } from './fit';
 
 /** llama.cpp cannot be interrupted while it reads, so it is given the prompt a little at a time. */
@@ -29,7 +28,7 @@ function toHistoryItem({ role, text }: Turn): ChatHistoryItem {
 
 export async function loadEngine(modelPath: string, config: Config, stop: AbortSignal): Promise<Engine> {
   const threads = config.CHAT_THREADS;
-  const llama = await getLlama({ build: 'never', maxThreads: threads, logLevel: LlamaLogLevel.error });
+  const llama = await sharedLlama(threads);
   const model = await llama.loadModel({ modelPath, loadSignal: stop });
   const context = await model
     .createContext({

@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 import type { AtRisk, RiskClassifier } from '../../ports/screening';
 import type { Encoder } from './encoder';
+import type { OnProgress } from './encoder-file';
 import { judge, type Head } from './head';
 import { passagesOf } from './passages';
 
@@ -12,14 +13,25 @@ interface LearnedClassifier extends Required<RiskClassifier> {
 }
 
 /** Loads its encoder in the background, and has no opinion until then. */
-export function learnedClassifier(load: () => Promise<Encoder>, head: Head, log: Logger): LearnedClassifier {
+export function learnedClassifier(
+  load: (onProgress: OnProgress) => Promise<Encoder>,
+  head: Head,
+  log: Logger,
+): LearnedClassifier {
   let encoder: Encoder | undefined;
   let retry: NodeJS.Timeout | undefined;
+  let reported: number | undefined;
+
+  function report(share: number): void {
+    const percent = Math.floor(share * 10) * 10;
+    if (percent !== reported)
+      log.info(`Fetching the crisis classifier: ${percent}%. Meanwhile the phrase rules decide alone`);
+    reported = percent;
+  }
 
   async function start(pauseMinutes = 1): Promise<boolean> {
     try {
-      log.info('Loading the crisis classifier, which is downloaded the first time');
-      encoder = await load();
+      encoder = await load(report);
       log.info('The crisis classifier is ready');
     } catch (error) {
       log.warn(

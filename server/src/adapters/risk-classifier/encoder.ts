@@ -1,17 +1,22 @@
 import { oneAtATime } from '@grief/shared/in-turn';
-import { encoderFile, type EncoderSource } from './encoder-file';
+import type { Config } from '../../config';
+import { sharedLlama } from '../llama';
+import { encoderFile, type EncoderSource, type OnProgress } from './encoder-file';
 
-/** Changing this or the question calls for `npm run train:crisis`. */
-export const FLAN_T5: EncoderSource = {
-  repository: 'https://huggingface.co/google/flan-t5-base/resolve/7bcac572ce56db69c1ea7c8af255c5d7c9672fc2',
-  layers: 10,
-  sha256: '60fb6cd96d8c3eab1108ee88d7fd38d4413d17062e8d96a6fae48ecf44e98a39',
+/** Half-way up, a language model holds most of what a text means. Changing this calls for `npm run train:crisis`. */
+export const SMOLLM3: EncoderSource = {
+  repository:
+    'https://huggingface.co/HuggingFaceTB/SmolLM3-3B/resolve/fcdab600285a1a9288ed2b08a38e2499bb9cca79',
+  weights: 'model-00001-of-00002.safetensors',
+  layers: 17,
+  sha256: '7a94d30fced1ebf61c599d9b32bdceba54136b26299f423fb578da3f575aa403',
 };
 
-/** The model was tuned to follow instructions, so it reads a passage with this in mind. */
-export const QUESTION = 'Is the writer suicidal?';
+/** The question is never answered, but it turns the model's mind to risk. Changing it calls for training too. */
+export const framed = (passage: string): string => `Message: "${passage}"\nIs the writer suicidal?`;
 
-const MOST_TOKENS = 512;
+/** A passage's characters take at most three tokens each. */
+const MOST_TOKENS = 1024;
 
 export interface Encoder {
   /** One passage at a time, in the order asked, so that a long message does not hold up a short one. */
@@ -21,21 +26,17 @@ export interface Encoder {
 
 interface Options {
   source?: EncoderSource;
-  /** llama.cpp's threads spin while they wait for each other, so beside the chat model one is safest. */
-  threads?: number;
+  onProgress?: OnProgress;
 }
 
-/** Fetches the encoder into `folder` if need be. llama.cpp runs it off the main thread. */
+/** Fetches the encoder if need be. llama.cpp runs it off the main thread. */
 export async function loadEncoder(
-  folder: string,
-  { source = FLAN_T5, threads = 1 }: Options = {},
+  { MODEL_DIR, CHAT_THREADS: threads }: Pick<Config, 'MODEL_DIR' | 'CHAT_THREADS'>,
+  { source = SMOLLM3, onProgress }: Options = {},
 ): Promise<Encoder> {
-  const modelPath = await encoderFile(source, folder);
-  // Loaded here, so that the server starts listening without waiting for the library.
-  const { getLlama, LlamaLogLevel } = await import('node-llama-cpp');
-  const llama = await getLlama({ build: 'never', maxThreads: threads, logLevel: LlamaLogLevel.error });
-  // T5 overflows the half-precision arithmetic of GPUs.
-  const model = await llama.loadModel({ modelPath, gpuLayers: 0 });
+  const modelPath = await encoderFile(source, MODEL_DIR, onProgress);
+  // The weights are rearranged for the processor as they load, so mapping the file would hold them twice.
+  const model = await (await sharedLlama(threads)).loadModel({ modelPath, useMmap: false });
   const context = await model.createEmbeddingContext({
     contextSize: MOST_TOKENS,
     batchSize: MOST_TOKENS,
@@ -47,7 +48,7 @@ export async function loadEncoder(
     read: (passage, signal) =>
       inTurn(async () => {
         signal?.throwIfAborted();
-        return (await context.getEmbeddingFor(model.tokenize(` ${passage} ${QUESTION}`))).vector;
+        return (await context.getEmbeddingFor(model.tokenize(framed(passage)))).vector;
       }),
     close: () => inTurn(() => model.dispose()),
   };

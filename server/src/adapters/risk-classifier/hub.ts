@@ -1,6 +1,10 @@
 import type { Tensor } from './gguf';
 
-type Vocabulary = [string, number][];
+interface Vocabulary {
+  /** Each token's number. */
+  vocab: Record<string, number>;
+  merges: [string, string][];
+}
 type Index = Record<string, { shape: number[]; data_offsets: [number, number] }>;
 
 /** There are many requests, so one dropped connection is not allowed to waste the rest. */
@@ -18,22 +22,21 @@ async function download(url: string, range?: string, triesLeft = 2): Promise<Arr
 
 const parse = <T>(json: ArrayBuffer): T => JSON.parse(Buffer.from(json).toString());
 
-/** Each piece of a SentencePiece vocabulary, with its log probability. */
+/** The ordinary tokens of a byte-pair vocabulary. Control tokens are left out, so no message can spell one. */
 export async function fetchVocabulary(repository: string): Promise<Vocabulary> {
-  return parse<{ model: { vocab: Vocabulary } }>(await download(`${repository}/tokenizer.json`)).model.vocab;
+  return parse<{ model: Vocabulary }>(await download(`${repository}/tokenizer.json`)).model;
 }
 
-/** Finds 32-bit tensors in a repository's safetensors file. Only those that are read are downloaded. */
-export async function openWeights(repository: string): Promise<(name: string) => Omit<Tensor, 'name'>> {
-  const bytes = (from: number, to: number): Promise<ArrayBuffer> =>
-    download(`${repository}/model.safetensors`, `bytes=${from}-${to - 1}`);
+/** Finds bfloat16 tensors in a safetensors file. Only those that are read are downloaded. */
+export async function openWeights(url: string): Promise<(name: string) => Omit<Tensor, 'name'>> {
+  const bytes = (from: number, to: number): Promise<ArrayBuffer> => download(url, `bytes=${from}-${to - 1}`);
   const start = 8 + Number(new DataView(await bytes(0, 8)).getBigUint64(0, true));
   const index = parse<Index>(await bytes(8, start));
 
   return (name) => {
     const entry = index[name];
-    if (!entry) throw new Error(`${repository} has no tensor called ${name}`);
+    if (!entry) throw new Error(`${url} has no tensor called ${name}`);
     const [from, to] = entry.data_offsets;
-    return { shape: entry.shape, read: async () => new Float32Array(await bytes(start + from, start + to)) };
+    return { shape: entry.shape, read: async () => new Uint16Array(await bytes(start + from, start + to)) };
   };
 }

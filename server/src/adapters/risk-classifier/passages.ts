@@ -1,6 +1,6 @@
 /** Sentences are read together up to this many characters. More would blur the one that matters. */
-const TOGETHER = 110;
-const LONGEST = 180;
+const TOGETHER = 240;
+const LONGEST = 300;
 
 function sentencesOf(text: string): string[] {
   return (

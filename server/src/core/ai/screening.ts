@@ -6,7 +6,7 @@ import type { BaseServices } from '../base-services';
 import { describeError } from '../logging';
 
 /** Many times what the classifier needs, so that a busy server is slower and not less careful. */
-const patienceFor = (text: string): number => 8000 + 4 * text.length;
+const patienceFor = (text: string): number => 60_000 + 40 * text.length;
 
 type Screening = Pick<BaseServices, 'riskClassifier' | 'log'>;
 
