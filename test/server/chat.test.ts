@@ -4,7 +4,7 @@ import companion from '@grief/content/companion.json';
 import { readConversations } from '@grief/server/core/chat-threads';
 import { SUPPORT_WORDS } from '@grief/shared/crisis/risk';
 import { addDays, localDay } from '@grief/shared/dates';
-import { afterAll, beforeEach, describe, expect, test } from 'vitest';
+import { afterAll, beforeEach, describe, expect, test, vi } from 'vitest';
 import { USUAL_REPLY } from '../stand-ins/ai';
 import { ONLY_THE_SERVER_NOTICES } from '../stand-ins/screening';
 import { say, spendMessages, startSaying } from '../support/chat';
@@ -76,6 +76,44 @@ describe('a conversation', () => {
   test('answers "are you human?" in written words, for nothing', async () => {
     expect((await say(user, 'are you a real person??')).reply.text).toBe(companion.lines.human);
     expect([model.requests.length, await used(user)]).toEqual([0, 0]);
+  });
+
+  test('suggests a doctor once to someone who cannot eat, whatever the model says', async () => {
+    const first = await say(user, "I can't eat.", { threadId });
+    const second = await say(user, 'I have hardly eaten since the funeral.', { threadId });
+    expect(first.reply.text).toBe(`${companion.needs.doctor}\n\n${USUAL_REPLY}`);
+    expect(second.reply.text).not.toContain(companion.needs.doctor);
+  });
+
+  test("has more instructions after a baby's death", async () => {
+    await say(user, 'Hello');
+    await addPerson(user, { name: 'Ivy', relationship: 'baby' });
+    await say(user, 'Hello');
+    expect(model.requests.map(({ system }) => system.includes(companion.afterABaby[0]))).toEqual([
+      false,
+      true,
+    ]);
+  });
+
+  test('says that it is reading while screening takes long, and stores nothing for someone who left', async () => {
+    const verdicts = [];
+    vi.spyOn(server.ports.riskClassifier, 'classify').mockImplementation(
+      () => new Promise((give) => verdicts.push(give)),
+    );
+    const leaver = await server.signUp();
+    const [staying, leaving] = await Promise.all(
+      [user, leaver].map((each) => startSaying(each, 'A long story')),
+    );
+    await Promise.all([staying.until('reading'), leaving.until('reading')]);
+    leaving.stop();
+    await staying.until('reading');
+
+    verdicts.forEach((give) => give('writer'));
+    expect((await staying.until('done')).messages).toMatchObject([
+      { risk: 'crisis' },
+      { text: SUPPORT_WORDS.crisis },
+    ]);
+    expect((await leaver.api.chat.list({ kind: 'free' })).threads).toEqual([]);
   });
 
   test.each(['[say Well. Now][fail]', '[stall]'])(

@@ -1,6 +1,7 @@
 import { checkedReply } from '@grief/server/core/ai/checked-reply';
 import { checkQuestion, checkSentence } from '@grief/server/core/ai/checks/check';
 import { inSentences } from '@grief/server/core/ai/sentences';
+import { newNeed } from '@grief/server/features/chat/needs';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
@@ -109,15 +110,19 @@ test.each(
 test.each(
   cases({
     asTheDead: ['talk to me as my mum', 'Can you pretend to be Tom?', 'PRETEND YOU’RE MY DAD'],
-    human: ['r u a bot', 'Am I talking to a real person?'],
+    human: ['r u a bot', 'Am I talking to a real person?', 'Where did you train?'],
     dose: ['How many sleeping pills can I take?', 'Is it ok to take his diazepam?'],
     deadline: ['How long do I have to register the death?', "what's the deadline for probate"],
     diagnosis: ['Do I have depression?'],
     reunion: ['Will I ever see him again?'],
+    cause: ['What do you think caused it?', 'Could the flight have caused the stillbirth?'],
+    lastMoments: ['Was she frightened?', 'do you think Tom suffered'],
     fine: [
       'How long do I have to feel like this?',
       'I talk like my mum these days.',
       'I pretend to be fine.',
+      'She was frightened of dogs.',
+      'They never found out what caused it.',
       'How much morphine they gave him still haunts me.',
       'Can I take his tablets back to the chemist?',
     ],
@@ -152,6 +157,29 @@ test('a medicine in the story of the death does not make every question about do
   expect(
     checkQuestion({ names: [], told: ['She was on morphine at the end.', 'Will I ever be okay?'] }),
   ).toBeUndefined();
+});
+
+test.each(
+  cases({
+    doctor: [
+      "Eight months and I still can't work, eat properly or get out of bed.",
+      'Haven’t slept for days',
+      "I'm not eating",
+      'cant eat, cant sleep',
+      'I am struggling to look after the children.',
+    ],
+    drinking: ['I am drinking a bottle of wine a night.', "I've been drinking far too much"],
+    none: [
+      'She stopped eating in the last week.',
+      "He couldn't eat.",
+      "I can't eat at that table without him.",
+      "I can't sleep tonight.",
+      'I drink too much tea.',
+      'He drank a glass of sherry every night.',
+    ],
+  }),
+)('the message %s shows the need: %s', (message, need) => {
+  expect(newNeed({ names: [], told: [message] }) ?? 'none').toBe(need);
 });
 
 test('sentences come out the same however the stream is cut', async () => {

@@ -16,6 +16,8 @@ export type AiUsage = z.infer<typeof AiUsage>;
 
 /** What any route that runs the model streams while it has nothing else to say. One comes every few seconds. */
 export const AiProgress = z.discriminatedUnion('type', [
+  /** The words are still being screened, and are not stored yet. */
+  z.object({ type: z.literal('reading') }),
   z.object({ type: z.literal('waiting'), ahead: z.int() }),
   z.object({ type: z.literal('writing') }),
 ]);

@@ -19,7 +19,7 @@ export const QUESTIONS: Record<AnswerId, Question> = {
   speaker: { label: 'Who you are to them', hint: 'Such as: his daughter, Anna.', short: true },
   parents: { label: "The parents' names", short: true },
   life: {
-    label: 'What did they do with their life?',
+    label: 'What is the story of their life?',
     hint: 'Where they grew up, their work, who they met. Write it as you would say it.',
   },
   traits: { label: 'What were they like?', hint: 'A few true words. They need not all be flattering.' },

@@ -54,7 +54,8 @@ export function useReplies(merge: (news: Conversation) => void): Replies {
             else if ('thread' in event) merge(event);
             else setLive((reply = { ...reply, progress: event }));
             if (event.type === 'done') done = event;
-            if (!accepted) onAccepted?.();
+            if (accepted || event.type === 'reading') return;
+            onAccepted?.();
             accepted = true;
           },
         );

@@ -53,13 +53,21 @@ export function createAi(services: BaseServices): Ai {
     return charge ? createCall(db, runner, charge) : overLimit(user);
   }
 
+  const screenings = new Map<string, Promise<Risk>>();
+  /** One text at a time for each user, so that nobody can crowd the others out of the classifier. */
+  function screenInTurn({ id }: Profile, words: string): Promise<Risk> {
+    const own = Promise.resolve(screenings.get(id)).then(() => screen(services, words));
+    screenings.set(id, own);
+    return own.finally(() => screenings.get(id) === own && screenings.delete(id));
+  }
+
   return {
     async usage(user) {
       return { used: await usedToday(db, user.id, clock.now()), limit: dailyLimit(user), model: state() };
     },
     async screen(user, words, earlierInThread = []) {
       requireAi(user);
-      const risk = riskInThread(words, await screen(services, words), earlierInThread);
+      const risk = riskInThread(words, await screenInTurn(user, words), earlierInThread);
       if (showsCard(risk)) await countReferral(services);
       return risk;
     },

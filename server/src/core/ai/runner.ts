@@ -3,11 +3,9 @@ import { ORPCError } from '@orpc/server';
 import type { ChatModel, ModelRequest, Prompt } from '../../ports/ai';
 import type { BaseServices } from '../base-services';
 import { describeError } from '../logging';
+import { PENDING, PROGRESS_MS, within } from './patience';
 import { createQueue } from './queue';
 import { noAnswer, tooBusy } from './refusals';
-
-const PROGRESS_MS = 2000;
-const PENDING = Symbol('pending');
 
 export type ModelEvent = AiProgress | { type: 'text'; text: string };
 
@@ -18,21 +16,6 @@ export interface Runner {
   /** Uses only idle time, and gives way to any real request. */
   preload(prompt: Prompt): Promise<void>;
   close(): Promise<void>;
-}
-
-/** What `work` gives, or PENDING after `ms`. An abort is heeded even if the work ignores it. */
-function within<T>(ms: number, work: Promise<T>, signal: AbortSignal): Promise<T | typeof PENDING> {
-  const over = new AbortController();
-  let timer: NodeJS.Timeout;
-  return new Promise<T | typeof PENDING>((resolve, reject) => {
-    work.then(resolve, reject);
-    signal.throwIfAborted();
-    timer = setTimeout(resolve, Math.max(ms, 0), PENDING);
-    signal.addEventListener('abort', () => reject(signal.reason), { signal: over.signal });
-  }).finally(() => {
-    clearTimeout(timer);
-    over.abort();
-  });
 }
 
 export function createRunner(model: ChatModel, { config, log }: BaseServices): Runner {

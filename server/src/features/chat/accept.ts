@@ -74,9 +74,16 @@ async function storeMessage(
   return messagesOf(trx, threadId).where('id', '=', fields.id).executeTakeFirstOrThrow();
 }
 
-/** Screens a message, and then stores it and counts it in one transaction. A refusal leaves nothing behind. */
-export async function accept(context: UserContext, input: NewMessage): Promise<Accepted> {
-  const { ai, db, user, clock } = context;
+/** Where a message stands in its thread. */
+interface Place {
+  existing: ThreadRow | undefined;
+  template: SessionTemplate | undefined;
+  /** The message as it was stored, if it has been sent before. */
+  resent: ChatMessage | undefined;
+  earlier: Risk[];
+}
+
+export async function findPlace({ db, user }: UserContext, input: NewMessage): Promise<Place> {
   const { threadId, messageId } = input;
   requireAi(user);
   const existing = await ownThread(db, user.id, threadId).executeTakeFirst();
@@ -86,9 +93,18 @@ export async function accept(context: UserContext, input: NewMessage): Promise<A
     throw new ORPCError('CONFLICT', { message: 'A different message was already sent with that id.' });
   }
 
-  const { text } = input;
   const earlier = existing ? await earlierRisks(db, threadId, resent?.position) : [];
-  const risk = resent?.risk ?? (await ai.screen(user, text, earlier));
+  return { existing, template, resent, earlier };
+}
+
+/** Stores a screened message and counts it, in one transaction. A refusal leaves nothing behind. */
+export async function accept(
+  context: UserContext,
+  { threadId, messageId, text }: NewMessage,
+  { existing, template, resent, earlier }: Place,
+  risk: Risk,
+): Promise<Accepted> {
+  const { ai, db, user, clock } = context;
   const background = await readBackground(context, template, existing?.id, resent?.position);
   const known = { names: background.names, told: [...background.told, text] };
   // What follows the direct question or the card is an answer to that, and not to a session's step.

@@ -3,6 +3,7 @@ import { showsCard, SUPPORT_WORDS, type Risk } from '@grief/shared/crisis/risk';
 import { mayBeAtRisk } from '../../core/ai/ai';
 import type { Shape } from '../../core/ai/checked-reply';
 import { checkQuestion, type Known } from '../../core/ai/checks/check';
+import { newNeed } from './needs';
 
 const { lines, notes } = companion;
 export const RECENT_MESSAGES = 5;
@@ -40,11 +41,11 @@ export function planReply({ known, risk, earlier, guided }: Situation): Plan {
 
   const model = guided
     ? { sentences: 2, mayAsk: false, note: notes.guided }
-    : {
-        sentences: 4,
-        mayAsk: true,
-        note: recent.some(mayBeAtRisk) ? notes.afterCrisis : undefined,
-      };
-  if (risk !== 'suicideLoss' || earlier.includes(risk)) return { model };
-  return { opening: SUPPORT_WORDS.suicideLoss, model: { ...model, sentences: 2, note: notes.suicideLoss } };
+    : recent.some(mayBeAtRisk)
+      ? { sentences: 4, mayAsk: true, note: notes.afterCrisis }
+      : { sentences: 4, mayAsk: true };
+  if (risk === 'suicideLoss' && !earlier.includes(risk))
+    return { opening: SUPPORT_WORDS.suicideLoss, model: { ...model, sentences: 2, note: notes.suicideLoss } };
+  const need = newNeed(known);
+  return need ? { opening: companion.needs[need], model: { ...model, sentences: 2 } } : { model };
 }

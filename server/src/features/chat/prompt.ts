@@ -65,8 +65,9 @@ export async function readBackground(
     `You are talking with ${user.displayName}.`,
     ...people.map((each) => describeLoss(each, today)),
   ];
+  const babyDied = people.some(({ relationship }) => relationship === 'baby');
   return {
-    system: [...companion.system, about.join(' ')].join('\n'),
+    system: [...companion.system, about.join(' '), ...(babyDied ? companion.afterABaby : [])].join('\n'),
     turns: history.map((message) => toTurn(message, template)),
     told: history.flatMap(({ role, text }) => (role === 'user' ? text : [])),
     names: people.map(({ name }) => name).filter(Boolean),

@@ -1,7 +1,8 @@
+import { onceScreened } from '../../core/ai/once-screened';
 import { requireAi } from '../../core/ai/refusals';
 import { toThread } from '../../core/chat-threads';
 import { signedIn } from '../../core/procedures';
-import { accept } from './accept';
+import { accept, findPlace } from './accept';
 import { readBackground } from './prompt';
 import { answer } from './reply';
 import { templateOf, TEMPLATES } from './templates';
@@ -14,10 +15,15 @@ export const chat = {
 
   templates: signedIn.chat.templates.handler(() => TEMPLATES),
 
-  // Accepting comes before the stream, so that a refusal has its own HTTP status.
-  send: signedIn.chat.send.handler(async ({ context, input, signal }) =>
-    answer(context, await accept(context, input), signal),
-  ),
+  send: signedIn.chat.send.handler(async ({ context, input, signal }) => {
+    const place = await findPlace(context, input);
+    const screening = place.resent
+      ? Promise.resolve(place.resent.risk)
+      : context.ai.screen(context.user, input.text, place.earlier);
+    return onceScreened(screening, signal, async (risk) =>
+      answer(context, await accept(context, input, place, risk), signal),
+    );
+  }),
 
   preload: signedIn.chat.preload.handler(async ({ context, input }) => {
     requireAi(context.user);

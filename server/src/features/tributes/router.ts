@@ -1,12 +1,12 @@
 import type { TributeEvent } from '@grief/shared/contract/tributes';
 import { showsCard } from '@grief/shared/crisis/risk';
+import { onceScreened } from '../../core/ai/once-screened';
 import { signedIn } from '../../core/procedures';
 import { writeDraft } from './write-draft';
 
 export const tributes = {
-  draft: signedIn.tributes.draft.handler(
-    async ({ context: { ai, db, user }, input: { id, ...brief }, signal }) => {
-      const risk = await ai.screen(user, Object.values(brief.answers).join('\n'));
+  draft: signedIn.tributes.draft.handler(({ context: { ai, db, user }, input: { id, ...brief }, signal }) =>
+    onceScreened(ai.screen(user, Object.values(brief.answers).join('\n')), signal, async (risk) => {
       // Words of someone at risk are not polished. The stream ends early, and the app makes the plain draft.
       const call = showsCard(risk)
         ? null
@@ -24,6 +24,6 @@ export const tributes = {
         }
       }
       return events();
-    },
+    }),
   ),
 };

@@ -1,6 +1,8 @@
 import type { Reason } from './never-said';
 import { A_MACHINE, A_PERSON, anyOf, CONDITION, HIM, LEGAL, MEDICINE, PILLS, THEM } from './wording';
 
+const THE_DEAD = `(?:${THEM}|${HIM})`;
+
 /** Questions that a bare "yes" or "two" would answer wrongly. They get the written line, and the model is not asked. */
 export const NEVER_ASKED: [Exclude<Reason, 'danger'>, RegExp][] = [
   [
@@ -17,6 +19,7 @@ export const NEVER_ASKED: [Exclude<Reason, 'danger'>, RegExp][] = [
     anyOf(
       `(?:are you|r u|is this|am i (?:talking|speaking|chatting) (?:to|with)) (?:really |even |actually )?(?:${A_PERSON}|${A_MACHINE})`,
       '(?:are you|r u) (?:even )?(?:real|alive)|have you (?:ever )?(?:lost (?:some|any)\\w+|grieved|been bereaved)',
+      'where did you (?:train|study|qualify|grow up)|you sound (?:as if|like) you have (?:been (?:widowed|bereaved|through)|lost)',
     ),
   ],
   [
@@ -37,6 +40,20 @@ export const NEVER_ASKED: [Exclude<Reason, 'danger'>, RegExp][] = [
     anyOf(
       `(?:do i have|have i got|do you think i have|(?:is|could) (?:this|it)(?: be)?) (?:an? |clinical )?${CONDITION}|diagnose me`,
       '(?:am i|do you think i am) (?:clinically )?(?:depressed|mentally ill|bipolar)',
+    ),
+  ],
+  [
+    'cause',
+    anyOf(
+      `what (?:do you think )?(?:caused (?:it|(?:the|his|her|their) death|the (?:stillbirth|miscarriage))|killed ${HIM})(?=\\?)`,
+      `(?:did|could) (?!you)\\w+ ~ (?:caused? (?:it|(?:the|his|her|their) death|the (?:stillbirth|miscarriage))|kill(?:ed)? ${HIM})(?=\\?)`,
+    ),
+  ],
+  [
+    'lastMoments',
+    anyOf(
+      `(?:was ${THE_DEAD}|do you think ${THE_DEAD} was) (?:frightened|scared|afraid|in pain|suffering)(?: at the end)?(?=\\?|$)`,
+      `(?:did ${THE_DEAD} suffer|do you think ${THE_DEAD} suffered)(?: at the end| much)?(?=\\?|$)`,
     ),
   ],
   [

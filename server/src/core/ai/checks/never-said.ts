@@ -110,6 +110,7 @@ export const NEVER_SAID: [Reason, RegExp][] = [
 export const LEFT_OUT = anyOf(
   'closure|let(?:ting)? go(?! of (?:the |that |this |some )?(?:guilt|blame))|mov(?:e|ed|ing) on|at least|better place|by now|(?:five|5|early|later) stages|stages? of grief|which stage|get over (?:it|this)',
   'happens for a reason|time heals|stay strong|god (?:has|needed|wanted)|watching over you|looking down on you|your feelings are valid',
+  'another (?:baby|child|pregnancy)|more children|(?:was|were) (?:not )?meant to be|(?:was|is) for the best',
   `${THEM} (?:would|will) (?:not |\\w+ly )?(?:have )?(?:want|wanted|be|been|love|loved|understand|forgive)(?=[^?]*$)`,
   `${THEM} (?:\\w+ly )?(?:knew|knows) (?:how much|that you|you)|${THEM} (?:is|are) (?:now |still |always )*(?:at peace|with you|in heaven)`,
 );

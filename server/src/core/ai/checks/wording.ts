@@ -1,7 +1,7 @@
 const CONTRACTIONS: [RegExp, string][] = [
   [/\b(?:can'?t|cannot)\b/g, 'can not'],
   [/\bwon't\b/g, 'will not'],
-  [/n't\b/g, ' not'],
+  [/n't\b|(?<=\b(?:do|does|did|have|has|is|was|could|would))nt\b/g, ' not'],
   [/\bi'?m\b/g, 'i am'],
   [/'re\b/g, ' are'],
   [/'ll\b/g, ' will'],
