@@ -1,7 +1,7 @@
 import type { AiUsage } from '@grief/shared/contract/chat';
 import { useState, type ReactNode } from 'react';
 import { View, type TextInputProps } from 'react-native';
-import { useAiUsage } from '../../data/ai';
+import { describeProgress, useAiUsage } from '../../data/ai';
 import { useOnline } from '../../data/app-services';
 import { counted } from '../../data/counted';
 import { Button } from '../../ui/button';
@@ -37,6 +37,7 @@ interface Props {
 
 export function Composer({ talk, label, problem, limited, autoFocus }: Props): ReactNode {
   const warning = forewarning(useAiUsage().data, useOnline(), limited && !talk.helpShown);
+  const progress = talk.sending ? talk.live?.progress : undefined;
   const sideBySide = useTheme().textScale < 1.5;
   const [height, setHeight] = useState(0);
 
@@ -50,7 +51,7 @@ export function Composer({ talk, label, problem, limited, autoFocus }: Props): R
 
   return (
     <Stack gap={8}>
-      <Notice text={problem ?? warning} />
+      <Notice text={problem ?? (progress?.type === 'reading' ? describeProgress(progress) : warning)} />
       <View style={[{ gap: 12 }, sideBySide && { flexDirection: 'row', alignItems: 'flex-end' }]}>
         <View style={sideBySide && { flex: 1 }}>
           <Field

@@ -80,7 +80,13 @@ export function Conversation({ threadId, saved, onSaved, template, children }: P
           onHelpShown={following.holdAt}
         />
         {template && (!talk.live || talk.sending) && (thread || !saved) && (
-          <CurrentStep threadId={threadId} template={template} open={open} onSkipped={readOut} />
+          <CurrentStep
+            threadId={threadId}
+            template={template}
+            open={open}
+            answering={talk.sending}
+            onSkipped={readOut}
+          />
         )}
         {open.gone && (
           <Button label="Start a conversation" onPress={() => dispatch(StackActions.replace('Chats'))} />

@@ -11,11 +11,13 @@ interface Props {
   threadId: string;
   template: SessionTemplate;
   open: OpenThread;
+  /** A skip now would file the answer that is on its way under the next question. */
+  answering: boolean;
   onSkipped: OpenThread['merge'];
 }
 
 /** Where a guided session stands: the question that is waiting, or its ending. */
-export function CurrentStep({ threadId, template, open, onSkipped }: Props): ReactNode {
+export function CurrentStep({ threadId, template, open, answering, onSkipped }: Props): ReactNode {
   const api = useApi();
   const thread = open.data?.thread;
   const stepIndex = thread?.stepIndex ?? 0;
@@ -34,7 +36,13 @@ export function CurrentStep({ threadId, template, open, onSkipped }: Props): Rea
       {open.messages.at(-1)?.stepIndex !== stepIndex && (
         <StepQuestion template={template} stepIndex={stepIndex} />
       )}
-      <Button kind="quiet" label="Skip this question" busy={skip.busy} onPress={skip.run} />
+      <Button
+        kind="quiet"
+        label="Skip this question"
+        busy={skip.busy}
+        disabled={answering}
+        onPress={skip.run}
+      />
       <Notice tone="danger" text={skip.error} />
     </>
   );

@@ -50,7 +50,7 @@ function explain(error: unknown, online: boolean): string {
 
 export function useTalk(ref: ThreadRef, thread: OpenThread, onReply: (done: Conversation) => void): Talk {
   const api = useApi();
-  const { network } = useDevice();
+  const { network, toast } = useDevice();
   const navigation = useNavigation();
   const usage = useAiUsage();
   const { live, ask, stop } = useReplies(thread.merge);
@@ -67,6 +67,16 @@ export function useTalk(ref: ThreadRef, thread: OpenThread, onReply: (done: Conv
   useEffect(() => setProblem(undefined), [premium]);
 
   const helpShown = [unsentRisk, ...thread.messages.map(({ risk }) => risk)].some(showsCard);
+  // A long message takes a while to screen. By the time it is answered, the card may be up or the user elsewhere.
+  const helpShownNow = useRef(helpShown);
+  useEffect(() => void (helpShownNow.current = helpShown), [helpShown]);
+  const maySell = (): boolean => navigation.isFocused() && !helpShownNow.current;
+
+  function bringHelp({ messages }: Conversation): void {
+    if (navigation.isFocused() || !messages.some(({ risk }) => showsCard(risk))) return;
+    navigation.navigate('Help');
+    toast('Because of what you wrote, here are people who can help now.');
+  }
 
   async function deliver(
     messageId: string,
@@ -78,10 +88,11 @@ export function useTalk(ref: ThreadRef, thread: OpenThread, onReply: (done: Conv
     try {
       const done = await ask({ ...ref, messageId, text: checked(MessageText, text) }, onAccepted);
       if (done) onReply(done);
+      if (done && !showsCard(risk)) bringHelp(done);
     } catch (error) {
       setSending(false);
       setProblem({ messageId, text: explain(error, network.isOnline()) });
-      if (refusalOf(error) === 'PAYMENT_REQUIRED' && !helpShown && !showsCard(risk)) {
+      if (refusalOf(error) === 'PAYMENT_REQUIRED' && maySell() && !showsCard(risk)) {
         navigation.navigate('Paywall', (error as { data: { reason: 'messages' | 'session' } }).data);
       }
     }
