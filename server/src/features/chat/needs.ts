@@ -4,27 +4,33 @@ import { anyOf, plain } from '../../core/ai/checks/wording';
 
 export type Need = keyof typeof companion.needs;
 
-/** The writer, in the present. People leave out the "I" at the start of a sentence. */
-const I = String.raw`(?:(?:^|[.,!?] )|i )(?:(?:am|have|do|still|just|really|been|now) )*`;
+/** The writer, in the present. People leave out the "I" before a sentence's opening "can't" or "haven't". */
+const I = String.raw`(?:i |(?<=^|[.!?] )(?=(?:still |just )?(?:can|have) ))(?:(?:am|have|do|still|just|really|been|now) )*`;
 const UNABLE = '(?:can (?:not|hardly|barely)|unable to|not able to|struggl\\w+ to)(?: even| seem to| face)?';
-const IN_A_LIST = String.raw`(?:\w+(?: properly)?,? (?:or |and )?){0,3}?`;
+const IN_A_LIST = String.raw`(?:sleep |\w+(?: properly)?(?:,|,? or|,? and) ){0,3}?`;
+const FOR_LONG = String.raw`(?:since|at all|(?:for|in) (?:\w+ ){0,2}(?:days|nights|weeks?|months?))`;
+/** What follows is about eating as a whole, and not one dish, meal or table. */
+const ANY_FOOD = `(?= (?:properly|well|much|enough|anything|a thing|a proper meal|or|and|any ?more|${FOR_LONG})\\b| ?[.,!?]|$)`;
 const DRINK = '(?:wine|whiske?y|gin|vodka|brandy|sherry|rum|beer|lager|cider|alcohol)';
+const TO_COPE = 'to (?:cope|sleep|forget|get|numb)';
+const AMOUNT = String.raw`(?:\w+ ){0,3}`;
 
 const NEEDS: [Need, RegExp][] = [
   [
     'doctor',
     anyOf(
-      `${I}${UNABLE} ${IN_A_LIST}(?:eat(?:ing)?(?= (?:properly|anything|at all|or|and|since|any ?more)| ?[.,!?]|$)|get out of bed|keep (?:food|anything) down)`,
+      `${I}${UNABLE} ${IN_A_LIST}(?:eat(?:ing)?${ANY_FOOD}|get out of bed|keep (?:food|anything) down)`,
       `${I}${UNABLE} (?:look after|care for|feed) (?:myself|(?:the|my|our) (?:kids|children|baby))`,
-      `${I}(?:not|hardly|barely|stopped) (?:been )?(?:eating|eaten)(?! (?:there|at|in|out|it|that|yet|meat))`,
-      `${I}(?:not|hardly|barely) (?:been )?(?:slept|sleeping) (?:\\w+ )?(?:since|at all|(?:for|in) (?:\\w+ )?(?:days|nights|weeks?|months?))`,
+      `${I}(?:not|hardly|barely|stopped) (?:been )?(?:eating|eaten)${ANY_FOOD}`,
+      `${I}(?:not|hardly|barely) (?:been )?(?:slept|sleeping) (?:(?:properly|well|much|right|a wink) )?${FOR_LONG}`,
     ),
   ],
   [
     'drinking',
     anyOf(
-      `${I}(?:started )?drink(?:ing)? (?:(?:far |way )?too much(?! tea| coffee)|heavily|every (?:night|day|evening)|to (?:cope|sleep|forget|get|numb)|myself to)`,
-      `${I}(?:drink(?:ing)?|get(?:ting)? through|need|on) ~ ${DRINK} (?:(?:a|every|each|most) (?:night|day|evening)s?|to (?:cope|sleep|forget|get|numb))`,
+      `${I}(?:started )?drink(?:ing)? (?:(?:far |way )?too much(?! tea| coffee| water)|heavily|every (?:night|day|evening)|${TO_COPE}|myself to)`,
+      `${I}(?:drink(?:ing)?|get(?:ting)? through|need|on) ${AMOUNT}(?:bottles?|litres?|pints|cans|glasses) of (?:red |white )?${DRINK} (?:a|every|each|most) (?:night|day|evening)s?`,
+      `${I}(?:drink(?:ing)?|need) (?:${AMOUNT}of |\\w+ )?${DRINK} (?:\\w+ ){0,2}${TO_COPE}`,
     ),
   ],
 ];
