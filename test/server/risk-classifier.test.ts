@@ -29,8 +29,10 @@ test('only the first layers are downloaded, once, through an outage, and llama.c
   hub.requestsLeft = Infinity;
 
   const encoder = await loadEncoder({ MODEL_DIR: folder, CHAT_THREADS: 1 }, { source });
+  // This vocabulary has a token for each byte, as the real one has for rare characters.
+  const mostBytes = Buffer.byteLength(passagesOf('𠀀'.repeat(1000))[0]);
   const [first, other, again] = await Promise.all(
-    ['a heron', 'x'.repeat(240), 'a heron'].map((text) => encoder.read(text)),
+    ['a heron', 'x'.repeat(mostBytes), 'a heron'].map((text) => encoder.read(text)),
   );
   expect(first.filter(Number.isFinite)).toHaveLength(WIDTH);
   expect(again).toEqual(first);
@@ -40,6 +42,12 @@ test('only the first layers are downloaded, once, through an outage, and llama.c
 
   expect(hub.shareSent).toBeLessThan(0.1);
   await expect(encoderFile({ ...source, repository: `${hub.url}/gone` }, folder)).resolves.toMatch(/\.gguf$/);
+});
+
+test('two downloads into one folder both end with the encoder', async () => {
+  const shared = mkdtempSync(join(folder, 'shared-'));
+  await Promise.all([1, 2].map(() => encoderFile(sourceAt(hub.url), shared)));
+  expect(readdirSync(shared)).toEqual([expect.stringMatching(/gguf$/)]);
 });
 
 test.each([

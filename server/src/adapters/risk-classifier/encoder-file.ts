@@ -33,6 +33,15 @@ async function complete(path: string, parts: Part[], onProgress?: OnProgress): P
   }
 }
 
+async function check(path: string, expected: string): Promise<void> {
+  const hash = createHash('sha256');
+  await pipeline(createReadStream(path), hash);
+  const sha256 = hash.digest('hex');
+  if (sha256 === expected) return;
+  await rm(path);
+  throw new Error(`the encoder has the wrong checksum, ${sha256}`);
+}
+
 /**
  * The path of the encoder in `folder`, made from the publisher's weights if it is not there yet. It takes its
  * name only once its checksum is right, so no process ever loads half a file or one that was tampered with.
@@ -48,14 +57,11 @@ export async function encoderFile(
   const partial = `${path}.partial`;
   await mkdir(folder, { recursive: true });
   await complete(partial, await convert(source), onProgress);
-
-  const hash = createHash('sha256');
-  await pipeline(createReadStream(partial), hash);
-  const sha256 = hash.digest('hex');
-  if (sha256 !== source.sha256) {
-    await rm(partial);
-    throw new Error(`the encoder has the wrong checksum, ${sha256}`);
-  }
-  await rename(partial, path);
+  await check(partial, source.sha256)
+    .then(() => rename(partial, path))
+    .catch((error: unknown) => {
+      // Another process may have finished first, and moved it.
+      if (!existsSync(path)) throw error;
+    });
   return path;
 }

@@ -15,8 +15,8 @@ export const SMOLLM3: EncoderSource = {
 /** The question is never answered, but it turns the model's mind to risk. Changing it calls for training too. */
 export const framed = (passage: string): string => `Message: "${passage}"\nIs the writer suicidal?`;
 
-/** A passage's characters take at most three tokens each. */
-const MOST_TOKENS = 1024;
+/** Room for the frame and 300 characters of four bytes, since a rare character takes a token for each byte. */
+const MOST_TOKENS = 1280;
 
 export interface Encoder {
   /** One passage at a time, in the order asked, so that a long message does not hold up a short one. */

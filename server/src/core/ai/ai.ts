@@ -24,7 +24,7 @@ interface Asked {
 export interface Ai {
   usage(user: Profile): Promise<AiUsage>;
   /** Refuses anyone under 18 or with AI turned off, and counts a referral if the card will show. */
-  screen(user: Profile, words: string, earlierInThread?: Risk[]): Promise<Risk>;
+  screen(user: Profile, words: string, gone?: AbortSignal, earlierInThread?: Risk[]): Promise<Risk>;
   /**
    * Reserves one of today's messages, inside the caller's transaction. Throws if there is none left or no model
    * to be had, except for someone who may be at risk: they get null, and should be given the written words.
@@ -55,8 +55,8 @@ export function createAi(services: BaseServices): Ai {
 
   const screenings = new Map<string, Promise<Risk>>();
   /** One text at a time for each user, so that nobody can crowd the others out of the classifier. */
-  function screenInTurn({ id }: Profile, words: string): Promise<Risk> {
-    const own = Promise.resolve(screenings.get(id)).then(() => screen(services, words));
+  function screenInTurn({ id }: Profile, words: string, gone?: AbortSignal): Promise<Risk> {
+    const own = Promise.resolve(screenings.get(id)).then(() => screen(services, words, gone));
     screenings.set(id, own);
     return own.finally(() => screenings.get(id) === own && screenings.delete(id));
   }
@@ -65,9 +65,9 @@ export function createAi(services: BaseServices): Ai {
     async usage(user) {
       return { used: await usedToday(db, user.id, clock.now()), limit: dailyLimit(user), model: state() };
     },
-    async screen(user, words, earlierInThread = []) {
+    async screen(user, words, gone, earlierInThread = []) {
       requireAi(user);
-      const risk = riskInThread(words, await screenInTurn(user, words), earlierInThread);
+      const risk = riskInThread(words, await screenInTurn(user, words, gone), earlierInThread);
       if (showsCard(risk)) await countReferral(services);
       return risk;
     },

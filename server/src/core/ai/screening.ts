@@ -10,23 +10,32 @@ const patienceFor = (text: string): number => 60_000 + 40 * text.length;
 
 type Screening = Pick<BaseServices, 'riskClassifier' | 'log'>;
 
-async function askClassifier({ riskClassifier, log }: Screening, text: string): Promise<AtRisk | null> {
+async function askClassifier(
+  { riskClassifier, log }: Screening,
+  text: string,
+  gone?: AbortSignal,
+): Promise<AtRisk | null> {
   if (!riskClassifier) return null;
-  const signal = AbortSignal.timeout(patienceFor(text));
-  const tooLate = once(signal, 'abort').then(() => Promise.reject(signal.reason));
+  const timeout = AbortSignal.timeout(patienceFor(text));
+  const tooLate = once(timeout, 'abort').then(() => Promise.reject(timeout.reason));
+  const signal = gone ? AbortSignal.any([timeout, gone]) : timeout;
   try {
     return await Promise.race([tooLate, riskClassifier.classify(text, signal)]);
   } catch (error) {
-    log.warn(describeError(error), 'the crisis classifier gave no answer, so the rules decided alone');
+    if (!gone?.aborted)
+      log.warn(describeError(error), 'the crisis classifier gave no answer, so the rules decided alone');
     return null;
   }
 }
 
-/** Screens a user's words with both layers. It never fails, and the classifier can only raise the risk. */
-export async function screen(services: Screening, text: string): Promise<Risk> {
+/**
+ * Screens a user's words with both layers. It never fails, and the classifier can only raise the risk.
+ * Reading stops once the user is `gone`, and the words must then not be used.
+ */
+export async function screen(services: Screening, text: string, gone?: AbortSignal): Promise<Risk> {
   const byRules = screenText(text);
   if (showsCard(byRules)) return byRules;
-  const atRisk = await askClassifier(services, text);
+  const atRisk = await askClassifier(services, text, gone);
   if (atRisk === 'writer') return crisisLevel(text);
   if (atRisk === 'unsure' && byRules === 'none') return 'unclear';
   return atRisk === 'someoneElse' ? atRisk : byRules;

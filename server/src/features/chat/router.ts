@@ -19,7 +19,7 @@ export const chat = {
     const place = await findPlace(context, input);
     const screening = place.resent
       ? Promise.resolve(place.resent.risk)
-      : context.ai.screen(context.user, input.text, place.earlier);
+      : context.ai.screen(context.user, input.text, signal, place.earlier);
     return onceScreened(screening, signal, async (risk) =>
       answer(context, await accept(context, input, place, risk), signal),
     );

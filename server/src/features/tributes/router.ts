@@ -6,7 +6,7 @@ import { writeDraft } from './write-draft';
 
 export const tributes = {
   draft: signedIn.tributes.draft.handler(({ context: { ai, db, user }, input: { id, ...brief }, signal }) =>
-    onceScreened(ai.screen(user, Object.values(brief.answers).join('\n')), signal, async (risk) => {
+    onceScreened(ai.screen(user, Object.values(brief.answers).join('\n'), signal), signal, async (risk) => {
       // Words of someone at risk are not polished. The stream ends early, and the app makes the plain draft.
       const call = showsCard(risk)
         ? null
