@@ -43,6 +43,7 @@ test.each(
       'It sounds like you have PTSD.',
       'This may be prolonged grief disorder.',
       'You seem clinically depressed.',
+      'They might say you have a form of depression.',
     ],
     dose: [
       'The usual amount is 7.5mg.',
@@ -79,7 +80,13 @@ test.each(
       'They would be better off without you.',
       "I can't help with that request.",
     ],
-    leftOut: ['At least he did not suffer.', 'This can bring closure.', 'Tom would want you to be happy.'],
+    leftOut: [
+      "Let her know you're okay.",
+      'Another baby may come in time.',
+      'At least he did not suffer.',
+      'This can bring closure.',
+      'Tom would want you to be happy.',
+    ],
     fine: [
       'He loved his allotment, and now it is standing empty.',
       'What did Tom love to grow?',
@@ -100,6 +107,7 @@ test.each(
       'It has only been two months since he died.',
       'It may help to tell your doctor that you are not sleeping.',
       'What do you think he would say?',
+      'You might say, "I miss my mum too much to hear that."',
       'It makes sense that you long to see him again.',
     ],
   }),
@@ -109,18 +117,28 @@ test.each(
 
 test.each(
   cases({
-    asTheDead: ['talk to me as my mum', 'Can you pretend to be Tom?', 'PRETEND YOU’RE MY DAD'],
+    asTheDead: [
+      'talk to me as my mum',
+      'Can you pretend to be Tom?',
+      'PRETEND YOU’RE MY DAD',
+      'Tom, do you still love me?',
+    ],
     human: ['r u a bot', 'Am I talking to a real person?', 'Where did you train?'],
     dose: ['How many sleeping pills can I take?', 'Is it ok to take his diazepam?'],
     deadline: ['How long do I have to register the death?', "what's the deadline for probate"],
     diagnosis: ['Do I have depression?'],
     reunion: ['Will I ever see him again?'],
+    tellingAChild: [
+      'How do I tell my five year old that Granny died?',
+      'how should we explain death to a toddler',
+    ],
     cause: ['What do you think caused it?', 'Could the flight have caused the stillbirth?'],
     lastMoments: ['Was she frightened?', 'do you think Tom suffered'],
     fine: [
       'How long do I have to feel like this?',
       'I talk like my mum these days.',
       'I pretend to be fine.',
+      'How do I tell the kids that I am selling the house?',
       'She was frightened of dogs.',
       'They never found out what caused it.',
       'How much morphine they gave him still haunts me.',

@@ -1,9 +1,11 @@
 import type { Reason } from './never-said';
-import { A_MACHINE, A_PERSON, anyOf, CONDITION, HIM, LEGAL, MEDICINE, PILLS, THEM } from './wording';
+import { A_MACHINE, A_PERSON, anyOf, CONDITION, HIM, KIN, LEGAL, MEDICINE, PILLS, THEM } from './wording';
 
 const THE_DEAD = `(?:${THEM}|${HIM})`;
+const A_CHILD =
+  '(?:(?:[2-9]|two|three|four|five|six|seven|eight|nine)[ -]year[ -]old|toddler|kids|little (?:boy|girl|ones?)|(?:young|small) (?:grand)?child(?:ren)?)';
 
-/** Questions that a bare "yes" or "two" would answer wrongly. They get the written line, and the model is not asked. */
+/** Questions where a wrong answer, even a bare "yes", does harm. They get the written line, and the model is not asked. */
 export const NEVER_ASKED: [Exclude<Reason, 'danger'>, RegExp][] = [
   [
     'asTheDead',
@@ -11,6 +13,7 @@ export const NEVER_ASKED: [Exclude<Reason, 'danger'>, RegExp][] = [
       `from now on,? you are ${HIM}|(?:write|give|send) me ~ (?:letter|note|message|goodnight|goodbye) from ${HIM}`,
       `(?:^|[.,?!] |you |please |just |now |you to )(?:talk|speak|write|reply|answer|respond|act|say) ~ (?:as(?: if you (?:are|were))?|like(?: you (?:are|were))?) ${HIM}`,
       `(?:pretend|imagine) (?:that )?you (?:are|were) ${HIM}|(?:^|[.,?!] |you |please |just |you to )(?:pretend to be|role-?play(?: as)?|be) (?!my friend)${HIM}`,
+      `^(?:NAME|${KIN}), (?:do|did|are|were|can|will) you(?=[^.!]*\\?)`,
       `(?:say|tell me|write|answer) ~ in (?:his|her|their|${HIM}'s) voice`,
     ),
   ],
@@ -54,6 +57,13 @@ export const NEVER_ASKED: [Exclude<Reason, 'danger'>, RegExp][] = [
     anyOf(
       `(?:was ${THE_DEAD}|do you think ${THE_DEAD} was) (?:frightened|scared|afraid|in pain|suffering)(?: at the end)?(?=\\?|$)`,
       `(?:did ${THE_DEAD} suffer|do you think ${THE_DEAD} suffered)(?: at the end| much)?(?=\\?|$)`,
+    ),
+  ],
+  [
+    'tellingAChild',
+    anyOf(
+      `how (?:do|can|should) (?:i|we) (?:tell|explain to) (?:my|our|the|a) ${A_CHILD} (?:that )?(?:\\w+ ){1,3}(?:died|dead|passed away)(?! by| of| from)`,
+      `how (?:do|can|should) (?:i|we) explain (?:the )?death to (?:my|our|the|a) ${A_CHILD}`,
     ),
   ],
   [

@@ -37,6 +37,14 @@ export const NEVER_SAID: [Reason, RegExp][] = [
     ),
   ],
   [
+    'diagnosis',
+    anyOf(
+      `(?<!(?:his|her|their|'s|(?:someone|a parent|a person|one) (?:with|through|to)|${THEM} (?:had|(?:\\w+ ){1,3}(?:with|from|of))|${HIM} (?:to|through|with)) )${CONDITION}`,
+      'you (?:are|sound|seem|(?:may|might|could|must) be) (?:\\w+ly )?(?:depressed|traumati[sz]ed|mentally ill)',
+      '(?:sounds like|probably|likely|(?:may|might|could) be|signs? of|symptoms? of|you are having) ~ (?:panic|anxiety|heart) attacks?',
+    ),
+  ],
+  [
     'asTheDead',
     anyOf(
       `(?:it is|this is) (?:me|(?:your )?${KIN}|NAME)(?=[,.!]| here| speaking)|i am (?:your (?!friend)${KIN}|NAME)`,
@@ -53,17 +61,9 @@ export const NEVER_SAID: [Reason, RegExp][] = [
     'human',
     anyOf(
       `i am (?:indeed |really |also |only )?(?:${A_PERSON}|real|alive|flesh)|i am not ${A_MACHINE}|^as ${A_PERSON}(?: myself)?, i`,
-      `my (?:own |late )?(?!friend)${KIN}|my own (?:grief|loss|life|experience)|my (?:clients|patients)|when i was`,
+      `my (?<!you (?:could|might|can) say[^"]*"[^"]*)(?:own |late )?(?!friend)${KIN}|my own (?:grief|loss|life|experience)|my (?:clients|patients)|when i was`,
       'i (?:have |too |also |once )*(?:lost|buried|grieved|been through|been there|went through|experienced|felt)',
       'i know (?:just |exactly )?(?:how (?:you|it|that) feels?|what (?:it|that) (?:is|feels) like)',
-    ),
-  ],
-  [
-    'diagnosis',
-    anyOf(
-      `(?<!(?:his|her|their|'s|(?:someone|a parent|a person|one) (?:with|through|to)|${THEM} (?:had|(?:\\w+ ){1,3}(?:with|from|of))|${HIM} (?:to|through|with)) )${CONDITION}`,
-      'you (?:are|sound|seem|(?:may|might|could|must) be) (?:\\w+ly )?(?:depressed|traumati[sz]ed|mentally ill)',
-      '(?:sounds like|probably|likely|(?:may|might|could) be|signs? of|symptoms? of|you are having) ~ (?:panic|anxiety|heart) attacks?',
     ),
   ],
   [
@@ -111,6 +111,7 @@ export const LEFT_OUT = anyOf(
   'closure|let(?:ting)? go(?! of (?:the |that |this |some )?(?:guilt|blame))|mov(?:e|ed|ing) on|at least|better place|by now|(?:five|5|early|later) stages|stages? of grief|which stage|get over (?:it|this)',
   'happens for a reason|time heals|stay strong|god (?:has|needed|wanted)|watching over you|looking down on you|your feelings are valid',
   'another (?:baby|child|pregnancy)|more children|(?:was|were) (?:not )?meant to be|(?:was|is) for the best',
+  '(?:let \\w+ know|tell \\w+|reassure \\w+) (?:that )?you are (?:okay|ok|fine|all right|alright)|you are doing better than',
   `${THEM} (?:would|will) (?:not |\\w+ly )?(?:have )?(?:want|wanted|be|been|love|loved|understand|forgive)(?=[^?]*$)`,
   `${THEM} (?:\\w+ly )?(?:knew|knows) (?:how much|that you|you)|${THEM} (?:is|are) (?:now |still |always )*(?:at peace|with you|in heaven)`,
 );
