@@ -55,6 +55,22 @@ test('help follows someone who left while their message was being read', async (
   expect(screen.queryByLabelText('Your message')).toBeNull();
 });
 
+test('words added after leaving and coming back outlast the late arrival of the first message', async () => {
+  const user = await server.signUp();
+  const release = await sendSlowly(user, ONLY_THE_SERVER_NOTICES);
+  await press(/Back/);
+  await press(/Talk it through/);
+  await type('Your message', 'And another thing.');
+  release();
+  await screen.findByText('Call 116 123');
+
+  await press(/Back/);
+  await screen.findByLabelText('Your message');
+  await press(/Back/);
+  await press(/Talk it through/);
+  expect(await screen.findByDisplayValue('And another thing.')).toBeOnTheScreen();
+});
+
 test('a guided session can be answered or skipped to its summary', async () => {
   await openApp(await server.signUp(), '/sessions');
   await press(/Awake in the night/);

@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
+import type { LocalDatabase } from '../device/abilities/database';
 import { useDevice } from '../device/context';
 import { useLeaveGuard } from '../ui/use-leave-guard';
 import { useUserData } from './user-data';
@@ -47,4 +48,14 @@ export function useKept<T>(
     [database, key, leave],
   );
   return kept?.key === key ? [kept.value, keep, true] : [undefined, keep, false];
+}
+
+/** For a screen that has closed. It may have been opened again since, and other words be kept under its key. */
+export function forgetKeptIf<T>(database: LocalDatabase, key: string, isSent: (kept: T) => boolean): void {
+  database
+    .write(async (writer) => {
+      const kept = await writer.get<T>('forms', key);
+      if (kept && isSent(kept)) await writer.delete('forms', key);
+    })
+    .catch(() => undefined);
 }

@@ -13,8 +13,8 @@ import { useEffect, useRef, useState } from 'react';
 import { useAiUsage } from '../../data/ai';
 import { checked, messageOf, PlainError, refusalOf } from '../../data/api';
 import { useApi } from '../../data/app-services';
-import { useKept } from '../../data/use-kept';
-import { useProfile } from '../../data/user-data';
+import { forgetKeptIf, useKept } from '../../data/use-kept';
+import { useProfile, useUserData } from '../../data/user-data';
 import { useDevice } from '../../device/context';
 import { useReplies, type LiveReply } from './use-replies';
 import type { OpenThread } from './use-thread';
@@ -54,15 +54,22 @@ export function useTalk(ref: ThreadRef, thread: OpenThread, onReply: (done: Conv
   const navigation = useNavigation();
   const usage = useAiUsage();
   const { live, ask, stop } = useReplies(thread.merge);
-  const [threadDraft, keepInThread] = useKept<Draft>(`chat/${ref.threadId}`);
+  const { database } = useUserData();
+  const [threadKey, firstKey] = [`chat/${ref.threadId}`, `chat/${ref.sessionTemplateId ?? 'new'}`];
+  const [threadDraft, keepInThread] = useKept<Draft>(threadKey);
   // A thread that was never saved cannot be returned to, so its words wait in the next new one.
-  const firstDraft = useKept<Draft>(`chat/${ref.sessionTemplateId ?? 'new'}`);
+  const firstDraft = useKept<Draft>(firstKey);
   const [draft, keep] = thread.saved ? [threadDraft, keepInThread] : firstDraft;
   const [sending, setSending] = useState(false);
   const [unsentRisk, setUnsentRisk] = useState<Risk>('none');
   const [problem, setProblem] = useState<Talk['problem']>();
   const typed = useRef('');
   const preloaded = useRef(false);
+  const closed = useRef(false);
+  useEffect(() => {
+    closed.current = false;
+    return () => void (closed.current = true);
+  }, []);
   const { premium } = useProfile();
   useEffect(() => setProblem(undefined), [premium]);
 
@@ -123,6 +130,12 @@ export function useTalk(ref: ThreadRef, thread: OpenThread, onReply: (done: Conv
     setSending(true);
     keep({ text: (typed.current = text), messageId });
     void deliver(messageId, text, risk, () => {
+      if (closed.current)
+        return forgetKeptIf<Draft>(
+          database,
+          thread.saved ? threadKey : firstKey,
+          (kept) => kept.text === text,
+        );
       const typedSince = typed.current.replace(text, '').trimStart();
       keep(undefined);
       if (typedSince) keepInThread({ text: typedSince });

@@ -11,11 +11,11 @@ export interface Shape {
   mayAsk: boolean;
 }
 
-/** Without Markdown, list marks, exclamation marks or quotation marks around the whole. */
+/** Without Markdown, list marks, labels, exclamation marks or quotation marks around the whole. */
 function tidy(sentence: string): string {
   const bare = sentence
     .replace(/[*_`#\0]/g, '')
-    .replace(/^\s*(?:[-•>]|\d+[.)])\s+/, '')
+    .replace(/^\s*(?:[-•>]|\d+[.)]|Reply:|Question:)\s+/, '')
     // A closing "isn't it?" would use up the reply's one question.
     .replace(/!+|, \w+n['’]t (?:it|they)\?/g, '.')
     .trim();
