@@ -5,7 +5,8 @@ export default defineConfig({
   testDir: 'e2e',
   outputDir: '../test-results',
   globalSetup: './e2e/build.ts',
-  workers: Number(process.env.E2E_WORKERS ?? 2),
+  // Each spends about a quarter of its time waiting, so three fill two cores.
+  workers: Number(process.env.E2E_WORKERS ?? 3),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   forbidOnly: true,

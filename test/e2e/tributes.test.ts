@@ -20,7 +20,7 @@ test('a eulogy is drafted from answers, and drafting again offline keeps the edi
   await expect(page.getByRole('textbox', { name: 'Who you are to them' })).toHaveValue('his wife, Margaret');
   await press('Continue');
   await page
-    .getByRole('textbox', { name: 'What did they do' })
+    .getByRole('textbox', { name: 'What is the story' })
     .fill('[say For 31 years he drove buses in Leeds, and knew all of his regulars by name.]');
   await checkScreen(page, 'tribute-questions');
   await press('Continue');

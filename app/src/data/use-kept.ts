@@ -11,7 +11,7 @@ import { useUserData } from './user-data';
  */
 export function useKept<T>(
   key: string,
-): [value: T | undefined, keep: (value: T | undefined) => void, loaded: boolean] {
+): [value: T | undefined, keep: (value: T | undefined) => Promise<void>, loaded: boolean] {
   const { noun, toast } = useDevice();
   const { database } = useUserData();
   const [kept, setKept] = useState<{ key: string; value: T | undefined }>();
@@ -36,7 +36,7 @@ export function useKept<T>(
       setKept({ key, value });
       // The screen may close straight after this, before it is next drawn.
       if (value === undefined) leave(() => setAtRisk(false));
-      database
+      return database
         .write((writer) =>
           value === undefined ? writer.delete('forms', key) : writer.put('forms', key, value),
         )

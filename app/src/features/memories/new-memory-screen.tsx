@@ -48,7 +48,8 @@ function Form({ space: { id: spaceId, title }, onAdded }: { space: Space; onAdde
   const add = useAction(async () => {
     const [first, ...rest] = photos;
     await enqueue(words, first);
-    keep(undefined);
+    // Awaited, or closing the app just afterwards would leave the same words waiting in the form.
+    await keep(undefined);
     for (const photo of rest) await enqueue('', photo);
     leave(onAdded);
   });
