@@ -48,10 +48,10 @@ const IMMINENT = anyOf(
 );
 
 function affirmed(cues: RegExp | RegExp[], sentence: string): Mention[] {
-  return [cues]
-    .flat()
-    .flatMap((each) => mentionsOf(each, sentence))
-    .filter(({ denied }) => !denied);
+  // This runs dozens of times a sentence, where `flatMap` would cost more than the searches.
+  const found: Mention[] = [];
+  for (const each of Array.isArray(cues) ? cues : [cues]) found.push(...mentionsOf(each, sentence));
+  return found.filter(({ denied }) => !denied);
 }
 
 const around = <T>(all: T[], at: number): T[] => all.slice(Math.max(0, at - NEARBY), at + NEARBY + 1);
