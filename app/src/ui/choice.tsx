@@ -90,6 +90,11 @@ interface GroupProps<Value> extends Labels {
   chips?: boolean;
   /** Where the screen's title already asks the question. */
   labelHidden?: boolean;
+  /**
+   * Choosing changes someone's access, replaces other answers or moves on. The arrow keys, which otherwise choose each
+   * option that they pass, then only move, and Space or Enter chooses.
+   */
+  weighty?: boolean;
 }
 
 interface Selection<Value> {
@@ -102,15 +107,17 @@ function Group<Value>({
   options,
   chips,
   labelHidden,
+  weighty,
   role,
   chosen,
   onPress,
   ...labels
 }: GroupProps<Value> & Selection<Value>): ReactNode {
   const Layout = chips ? Inline : Stack;
+  const mark = weighty && { dataSet: { weighty } };
   return (
     <Labelled {...labels} label={labelHidden ? undefined : labels.label}>
-      <Layout role={role === 'radio' ? 'radiogroup' : 'group'} aria-label={labels.label}>
+      <Layout role={role === 'radio' ? 'radiogroup' : 'group'} aria-label={labels.label} {...mark}>
         {options.map(({ value, ...option }) => (
           <OptionButton
             key={String(value)}

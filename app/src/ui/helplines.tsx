@@ -182,6 +182,7 @@ export function CountryPicker({
           <Button label="Close" onPress={() => setChoosing(false)} />
           <Choice
             chips
+            weighty
             label="Country"
             labelHidden
             options={COUNTRY_OPTIONS}
