@@ -18,6 +18,7 @@ export function RecentDayField(props: DateFieldProps): ReactNode {
     <Stack>
       <DateField {...props} max={today} />
       <Choice
+        weighty
         chips
         labelHidden
         label="Recent days"

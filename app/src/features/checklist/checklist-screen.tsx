@@ -24,6 +24,7 @@ export function ChecklistScreen({ route, navigation }: ScreenProps<'Checklist'>)
   const { id, person, answers } = checklist;
   const whose = people.length > 1 && (
     <Choice
+      weighty
       chips
       label="Who is this about?"
       options={people.map((each) => ({ value: each.id, label: nameOf(each.data), serif: true }))}

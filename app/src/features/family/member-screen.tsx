@@ -53,6 +53,7 @@ function Manage(who: { spaceId: string; userId: string }): ReactNode {
   return (
     <Screen title={member.name} intro={`Joined on ${formatDayOf(member.joinedAt)}`}>
       <Choice
+        weighty
         label="Their role"
         options={GUEST_ROLES}
         value={member.role === 'owner' ? null : member.role}

@@ -37,6 +37,7 @@ export function NewSpaceScreen({ navigation }: ScreenProps<'NewSpace'>): ReactNo
     >
       {people.length > 0 && (
         <Choice
+          weighty
           chips
           label="Who is it for?"
           options={[

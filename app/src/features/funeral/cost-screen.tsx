@@ -76,6 +76,7 @@ function CostForm({ cost, ...planning }: Planning & { cost: Cost | undefined }):
         <FormField control={control} name="title" label="What is it for?" autoComplete="off" />
         {!cost && unused.length > 0 && (
           <Choice
+            weighty
             chips
             labelHidden
             label="Usual costs"
@@ -109,6 +110,7 @@ function CostForm({ cost, ...planning }: Planning & { cost: Cost | undefined }):
           autoComplete="off"
         />
         <Choice
+          weighty
           chips
           labelHidden
           label="Usual payers"

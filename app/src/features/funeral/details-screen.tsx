@@ -109,6 +109,7 @@ function CurrencyField({ value, onChange, error }: CurrencyProps): ReactNode {
   return (
     <>
       <Choice
+        weighty
         chips
         label="Currency"
         hint="Changing it does not convert any amounts."

@@ -34,6 +34,7 @@ export function TimeZoneField({ value, onChange }: Props): ReactNode {
   return (
     <>
       <Choice
+        weighty
         chips
         label="Time zone"
         hint="Where the service is. Relatives elsewhere also see their own time."
@@ -77,6 +78,7 @@ function ZoneSearch({ onChange }: Pick<Props, 'onChange'>): ReactNode {
               <Notice text="No time zone has that name. Please try the capital, or a bigger city on the same time." />
             ) : (
               <Choice
+                weighty
                 labelHidden
                 label="Matching time zones"
                 options={options.slice(0, MOST_MATCHES)}

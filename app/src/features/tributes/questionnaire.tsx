@@ -68,6 +68,7 @@ export function Questionnaire(props: Props): ReactNode {
       <ProgressBar label={`Part ${step + 1} of ${pages.length + 1}`} done={(step + 1) / (pages.length + 1)} />
       {step === 0 && people.length > 1 && (
         <Choice
+          weighty
           chips
           label="Who is it for?"
           options={people.map(({ id, data }) => ({ value: id, label: nameOf(data), serif: true }))}

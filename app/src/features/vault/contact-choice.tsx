@@ -32,6 +32,7 @@ export function ContactChoice({ state }: { state: VaultState }): ReactNode {
       />
       {(relatives.length > 0 || state.contactLost) && (
         <Choice
+          weighty
           labelHidden
           label="Recovery contact"
           options={[...options, { value: null, label: 'Nobody for now' }]}

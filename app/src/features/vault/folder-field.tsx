@@ -32,6 +32,7 @@ export function FolderField({ documents, value, onChange }: Props): ReactNode {
   return (
     <>
       <Choice
+        weighty
         chips
         label="Folder"
         options={[...options, { value: '', label: 'A new folder' }]}
