@@ -2,6 +2,7 @@ import { cpSync } from 'node:fs';
 import { addServiceWorker } from '../../app/service-worker';
 import { newDevice, WEB_DIR } from '../support/browser';
 import { spawnServer } from '../support/server';
+import { wordsOnServer } from '../support/writing';
 import { expect, test } from './fixtures';
 
 test('the web app can be installed, and reloads offline with the editor, breathing and help', async ({
@@ -39,4 +40,25 @@ test('the web app can be installed, and reloads offline with the editor, breathi
   await page.getByRole('link', { name: /^Breathe/ }).click();
   await expect(page.getByRole('button', { name: 'Start' })).toBeVisible();
   await context.close();
+});
+
+test('writing is backed up when the browser wrongly says that it is offline', async ({ server, open }) => {
+  const user = await server.signUp();
+  const page = await open(user, 'about:blank');
+  await page.addInitScript(() => {
+    Object.defineProperty(navigator, 'onLine', { value: false });
+    for (const news of ['online', 'offline'])
+      addEventListener(news, (event) => event.stopImmediatePropagation());
+  });
+  await page.goto('/journal');
+  await page.getByRole('link', { name: 'Write an entry' }).click();
+  const body = page.getByRole('textbox', { name: 'Your entry' });
+  await body.fill('Behind a VPN');
+  await expect.poll(() => wordsOnServer(user, 'journalEntry')).toEqual(['Behind a VPN']);
+
+  await page.context().setOffline(true);
+  await body.fill('And then really cut off');
+  await expect(page.getByText("You're offline. This is saved on your device.")).toBeVisible();
+  await page.context().setOffline(false);
+  await expect.poll(() => wordsOnServer(user, 'journalEntry')).toEqual(['And then really cut off']);
 });
