@@ -87,6 +87,26 @@ test('a reply leaves someone who scrolled up where they are, and can be stopped 
   expect(await user.api.chat.usage()).toMatchObject({ used: 9 });
 });
 
+test('a first message whose answer was lost is sent again into the same conversation, after a reload too', async ({
+  server,
+  open,
+}) => {
+  const user = await server.signUp();
+  const page = await open(user, '/chat');
+  await page.route('**/api/ai/chat', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await send(page, 'The house is so quiet.');
+  await expect(page.getByText('Your words are still here.')).toBeVisible();
+
+  await page.reload();
+  await expect(field(page)).toHaveValue('The house is so quiet.');
+  await button(page, 'Send').click();
+  await expect(heard(page)).toHaveText(USUAL_REPLY);
+  const { threads } = await user.api.chat.list({ kind: 'free' });
+  expect(threads).toHaveLength(1);
+  await expect(page).toHaveURL(`/chat/${threads[0].id}`);
+  expect(await user.api.chat.usage()).toMatchObject({ used: 1 });
+});
+
 test('acceptance 4: the eleventh free message opens the Paywall and is kept unsent', async ({
   server,
   open,

@@ -8,7 +8,7 @@ import { Conversation } from './conversation';
 import { useThreadPlace } from './use-thread-place';
 
 export function ChatScreen({ route, navigation }: ScreenProps<'Chats'>): ReactNode {
-  const place = useThreadPlace(route.params?.id, navigation.setParams);
+  const [key, place] = useThreadPlace(route.params?.id, navigation.setParams);
   const title = 'Talk it through';
   const history = (
     <Button kind="quiet" icon={MessagesSquare} label="Earlier conversations" to={{ screen: 'ChatHistory' }} />
@@ -22,7 +22,7 @@ export function ChatScreen({ route, navigation }: ScreenProps<'Chats'>): ReactNo
     );
   }
   return (
-    <Conversation key={place.threadId} {...place}>
+    <Conversation key={key} {...place}>
       <Title
         title={title}
         intro="Say whatever is on your mind. It doesn't need to be tidy, and your family can't see it."

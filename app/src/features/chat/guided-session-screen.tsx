@@ -13,7 +13,7 @@ export function GuidedSessionScreen({
   route: { params },
   navigation,
 }: ScreenProps<'GuidedSession'>): ReactNode {
-  const place = useThreadPlace(params.id, navigation.setParams);
+  const [key, place] = useThreadPlace(params.id, navigation.setParams);
   const templates = useServerData('ai/sessions', (api) => api.chat.templates());
   const template = templates.data?.find(({ id }) => id === params.templateId);
   if ((!useAiAllowed() && !place.saved) || !template) {
@@ -32,7 +32,7 @@ export function GuidedSessionScreen({
     );
   }
   return (
-    <Conversation key={place.threadId} {...place} template={template}>
+    <Conversation key={key} {...place} template={template}>
       <Title eyebrow="Guided session" title={template.title} />
     </Conversation>
   );

@@ -2,6 +2,7 @@ import {
   MessageText,
   type ChatMessage,
   type Conversation,
+  type NewMessage,
   type ThreadRef,
 } from '@grief/shared/contract/chat';
 import { highestRisk, showsCard, type Risk } from '@grief/shared/crisis/risk';
@@ -19,11 +20,10 @@ import { useDevice } from '../../device/context';
 import { useReplies, type LiveReply } from './use-replies';
 import type { OpenThread } from './use-thread';
 
-interface Draft {
-  text: string;
-  /** Kept from a try whose answer may have been lost, so that the next is a resend. */
-  messageId?: string;
-}
+type Outgoing = Pick<NewMessage, 'threadId' | 'messageId' | 'text'>;
+
+/** The ids are kept from a try whose answer may have been lost, so that the next is a resend. */
+type Draft = Partial<Outgoing> & { text: string };
 
 export interface Talk {
   draft: string;
@@ -86,14 +86,13 @@ export function useTalk(ref: ThreadRef, thread: OpenThread, onReply: (done: Conv
   }
 
   async function deliver(
-    messageId: string,
-    text: string,
+    { threadId, messageId, text }: Outgoing,
     risk: Risk,
     onAccepted?: () => void,
   ): Promise<void> {
     setProblem(undefined);
     try {
-      const done = await ask({ ...ref, messageId, text: checked(MessageText, text) }, onAccepted);
+      const done = await ask({ ...ref, threadId, messageId, text: checked(MessageText, text) }, onAccepted);
       if (done) onReply(done);
       if (done && !showsCard(risk)) bringHelp(done);
     } catch (error) {
@@ -117,7 +116,7 @@ export function useTalk(ref: ThreadRef, thread: OpenThread, onReply: (done: Conv
 
   function send(): void {
     if (!draft?.text.trim()) return;
-    const { text, messageId = newId() } = draft;
+    const { text, messageId = newId(), threadId = ref.threadId } = draft;
     const earlier = thread.messages.flatMap(({ role, risk }) => (role === 'user' ? risk : []));
     const risk = riskInThread(
       text,
@@ -128,8 +127,9 @@ export function useTalk(ref: ThreadRef, thread: OpenThread, onReply: (done: Conv
     setUnsentRisk(highestRisk([unsentRisk, risk]));
     if (sending) return;
     setSending(true);
-    keep({ text: (typed.current = text), messageId });
-    void deliver(messageId, text, risk, () => {
+    typed.current = text;
+    keep({ threadId, messageId, text });
+    void deliver({ threadId, messageId, text }, risk, () => {
       if (closed.current)
         return forgetKeptIf<Draft>(
           database,
@@ -144,7 +144,8 @@ export function useTalk(ref: ThreadRef, thread: OpenThread, onReply: (done: Conv
     });
   }
 
-  const resend: Talk['resend'] = ({ id, text, risk }) => void (sending || deliver(id, text, risk));
+  const resend: Talk['resend'] = ({ id, text, risk }) =>
+    void (sending || deliver({ ...ref, messageId: id, text }, risk));
   return {
     draft: draft?.text ?? '',
     type,

@@ -4,6 +4,7 @@ import { useSWRConfig } from 'swr';
 import { useServerData, type ServerData } from '../../data/use-server-data';
 
 const PAGE = 100;
+const keyOf = (threadId: string): string => `ai/threads/${threadId}`;
 
 export interface OpenThread extends ServerData<Conversation> {
   saved: boolean;
@@ -14,11 +15,12 @@ export interface OpenThread extends ServerData<Conversation> {
 }
 
 /** A thread that may not exist yet. `onSaved` is called when it first does. */
-export function useThread(threadId: string, saved: boolean, onSaved: () => void): OpenThread {
-  const key = `ai/threads/${threadId}`;
+export function useThread(threadId: string, saved: boolean, onSaved: (id: string) => void): OpenThread {
   const { mutate } = useSWRConfig();
   const from = useRef<number>(undefined);
-  const stored = useServerData(saved ? key : null, (api) => api.chat.get({ threadId, from: from.current }));
+  const stored = useServerData(saved ? keyOf(threadId) : null, (api) =>
+    api.chat.get({ threadId, from: from.current }),
+  );
   const messages = stored.data?.messages ?? [];
   const first = messages[0]?.position ?? 0;
 
@@ -29,9 +31,9 @@ export function useThread(threadId: string, saved: boolean, onSaved: () => void)
       );
       return { thread: news.thread, messages: [...all.values()].sort((a, b) => a.position - b.position) };
     }
-    void mutate<Conversation>(key, withNews, { revalidate: false });
+    void mutate<Conversation>(keyOf(news.thread.id), withNews, { revalidate: false });
     void mutate(`ai/${news.thread.kind}-threads`);
-    if (!saved) onSaved();
+    if (!saved) onSaved(news.thread.id);
   }
 
   function showEarlier(): void {
