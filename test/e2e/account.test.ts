@@ -154,8 +154,13 @@ test('deleting an account shows what the family would lose, and can save the spa
     page.getByText('will pass to David. Your family will lose 1 memory that you added.'),
   ).toBeVisible();
 
+  await server.db.updateTable('signIns').set({ provedAt: null }).where('userId', '=', user.id).execute();
   await button(page, 'Delete my account').click();
   await button(page, 'Yes, delete everything').click();
+  await button(page, 'Email me a code').click();
+  await page.getByLabel('Code from that email').waitFor();
+  await page.getByLabel('Code from that email').fill(server.codeFor(user.email));
+  await button(page, 'Continue').click();
   await expect(page.getByRole('link', { name: 'Email me a code' })).toBeVisible();
   await expect(page.getByText('You were signed out')).toBeHidden();
   await expect

@@ -185,6 +185,15 @@ describe('a device that was signed in a while ago', () => {
     return async () => passkey.get(await passkeys.startSignIn());
   }
 
+  test('deletes the account only after a code', async () => {
+    const user = await server.signUp();
+    await leaveLying(user);
+    await expect(user.api.account.delete()).rejects.toMatchObject(refused);
+    await user.api.auth.prove(await codeTo(user.email));
+    await user.api.account.delete();
+    await expect(user.api.profile.get()).rejects.toMatchObject({ code: 'UNAUTHORIZED' });
+  });
+
   test("changes the address only after a code, a passkey or Apple, and never another account's", async () => {
     const [user, other] = [await server.signUp(), await server.signUp()];
     const [own, theirs] = [await addPasskey(user), await addPasskey(other)];

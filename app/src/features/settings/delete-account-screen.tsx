@@ -4,7 +4,6 @@ import { Linking } from 'react-native';
 import { useSession } from '../../data/app-services';
 import { STORES, usePremiumStatus } from '../../data/premium';
 import { useSpaces } from '../../data/spaces';
-import { useAction } from '../../data/use-action';
 import { useServerData } from '../../data/use-server-data';
 import { useProfile } from '../../data/user-data';
 import type { ScreenProps } from '../../routes';
@@ -17,6 +16,7 @@ import { Loaded } from '../../ui/loaded';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { SpaceFate } from './space-fate';
+import { useGuardedAction } from './use-guarded-action';
 
 function StillPaying(): ReactNode {
   const subscription = usePremiumStatus().data?.subscription;
@@ -33,20 +33,20 @@ function StillPaying(): ReactNode {
   );
 }
 
+const QUESTION = {
+  title: 'Delete your account for good?',
+  text: 'Nobody can bring it back afterwards, not even us.',
+  action: 'Yes, delete everything',
+  cancel: 'No, keep it',
+  danger: true,
+};
+
 function DeleteButton(): ReactNode {
   const session = useSession();
   const { id } = useProfile();
   const confirm = useConfirm();
 
-  const remove = useAction(async () => {
-    const question = {
-      title: 'Delete your account for good?',
-      text: 'Nobody can bring it back afterwards, not even us.',
-      action: 'Yes, delete everything',
-      cancel: 'No, keep it',
-      danger: true,
-    };
-    if (!(await confirm(question))) return;
+  const remove = useGuardedAction(async () => {
     await session.api.account.delete();
     await session.eraseAccount(id);
   });
@@ -54,7 +54,13 @@ function DeleteButton(): ReactNode {
   return (
     <>
       <Notice tone="danger" text={remove.error} />
-      <Button kind="danger" label="Delete my account" busy={remove.busy} onPress={remove.run} />
+      <Button
+        kind="danger"
+        label="Delete my account"
+        busy={remove.busy}
+        onPress={async () => (await confirm(QUESTION)) && remove.run()}
+      />
+      {remove.dialog}
     </>
   );
 }

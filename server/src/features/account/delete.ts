@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { lockUser } from '../../core/access';
 import { leaveAllSpaces } from '../../core/memberships';
 import { beforeConsent, signedIn } from '../../core/procedures';
+import { requireRecentProof } from '../../core/recent-proof';
 import { erasureHash } from '../../core/sign-ins';
 
 export const contributions = signedIn.account.contributions.handler(({ context: { db, user } }) =>
@@ -21,9 +22,11 @@ export const contributions = signedIn.account.contributions.handler(({ context: 
 );
 
 /** The rest goes by cascade. Triggers queue the removal of files and Apple's revocation in this transaction. */
-export const deleteAccount = beforeConsent.account.delete.handler(({ context }) =>
-  context.db.transaction().execute(async (trx) => {
-    const { user } = context;
+export const deleteAccount = beforeConsent.account.delete.handler(async ({ context }) => {
+  const { user } = context;
+  // Without consent the account holds nothing, and leaving must be as easy as saying no.
+  if (user.consented) await requireRecentProof(context);
+  await context.db.transaction().execute(async (trx) => {
     await lockUser(trx, user.id);
     await leaveAllSpaces(trx, user.id);
     await trx.deleteFrom('emailChallenges').where('email', '=', user.email).execute();
@@ -39,5 +42,5 @@ export const deleteAccount = beforeConsent.account.delete.handler(({ context }) 
         .values({ hash: erasureHash(context, user.id, familyHash) })
         .execute();
     await trx.deleteFrom('users').where('id', '=', user.id).execute();
-  }),
-);
+  });
+});
