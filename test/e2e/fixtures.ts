@@ -37,6 +37,11 @@ export const test = base.extend({
   },
 });
 
+async function redrawn() {
+  await document.fonts.ready;
+  await new Promise((drawn) => setTimeout(() => requestAnimationFrame(drawn), 60));
+}
+
 /** Whatever sticks out of the window sideways. */
 function overflowing() {
   return [...document.querySelectorAll('a, button, input, textarea, h1, h2, h3, [dir], [tabindex="0"]')]
@@ -51,8 +56,17 @@ function overflowing() {
     .map((element) => element.textContent.slice(0, 60) || element.outerHTML.slice(0, 120));
 }
 
-/** Whatever looks as if it can be pressed, but cannot be reached with Tab. */
+/** Whatever looks as if it can be pressed, but cannot be reached with Tab, or with arrows from its group's one Tab stop. */
 function outOfKeyboardReach() {
+  // Groups settle their Tab stops as the key goes down. This one moves nothing.
+  dispatchEvent(new KeyboardEvent('keydown', { key: 'Tab' }));
+  function isReachedByArrows(element) {
+    const option = element.closest(
+      '[role="radiogroup"] [role="radio"][tabindex], [role="tablist"] [role="tab"][tabindex]',
+    );
+    const stops = option?.closest('[role="radiogroup"], [role="tablist"]').querySelectorAll('[tabindex="0"]');
+    return stops?.length === 1 && stops[0].checkVisibility();
+  }
   return [...document.querySelectorAll('#root *, [role="dialog"] *')]
     .filter((element) => element.checkVisibility() && getComputedStyle(element).cursor === 'pointer')
     .filter(
@@ -61,6 +75,7 @@ function outOfKeyboardReach() {
           '[aria-hidden="true"], [aria-disabled="true"], [tabindex="0"], :is(a[href], button, input, summary):not([tabindex="-1"])',
         ),
     )
+    .filter((element) => !isReachedByArrows(element))
     .map((element) => element.outerHTML.slice(0, 120));
 }
 
@@ -74,11 +89,7 @@ export async function checkScreen(page, name) {
     await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
     await page.evaluate((fontSize) => void (document.documentElement.style.fontSize = fontSize), textSize);
     await page.setViewportSize(size);
-    await page.evaluate(() =>
-      document.fonts.ready.then(
-        () => new Promise((drawn) => setTimeout(() => requestAnimationFrame(drawn), 60)),
-      ),
-    );
+    await page.evaluate(redrawn);
     if (process.env.SCREENSHOTS)
       await page.screenshot({ path: join(process.env.SCREENSHOTS, `${name}.${look}.png`) });
   }
@@ -108,4 +119,5 @@ export async function checkScreen(page, name) {
   await page.emulateMedia({ colorScheme: null, reducedMotion: null });
   await page.evaluate(() => void (document.documentElement.style.fontSize = ''));
   await page.setViewportSize(viewport);
+  await page.evaluate(redrawn);
 }

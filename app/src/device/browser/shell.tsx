@@ -3,6 +3,7 @@ import { toast as show, Toaster } from 'sonner';
 import { AskBeforeClosing } from '../../ui/closing-guard';
 import { useTheme } from '../../ui/theme';
 import { watchFocus } from './focus';
+import { watchGroupKeys } from './group-keys';
 
 export function toast(message: string): void {
   show(message, { id: message });
@@ -25,6 +26,7 @@ export function Shell({ children }: { children: ReactNode }): ReactNode {
   }, [colors, scheme]);
 
   useEffect(() => watchFocus(), []);
+  useEffect(() => watchGroupKeys(), []);
 
   const look = { fontFamily, fontSize, background: colors.text, color: colors.canvas, border: 'none' };
   return (
