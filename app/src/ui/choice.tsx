@@ -28,6 +28,8 @@ interface OptionProps extends Omit<Option<unknown>, 'value'> {
   chip?: boolean;
   /** Inside a frame that something else draws. */
   bare?: boolean;
+  /** The photo or words being chosen, under the label and inside the frame. */
+  preview?: ReactNode;
   onPress: () => void;
 }
 
@@ -40,7 +42,17 @@ function useFrame(checked: boolean): ViewStyle {
   };
 }
 
-function OptionButton({ bare, role, label, hint, serif, checked, chip, onPress }: OptionProps): ReactNode {
+function OptionButton({
+  bare,
+  role,
+  label,
+  hint,
+  serif,
+  checked,
+  chip,
+  preview,
+  onPress,
+}: OptionProps): ReactNode {
   const { colors } = useTheme();
   const edge = useFrame(checked);
   const box = { width: 28, height: 28, borderRadius: role === 'radio' ? RADIUS.round : 8 };
@@ -52,6 +64,7 @@ function OptionButton({ bare, role, label, hint, serif, checked, chip, onPress }
       style={[
         edge,
         { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 16, maxWidth: '100%' },
+        Boolean(preview) && { flexWrap: 'wrap', paddingBottom: 16 },
         bare && { borderWidth: 0, flexGrow: 1, flexBasis: 200 },
         chip
           ? { minHeight: TARGET.least, borderRadius: 24, gap: 4, paddingVertical: 8 }
@@ -72,7 +85,7 @@ function OptionButton({ bare, role, label, hint, serif, checked, chip, onPress }
           {checked && <Icon glyph={Check} size={18} color="onPrimary" />}
         </View>
       )}
-      <View style={{ flexShrink: 1 }}>
+      <View style={preview ? { flex: 1 } : { flexShrink: 1 }}>
         <Text variant={serif ? 'excerpt' : 'body'}>{label}</Text>
         {hint ? (
           <Text variant="small" color="textSoft">
@@ -80,6 +93,7 @@ function OptionButton({ bare, role, label, hint, serif, checked, chip, onPress }
           </Text>
         ) : null}
       </View>
+      {preview ? <View style={{ width: '100%' }}>{preview}</View> : null}
     </Tappable>
   );
 }
@@ -153,7 +167,7 @@ export function MultiChoice<Value>({
   return <Group {...group} role="checkbox" chosen={value} onPress={toggle} />;
 }
 
-interface CheckboxProps extends Option<boolean> {
+interface CheckboxProps extends Option<boolean>, Pick<OptionProps, 'preview'> {
   onChange: (value: boolean) => void;
   /** Buttons that share its frame. */
   children?: ReactNode;

@@ -1,5 +1,5 @@
 import { createContext, use, useCallback, useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './button';
 import { Card } from './card';
@@ -7,41 +7,61 @@ import { Stack } from './layout';
 import { Text } from './text';
 import { useTheme } from './theme';
 
-/** Shown for as long as it is rendered. Give it a button that calls `onClose`. */
-export function Dialog({
-  title,
-  onClose,
-  children,
-}: {
+interface Props {
   title: string;
   onClose: () => void;
+  /** A button that stays in view while a long list scrolls above it. */
+  footer?: ReactNode;
   children: ReactNode;
-}): ReactNode {
+}
+
+/** Shown for as long as it is rendered. Give it a button that calls `onClose`. */
+export function Dialog({ title, onClose, footer, children }: Props): ReactNode {
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
-  const margins = { padding: 16, paddingTop: top + 16, paddingBottom: bottom + 16 };
+  const around: ViewStyle = {
+    padding: 16,
+    paddingTop: top + 16,
+    paddingBottom: bottom + 16,
+    justifyContent: 'center',
+    alignItems: 'center',
+  };
+  const card: ViewStyle = { width: '100%', maxWidth: 480, borderColor: colors.outline };
+  const inside = { gap: 16, paddingHorizontal: 20, paddingVertical: 24 };
+  const content = (
+    <>
+      <Text variant="heading" level={2}>
+        {title}
+      </Text>
+      {children}
+    </>
+  );
   return (
     <Modal transparent statusBarTranslucent animationType="fade" aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: 'rgba(18, 16, 14, 0.66)' }}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[margins, { flexGrow: 1, justifyContent: 'center', alignItems: 'center' }]}
-        >
-          <Card
-            style={{
-              width: '100%',
-              maxWidth: 480,
-              gap: 16,
-              paddingVertical: 24,
-              borderColor: colors.outline,
-            }}
-          >
-            <Text variant="heading" level={2}>
-              {title}
-            </Text>
-            {children}
-          </Card>
-        </ScrollView>
+        {footer ? (
+          <View style={[around, { flex: 1 }]}>
+            <Card style={[card, { flexShrink: 1, padding: 0, gap: 0, overflow: 'hidden' }]}>
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={inside}>
+                {content}
+              </ScrollView>
+              <View
+                style={{
+                  paddingHorizontal: 20,
+                  paddingVertical: 16,
+                  borderTopWidth: 1,
+                  borderColor: colors.line,
+                }}
+              >
+                {footer}
+              </View>
+            </Card>
+          </View>
+        ) : (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[around, { flexGrow: 1 }]}>
+            <Card style={[card, inside]}>{content}</Card>
+          </ScrollView>
+        )}
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -24,7 +24,7 @@ export class ScreenBoundary extends Component<{ onRetry: () => void; children: R
     return (
       <Screen
         title="This page didn't open"
-        intro="Anything you have saved is safe. Please check your connection and try again."
+        intro="You did nothing wrong, and anything you have saved is safe. Please check your connection and try again."
       >
         <Button kind="main" label="Try again" onPress={this.props.onRetry} />
       </Screen>

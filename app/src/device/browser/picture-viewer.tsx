@@ -1,11 +1,20 @@
 import { MIME_TYPES } from '@grief/shared/vault/document-type';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type CSSProperties, type ReactNode } from 'react';
 import { Loading } from '../../ui/progress';
 import type { ViewerProps } from '../abilities/vault';
 import { Zoomable } from '../zoomable';
 import { toJpeg } from './pictures';
 
 const LONGEST_SIDE = 4096;
+
+/** Without white behind it, a scan with a clear background is black on black at night. */
+const PAPER: CSSProperties = {
+  width: '100%',
+  boxSizing: 'border-box',
+  background: 'white',
+  border: '1px solid var(--line)',
+  borderRadius: 4,
+};
 
 export function PictureViewer({ bytes, type, label, onError }: ViewerProps): ReactNode {
   const [address, setAddress] = useState<string>();
@@ -21,11 +30,7 @@ export function PictureViewer({ bytes, type, label, onError }: ViewerProps): Rea
 
   return (
     <Zoomable>
-      {address ? (
-        <img src={address} alt={label} onError={onError} style={{ width: '100%', borderRadius: 4 }} />
-      ) : (
-        <Loading />
-      )}
+      {address ? <img src={address} alt={label} onError={onError} style={PAPER} /> : <Loading />}
     </Zoomable>
   );
 }

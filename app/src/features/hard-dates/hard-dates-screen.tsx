@@ -40,7 +40,7 @@ export function HardDatesScreen(): ReactNode {
           icon={CalendarHeart}
           tone="memory"
           title="Some days weigh more"
-          text="A birthday, an anniversary, a due date. Add the ones that you would rather see coming."
+          text="A birthday, an anniversary, a due date. Add the ones that you would rather see coming. We can mention them a few days ahead, but only if you ask."
         >
           <Button kind="main" icon={Plus} label="Add a date" to={{ screen: 'HardDate' }} />
         </EmptyState>

@@ -6,7 +6,6 @@ import { useBoard } from '../../../data/memories';
 import { Button } from '../../../ui/button';
 import { Checkbox } from '../../../ui/choice';
 import { Dialog } from '../../../ui/dialog';
-import { Stack } from '../../../ui/layout';
 import { Loaded } from '../../../ui/loaded';
 import { Notice } from '../../../ui/notice';
 import { Text } from '../../../ui/text';
@@ -30,25 +29,25 @@ function Choices<Item extends { id: string }>({
   children,
 }: Props<Item>): ReactNode {
   const { earlier, ...board } = useBoard(spaceId);
+  // One that is unticked by mistake comes back with its caption or changed words.
+  const [onPage] = useState(items);
 
   function choice(memory: Memory): ReactNode {
-    const item = itemFrom(memory);
-    if (!item) return null;
+    const offered = itemFrom(memory);
+    if (!offered) return null;
+    const item = onPage.find(({ id }) => id === offered.id) ?? offered;
     const others = items.filter(({ id }) => id !== item.id);
     const full = others.length >= most;
     return (
-      <Stack key={item.id} gap={8} style={{ marginBottom: 12 }}>
-        {children(item)}
-        <Checkbox
-          serif
-          label={`From ${memory.authorName}`}
-          hint={
-            full ? `The page already has ${most}. Untick one to make room.` : formatDayOf(memory.createdAt)
-          }
-          value={others.length < items.length}
-          onChange={(chosen) => onChange(chosen && !full ? [...others, item] : others)}
-        />
-      </Stack>
+      <Checkbox
+        key={item.id}
+        serif
+        label={`From ${memory.authorName}`}
+        hint={full ? `The page already has ${most}. Untick one to make room.` : formatDayOf(memory.createdAt)}
+        preview={children(item)}
+        value={others.length < items.length}
+        onChange={(chosen) => onChange(chosen && !full ? [...others, item] : others)}
+      />
     );
   }
 
@@ -59,7 +58,7 @@ function Choices<Item extends { id: string }>({
           <Text color="textSoft">
             {more || memories.some(itemFrom)
               ? 'Tick the ones to show. They were shared with the family only, so you may want to ask first.'
-              : 'There is nothing to choose on the board yet.'}
+              : 'There is nothing to choose yet. When your family adds photos and stories to the memory board, you can pick from them here.'}
           </Text>
           {memories.map(choice)}
           <Notice text={earlier.error} />
@@ -81,9 +80,12 @@ export function BoardChooser<Item extends { id: string }>(props: Props<Item>): R
         style={{ flexGrow: 1 }}
       />
       {open && (
-        <Dialog title="From the memory board" onClose={() => setOpen(false)}>
+        <Dialog
+          title="From the memory board"
+          onClose={() => setOpen(false)}
+          footer={<Button kind="main" label="Done" onPress={() => setOpen(false)} />}
+        >
           <Choices {...props} />
-          <Button kind="main" label="Done" onPress={() => setOpen(false)} />
         </Dialog>
       )}
     </>
