@@ -1,6 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { memoryDatabase } from '../stand-ins/memory-database';
-import { photoAbilities } from '../stand-ins/phone-photos';
 import { createFamily } from '../support/family';
 import { addMemory, sendForm } from '../support/memories';
 import { openApp, press, server, type } from './phone';
@@ -31,20 +30,21 @@ test('a memory is photographed, changed, printed and deleted', async () => {
   expect(await screen.findByText('Gather your memories of Tom')).toBeOnTheScreen();
 });
 
-test('a change that is given up while its photo is being sent is not saved afterwards', async () => {
+test('a change that is given up while its photo is being sent is cut off, and not saved afterwards', async () => {
   const { spaceId, viewer } = await createFamily(server);
   await addMemory(viewer, spaceId, 'The tin of string');
-  let findSignal;
-  const signal = new Promise((resolve) => (findSignal = resolve));
-  const upload = (request) => signal.then(() => photoAbilities().upload(request));
+  const upload = jest.fn(
+    ({ signal }) => new Promise((_, cutOff) => signal.addEventListener('abort', cutOff)),
+  );
   const device = await openApp(viewer, '/memories', { upload });
   await press(/The tin of string/, 'link');
   await press('Edit');
   await press('Take a photo');
   await screen.findByText('Remove photo');
   await press('Save');
-  await press('Leave it as it was');
-  findSignal();
+  await waitFor(() => expect(upload).toHaveBeenCalled());
+  await press('Discard my changes');
+  await press('Discard them');
   await waitFor(() => expect(device.toast).toHaveBeenCalledWith(expect.stringContaining('Saving stopped')));
   expect((await viewer.api.memories.list({ spaceId })).memories).toMatchObject([{ photo: null }]);
 });

@@ -3,6 +3,7 @@ import { addPerson } from '../support/clients';
 import { createFamily, createSpace, invite } from '../support/family';
 import { uploadPhoto } from '../support/files';
 import { checkScreen, expect, test } from './fixtures';
+import { reloadForm, storedIn } from './kept';
 
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 const members = (page) => page.getByRole('list', { name: 'Members' }).getByRole('listitem');
@@ -24,6 +25,11 @@ test('acceptance 7: an editor and a viewer join by code, and a code works once',
   await checkScreen(owner, 'space-new');
   await owner.getByRole('button', { name: 'Create the space' }).click();
   await owner.getByRole('link', { name: 'Invite someone' }).click();
+  await owner.getByLabel('Who is it for?').fill('My daughter');
+  await expect.poll(() => storedIn(owner, margaret, 'forms')).toContain('My daughter');
+  await owner.getByRole('button', { name: 'Back' }).click();
+  await owner.getByRole('link', { name: 'Invite someone' }).click();
+  await expect(owner.getByLabel('Who is it for?')).toHaveValue('My daughter');
 
   const codes = {};
   for (const role of ['Editor', 'Viewer']) {
@@ -85,16 +91,6 @@ test('an invitation link survives signing up, and opening it spends nothing', as
   await expect(members(page)).toHaveText([/Margaret.*Owner/, /Jean.*Viewer/]);
 });
 
-/** The keys of what a browser keeps for reading offline. */
-function keptOffline(page, { id }) {
-  return page.evaluate(async (name) => {
-    const result = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const database = await result(indexedDB.open(name));
-    const keysIn = (table) => result(database.transaction(table).objectStore(table).getAllKeys());
-    return (await Promise.all(['cache', 'bytes'].map(keysIn))).join();
-  }, `user-${id}`);
-}
-
 test('the owner edits, changes a role, removes, hands over and leaves, and the removed device forgets the space', async ({
   server,
   open,
@@ -107,7 +103,7 @@ test('the owner edits, changes a role, removes, hands over and leaves, and the r
     photoId: await uploadPhoto(family.viewer),
   });
   const [owner, david] = await Promise.all([open(family.owner, `/spaces/${spaceId}`), open(family.viewer)]);
-  const kept = () => keptOffline(david, family.viewer);
+  const kept = () => storedIn(david, family.viewer, 'cache', 'bytes');
   await david.getByRole('link', { name: 'Funeral plan' }).click();
   await david.getByRole('button', { name: 'Remembering Tom' }).click();
   for (const key of [`${spaceId}/funeral`, photoId, davidsOwn.photoId])
@@ -128,6 +124,7 @@ test('the owner edits, changes a role, removes, hands over and leaves, and the r
 
   await owner.getByRole('link', { name: 'Edit name, dates or photo' }).click();
   await owner.getByRole('textbox', { name: 'Their name' }).fill('Thomas');
+  await reloadForm(owner, family.owner, 'Thomas');
   await checkScreen(owner, 'space-details');
   await owner.getByRole('button', { name: 'Save' }).click();
   await expect(heading(david, 'Remembering Thomas')).toBeVisible();

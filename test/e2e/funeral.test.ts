@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { createFamily } from '../support/family';
 import { publishMemorial } from '../support/memories';
 import { checkScreen, expect, test } from './fixtures';
+import { reloadForm, storedIn } from './kept';
 
 const tasks = (page) => page.getByRole('list', { name: 'Tasks' }).getByRole('listitem');
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
@@ -35,6 +36,7 @@ test("acceptance 8: a viewer has no edit controls, is refused a direct write, an
   await field(editor, 'Find a time zone').fill('new york');
   await editor.getByRole('radio', { name: 'New York' }).click();
   await field(editor, 'Venue').fill('St Mark’s, Brooklyn');
+  await reloadForm(editor, family.editor, 'Brooklyn');
   await checkScreen(editor, 'funeral-details');
   await save(editor);
   await expect(viewer.getByText('11:30 New York time')).toBeVisible();
@@ -110,11 +112,13 @@ test('costs are totalled against the budget, the days are drawn, and the plan pr
   await field(page, 'Quote').fill('£1,250');
   await field(page, 'Actual cost').fill('1.250');
   await page.getByRole('radio', { name: 'Anna' }).click();
+  await reloadForm(page, owner, 'Anna');
   await save(page);
   await expect(page.getByRole('alert')).toContainText('could mean 1250 or 1.25');
   await checkScreen(page, 'funeral-cost');
   await field(page, 'Actual cost').fill('1.250,50');
   await save(page);
+  await page.getByRole('tab', { name: 'Costs' }).click();
   await expect(page.getByText('£100.50 over the £4,000 budget')).toBeVisible();
   await expect(page.getByText('Anna paid £1,250.50')).toBeVisible();
   await checkScreen(page, 'funeral-costs');
@@ -167,10 +171,29 @@ test('nobody loses words: notes that clash, two edits of a task, and an edit tha
   await expect(page.getByText('No black Brass band')).toBeVisible();
 
   await page.getByRole('link', { name: 'Flowers' }).click();
-  await field(page, 'What needs doing?').fill('White flowers');
+  const title = field(page, 'What needs doing?');
+  await title.clear();
+  await title.pressSequentially('Roses');
+  await reloadForm(page, editor, 'Roses');
+  await owner.api.funeral.updateTask({ spaceId, id: task.id, title: 'Lilies', status: 'doing' });
+  await page.reload();
+  await expect(page.getByText('Saving will replace it with yours.')).toBeVisible();
+  await expect(title).toHaveValue('Roses');
+  await expect(page.getByRole('radio', { name: 'Doing' })).toBeChecked();
+  await checkScreen(page, 'funeral-task-overtaken');
+  await page.getByRole('button', { name: 'Discard my changes' }).click();
+  await page.getByRole('button', { name: 'Discard them' }).click();
+  await expect(title).toHaveValue('Lilies');
+
+  await title.fill('White flowers');
+  await page.route('**/tasks/*', (route) => route.fulfill({ status: 502 }), { times: 1 });
+  await save(page);
+  await expect(page.getByRole('alert')).toBeVisible();
+  await reloadForm(page, editor, 'White flowers');
   await owner.api.funeral.updateTask({ spaceId, id: task.id, assigneeId: owner.id });
   await save(page);
   await expect(tasks(page)).toHaveText([/White flowers.*Margaret/]);
+  expect(await storedIn(page, editor, 'forms')).toBe('');
 
   const held = new Promise((hold) => page.route('**/tasks/*', hold));
   const done = page.getByRole('checkbox', { name: 'Done: White flowers' });

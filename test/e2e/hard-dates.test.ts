@@ -1,6 +1,7 @@
 import { addDays, addMonths, localDay } from '@grief/shared/dates';
 import { addPerson } from '../support/clients';
 import { checkScreen, expect, test } from './fixtures';
+import { reloadForm } from './kept';
 
 test('Home mentions a hard date only once asked to, and one tap pauses it', async ({ server, open }) => {
   const user = await server.signUp();
@@ -11,6 +12,10 @@ test('Home mentions a hard date only once asked to, and one tap pauses it', asyn
 
   await page.getByRole('link', { name: 'Add a date' }).click();
   await page.getByRole('textbox', { name: 'What is the day?' }).fill('Our wedding day');
+  await reloadForm(page, user, 'Our wedding day');
+  await page.goto('/hard-dates');
+  await page.getByRole('link', { name: 'Add a date' }).click();
+  await expect(page.getByRole('textbox', { name: 'What is the day?' })).toHaveValue('Our wedding day');
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByRole('alert')).toHaveText('Please give a day, a month and a year.');
   await page.getByLabel('When is it?').fill(addDays(localDay(), 40));

@@ -7,6 +7,7 @@ import { createFamily } from '../support/family';
 import { GARDEN_HEIC, GARDEN_JPEG, uploadPhoto } from '../support/files';
 import { addMemory } from '../support/memories';
 import { checkScreen, expect, test } from './fixtures';
+import { storedIn } from './kept';
 import { choosePhotos, expectDrawn, imagesOf } from './photos';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
@@ -34,12 +35,15 @@ test("a viewer's photos, HEIC under either name too, reach the owner's open boar
     file('drawing.jpg', Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>')),
   ]);
   await expect(page.getByRole('alert')).toContainText('1 of those files could not be opened');
+  await expect.poll(() => storedIn(page, viewer, 'forms')).toContain('/photos');
+  await page.reload();
   await expectDrawn(imagesOf(page, 'Chosen photo'), [640, 640, 1536]);
   await checkScreen(page, 'new-memory');
   await button(page, 'Add to the board').click();
   await expect(imagesOf(laptop, 'Photo from David')).toHaveCount(3);
   await expectDrawn(link(laptop, 'The tree on the hill').locator('img'), [640]);
   await checkScreen(page, 'memory-board');
+  await expect.poll(() => storedIn(page, viewer, 'forms', 'uploads')).toBe('');
 
   await link(page, 'The tree on the hill').click();
   await button(page, 'Edit').click();
@@ -90,7 +94,7 @@ test('an upload waits out being offline and a restart, and the board stays reada
   await button(page, 'Add to the board').click();
   await expect(page.getByText("You're offline. This is saved on your device")).toBeVisible();
 
-  await page.route('**/api/**', (route) => route.abort());
+  await page.route('**/api/**', (route) => route.fulfill({ status: 502, body: 'Bad Gateway' }));
   await page.context().setOffline(false);
   await page.reload();
   await expect(page.getByRole('alert')).toContainText('It is still saved on your device.');

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { checkScreen, expect, test } from './fixtures';
+import { reloadForm } from './kept';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 const link = (page, name) => page.getByRole('link', { name });
@@ -91,9 +92,11 @@ test('settings change the profile, the theme, the AI, the reminder and the addre
   await page.getByRole('checkbox', { name: 'Things that need doing' }).click();
   await button(page, 'Change country').click();
   await page.getByRole('radio', { name: 'Ireland' }).click();
+  await reloadForm(page, user, 'IE');
   await checkScreen(page, 'profile');
   await button(page, 'Save').click();
 
+  await link(page, 'Settings').click();
   await link(page, 'Daily reminder').click();
   await page.getByLabel('Reminder time').fill('20:30');
   await button(page, 'Remind me at this time').click();

@@ -5,6 +5,7 @@ import { pdfOf } from '../support/pdf';
 import { vaultDevice } from '../support/vault';
 import { chooseFiles, heading, press, row, words } from '../support/vault-screens';
 import { checkScreen, expect, test } from './fixtures';
+import { reloadForm } from './kept';
 
 const MB = 1024 * 1024;
 
@@ -116,11 +117,13 @@ test('documents added offline wait as ciphertext, then open, move and are delete
   expect(await page.evaluate(storedInBrowser)).not.toContain('Zebrafinch');
   await press(page, 'Rename or move');
   await page.getByRole('textbox', { name: 'Name' }).fill('The garden');
+  await reloadForm(page, user, 'vault/');
+  expect(await page.evaluate(storedInBrowser)).not.toMatch(/The garden|Zebrafinch/);
   await page.getByRole('radio', { name: 'Funeral' }).click();
   await checkScreen(page, 'vault-rename');
   await press(page, 'Save');
   await expect(heading(page, 'The garden')).toBeVisible();
-  await press(page, 'Back');
+  await page.goto('/vault');
   await expect(page.getByRole('heading', { level: 2 })).toHaveText(['Funeral']);
 });
 

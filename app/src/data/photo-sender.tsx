@@ -5,7 +5,7 @@ import { Stack } from '../ui/layout';
 import { Text } from '../ui/text';
 import { PhotoButtons } from './photo-buttons';
 import { useUploads } from './uploads/hooks';
-import { PHOTO_UPLOADS } from './uploads/photos';
+import { PHOTO_UPLOADS, useEraseUnwanted } from './uploads/photos';
 import { UploadStatus } from './uploads/upload-status';
 
 interface Props extends Omit<ComponentProps<typeof PhotoButtons>, 'onPhotos'> {
@@ -13,47 +13,55 @@ interface Props extends Omit<ComponentProps<typeof PhotoButtons>, 'onPhotos'> {
   spaceId?: string;
   /** The photos that the form holds. */
   ids: string[];
-  /** Called once they are safe on this device, which may be long before the server has them. */
+  /** Called once they are safe on this device. The form must keep these ids, or the photos are erased. */
   onChosen(ids: string[]): void;
 }
 
-/** Chooses photos for a form that stores their ids, and shows how sending them is going. */
+/**
+ * Chooses photos for a kept form, and shows how sending them is going. They are held on the device until the form
+ * is saved, and erased if they are replaced, removed or discarded with it.
+ */
 export function PhotoSender({ spaceId, ids, onChosen, ...buttons }: Props): ReactNode {
-  const { uploads, add, retry, discard } = useUploads(PHOTO_UPLOADS);
-  const chosenHere = useRef(new Set<string>());
-  // The user may go on typing while photos are opened, so they must join the form as it is by then.
-  const form = useRef({ ids, onChosen });
+  const { uploads, add, retry } = useUploads(PHOTO_UPLOADS);
+  const eraseUnwanted = useEraseUnwanted();
+  // The user may go on typing while photos are opened, so they must join the form as it is by then, or it may be gone.
+  const form = useRef<Pick<Props, 'ids' | 'onChosen'>>(undefined);
   useEffect(() => {
-    // One that was chosen by mistake, and removed again, should never be sent.
-    for (const id of form.current.ids)
-      if (!ids.includes(id) && chosenHere.current.delete(id)) discard(id).catch(() => undefined);
+    void eraseUnwanted(form.current?.ids.filter((id) => !ids.includes(id)) ?? []);
     form.current = { ids, onChosen };
   });
+  useEffect(
+    () => () => {
+      void eraseUnwanted(form.current?.ids ?? []);
+      form.current = undefined;
+    },
+    [eraseUnwanted],
+  );
 
-  async function enqueue(photos: Bytes[]): Promise<void> {
+  async function hold(photos: Bytes[]): Promise<void> {
     const label = {
       purpose: spaceId ? 'photo' : 'portrait',
       spaceId: spaceId ?? null,
       mime: 'image/jpeg',
     } as const;
-    const queued: string[] = [];
+    const held: string[] = [];
     try {
       for (const bytes of photos) {
         const id = newId();
-        await add({ id, details: null, file: { ...label, id } }, bytes);
-        chosenHere.current.add(id);
-        queued.push(id);
+        await add({ id, details: null, file: { ...label, id }, held: true }, bytes);
+        held.push(id);
       }
     } finally {
-      if (queued.length > 0) form.current.onChosen(queued);
+      if (!form.current) void eraseUnwanted(held);
+      else if (held.length > 0) form.current.onChosen(held);
     }
   }
 
-  const unsent = uploads.filter(({ id }) => ids.includes(id));
+  const unsent = uploads.filter(({ id, held }) => ids.includes(id) && !held);
   const shown = unsent.find(({ error }) => !error) ?? unsent[0];
   return (
     <Stack>
-      <PhotoButtons {...buttons} onPhotos={enqueue} />
+      <PhotoButtons {...buttons} onPhotos={hold} />
       {unsent.length > 1 && <Text color="textSoft">{unsent.length} photos are still to be sent.</Text>}
       {shown && <UploadStatus upload={shown} retry={retry} />}
     </Stack>

@@ -51,9 +51,3 @@ export function useEdits<T>(source: ServerData<T>): Editable<T> {
   const data = source.data && waiting.reduce<T>((shown, { show }) => show(shown), source.data);
   return { ...source, data, edit, refusal };
 }
-
-/** Only what the user changed is sent, so that a relative's change to another field stands. */
-export function changedFields<T extends object>(before: NoInfer<T>, after: T): Partial<T> {
-  const changed = Object.entries(after).filter(([name, value]) => before[name as keyof T] !== value);
-  return Object.fromEntries(changed) as Partial<T>;
-}

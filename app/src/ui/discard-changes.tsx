@@ -4,7 +4,7 @@ import { useConfirm } from './dialog';
 
 const QUESTION = {
   title: 'Discard your changes?',
-  text: 'This will go back to what the family last saved.',
+  text: 'This will go back to what was last saved.',
   action: 'Discard them',
   cancel: 'Keep them',
   danger: true,
@@ -15,7 +15,7 @@ interface Props {
   onDiscard(): void;
 }
 
-/** Throws away what the user has typed into something shared, after asking. */
+/** Throws away what the user has typed, after asking. */
 export function DiscardChanges({ label = 'Discard my changes', onDiscard }: Props): ReactNode {
   const confirm = useConfirm();
   return (

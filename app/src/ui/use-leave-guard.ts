@@ -5,9 +5,9 @@ import { useConfirm } from './dialog';
 
 /**
  * Asks before a form with unsaved changes is left, or its tab closed. Call what it returns to leave without being
- * asked. A phone ends an app without asking, so anything longer than a line belongs in `useKept`.
+ * asked. A phone ends an app without asking, so whatever is typed belongs in `useKept` or `useKeptForm`.
  */
-export function useLeaveGuard(unsaved: boolean): (go?: () => void) => void {
+export function useLeaveGuard(unsaved: boolean, discard?: () => Promise<void>): (go?: () => void) => void {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const done = useRef(false);
@@ -24,7 +24,11 @@ export function useLeaveGuard(unsaved: boolean): (go?: () => void) => void {
       cancel: 'Stay',
       danger: true,
     };
-    if (done.current || (await confirm(question))) navigation.dispatch(data.action);
+    if (!done.current) {
+      if (!(await confirm(question))) return;
+      await discard?.();
+    }
+    navigation.dispatch(data.action);
   });
 
   return useCallback(

@@ -40,6 +40,8 @@ export const wraps = {
     close: (key, data) => box(key, data, ['contents', documentId]),
     open: (key, stored) => unbox(key, stored, ['contents', documentId]),
   }),
+  /** Never leaves the device on which it was typed. */
+  unsavedDetails: (documentId: string) => boxed('unsaved details', documentId),
   fileKeyForOwner: (documentId: string, keyId: string) => sealed('file key for owner', documentId, keyId),
   fileKeyForSpace: (documentId: string, spaceId: string, epoch: number) =>
     boxed('file key for space', documentId, spaceId, epoch),

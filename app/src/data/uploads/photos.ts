@@ -1,8 +1,13 @@
-import { useEffect, useRef, useSyncExternalStore } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useRef, useSyncExternalStore } from 'react';
+import type { Reader } from '../../device/abilities/database';
 import { useDevice } from '../../device/context';
 import { PlainError } from '../api';
+import { useUserData } from '../user-data';
 import { useQueue } from './hooks';
-import type { UploadKind } from './queue';
+import type { Upload, UploadKind } from './queue';
+
+/** Long enough for another tab to have put the photos that it was storing into its form. */
+const STRAY_AFTER_MS = 10 * 60_000;
 
 /** Photos that a form holds by id. It is saving the form that tells the server what they are for. */
 export const PHOTO_UPLOADS: UploadKind<null> = { name: 'photo', finish: async () => undefined };
@@ -12,8 +17,44 @@ export function useIsUnsent(id: string): boolean {
   return useSyncExternalStore(subscribe, () => get().some((upload) => upload.id === id));
 }
 
+/** What it gives erases those of these photos that are held, unless a kept form still has them. It never throws. */
+export function useEraseUnwanted(): (ids: string[]) => Promise<void> {
+  const { database } = useUserData();
+  const queue = useQueue(PHOTO_UPLOADS);
+  return useCallback(
+    async (ids) => {
+      if (ids.length === 0) return;
+      try {
+        for (const id of await database.read((reader) => unwantedAmong(reader, ids))) await queue.discard(id);
+      } catch {
+        // They stay held, and are erased as strays when the app is next opened.
+      }
+    },
+    [database, queue],
+  );
+}
+
+async function unwantedAmong(reader: Reader, ids: string[]): Promise<string[]> {
+  // Each form has its own shape, but no id can turn up in one by chance.
+  const kept = JSON.stringify(await reader.all('forms'));
+  const uploads = await reader.all<Upload<null>>('uploads', `${PHOTO_UPLOADS.name}/`);
+  return uploads.flatMap(({ id, held }) => (held && ids.includes(id) && !kept.includes(id) ? id : []));
+}
+
+/** Erases photos that were left without a form, as when the app was ended in the middle of storing them. */
+export function useEraseStrays(): void {
+  const { reload, get } = useQueue(PHOTO_UPLOADS);
+  const eraseUnwanted = useEraseUnwanted();
+  useEffect(() => {
+    const before = Date.now() - STRAY_AFTER_MS;
+    void reload().then(() =>
+      eraseUnwanted(get().flatMap(({ id, queuedAt }) => (queuedAt < before ? id : []))),
+    );
+  }, [reload, get, eraseUnwanted]);
+}
+
 /**
- * For a form that is saved on the server, which must have its photos first. What it gives waits for them, or throws.
+ * For a form that is saved on the server, which must have its photos first. What it gives sends them, or throws.
  * That can take minutes, so it gives false if the form was left or its photos changed: the save must then stop.
  */
 export function usePhotosSent(ids: (string | null | undefined)[]): () => Promise<boolean> {
@@ -21,19 +62,20 @@ export function usePhotosSent(ids: (string | null | undefined)[]): () => Promise
   const queue = useQueue(PHOTO_UPLOADS);
   const changes = useRef(0);
   const chosen = ids.join();
-  useEffect(() => () => void changes.current++, [chosen]);
+  // Counted before the form is shown, or a Save pressed at once would take its restored photos for a change.
+  useLayoutEffect(() => () => void changes.current++, [chosen]);
 
   return async () => {
     const before = changes.current;
-    const anyUnsent = (): boolean => queue.get().some(({ id }) => ids.includes(id));
+    const unsent = (): string[] => queue.get().flatMap(({ id }) => (ids.includes(id) ? id : []));
     await queue.reload();
-    if (!anyUnsent()) return true;
-    await queue.retry();
+    if (unsent().length === 0) return true;
+    await queue.sendHeld(unsent());
     if (changes.current !== before) {
       toast('Saving stopped while a photo was still being sent.');
       return false;
     }
-    if (!anyUnsent()) return true;
+    if (unsent().length === 0) return true;
     throw new PlainError(
       network.isOnline()
         ? 'A photo could not be sent, so this has not been saved yet. Please try again, or remove the photo.'

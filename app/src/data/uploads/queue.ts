@@ -1,5 +1,5 @@
 import { oneAtATime } from '@grief/shared/in-turn';
-import type { LocalDatabase } from '../../device/abilities/database';
+import type { LocalDatabase, Writer } from '../../device/abilities/database';
 import type { Bytes } from '../../device/abilities/photos';
 import type { Device } from '../../device/types';
 import { messageOf, PlainError, type Api } from '../api';
@@ -21,6 +21,8 @@ interface Waiting<Details> {
   details: Details;
   /** Null where there are only words to send. */
   file: FileLabel | null;
+  /** It belongs to a form that is not saved yet, so it must not leave the device. */
+  held?: boolean;
   queuedAt: number;
 }
 
@@ -34,10 +36,15 @@ interface Attempt {
 export type Upload<Details> = Waiting<Details> & Attempt;
 
 export interface UploadQueue<Details> extends Omit<Signal<Upload<Details>[]>, 'set'> {
-  /** Resolves once it is safe on this device. It is sent from there, now or whenever it can be. */
+  /** Resolves once it is safe on this device. Unless held, it is sent from there, now or whenever it can be. */
   add(upload: Omit<Waiting<Details>, 'queuedAt'>, bytes?: Bytes): Promise<void>;
   /** Sends all that is waiting, oldest first. One that fails does not hold up the rest. Never throws. */
   retry(): Promise<void>;
+  /** Retries, with these held ones too. Any that has not gone when the app is closed is held again. */
+  sendHeld(ids: string[]): Promise<void>;
+  /** Stops holding one for good. Resolves once that is safe on this device. */
+  release(id: string): Promise<void>;
+  /** Erases one, and cuts it off if it is on its way. */
   discard(id: string): Promise<void>;
   bytesOf(id: string): Promise<Bytes | undefined>;
   /** Reads the queue again, for when another tab has changed it. */
@@ -60,6 +67,8 @@ export function createUploadQueue<Details>(
   const attempts = new Map<string, Attempt>();
   /** Files that set off from memory while they were still being stored. */
   const headStarts = new Map<string, Promise<void>>();
+  const underWay = new Map<string, AbortController>();
+  const letThrough = new Set<string>();
   const inTurn = oneAtATime();
   const keyOf = (id: string): string => `${kind.name}/${id}`;
   let waiting: Waiting<Details>[] = [];
@@ -78,11 +87,25 @@ export function createUploadQueue<Details>(
 
   async function reload(): Promise<void> {
     const stored = await database.read((reader) => reader.all<Waiting<Details>>('uploads', keyOf('')));
-    waiting = stored.sort((a, b) => a.queuedAt - b.queuedAt);
+    waiting = stored
+      .map((upload) => (letThrough.has(upload.id) ? { ...upload, held: false } : upload))
+      .sort((a, b) => a.queuedAt - b.queuedAt);
     show();
   }
 
+  async function store(work: (writer: Writer) => Promise<void>): Promise<void> {
+    await database.write(work).catch(() => {
+      throw new PlainError(
+        `There isn't room for this on your ${device.noun}. Please free some space and try again.`,
+      );
+    });
+    device.tabs?.tell('uploads');
+    await reload();
+    void retry();
+  }
+
   async function discard(id: string): Promise<void> {
+    underWay.get(id)?.abort();
     await database.write(async (writer) => {
       await writer.delete('uploads', keyOf(id));
       await writer.delete('bytes', keyOf(id));
@@ -100,7 +123,10 @@ export function createUploadQueue<Details>(
   }
 
   function sendBytes(id: string, file: FileLabel, bytes: Bytes): Promise<void> {
-    return sendFile(device, session, file, bytes, (progress) => note(id, { progress }));
+    const stop = new AbortController();
+    underWay.set(id, stop);
+    const sending = sendFile(device, session, file, bytes, (progress) => note(id, { progress }), stop);
+    return sending.finally(() => underWay.delete(id));
   }
 
   async function sendStored(id: string, file: FileLabel | null): Promise<void> {
@@ -111,7 +137,7 @@ export function createUploadQueue<Details>(
 
   /** Only into an empty queue, so that of many files just one is in memory. */
   function startEarly(id: string, file: FileLabel, bytes: Bytes): void {
-    if (waiting.length > 0 || !device.network.isOnline() || !isSignedIn()) return;
+    if (waiting.some(({ held }) => !held) || !device.network.isOnline() || !isSignedIn()) return;
     const sending = sendBytes(id, file, bytes);
     sending.catch(() => headStarts.delete(id));
     headStarts.set(id, sending);
@@ -127,7 +153,7 @@ export function createUploadQueue<Details>(
 
   async function sendAll(): Promise<void> {
     await reload();
-    for (const upload of waiting) {
+    for (const upload of waiting.filter(({ held }) => !held)) {
       if (!device.network.isOnline()) return;
       await send(upload).catch((failure: unknown) => note(upload.id, { error: messageOf(failure, true) }));
     }
@@ -149,21 +175,23 @@ export function createUploadQueue<Details>(
     discard,
     bytesOf,
     reload: () => reload().catch(() => undefined),
-    async add(upload, bytes) {
-      if (upload.file && bytes) startEarly(upload.id, upload.file, bytes);
-      const storing = database.write(async (writer) => {
+    sendHeld(ids) {
+      for (const id of ids) letThrough.add(id);
+      return retry();
+    },
+    release: (id) =>
+      store(async (writer) => {
+        const upload = await writer.get<Waiting<Details>>('uploads', keyOf(id));
+        if (upload?.held) await writer.put('uploads', keyOf(id), { ...upload, held: false });
+      }),
+    add(upload, bytes) {
+      if (upload.file && bytes && !upload.held) startEarly(upload.id, upload.file, bytes);
+      const storing = store(async (writer) => {
         await writer.put('uploads', keyOf(upload.id), { ...upload, queuedAt: Date.now() });
         if (bytes) await writer.put('bytes', keyOf(upload.id), bytes);
       });
-      await storing.catch(() => {
-        headStarts.delete(upload.id);
-        throw new PlainError(
-          `There isn't room for this on your ${device.noun}. Please free some space and try again.`,
-        );
-      });
-      device.tabs?.tell('uploads');
-      await reload();
-      void retry();
+      storing.catch(() => headStarts.delete(upload.id));
+      return storing;
     },
   };
 }

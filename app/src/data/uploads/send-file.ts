@@ -10,20 +10,20 @@ const STALL_MS = 60_000;
 
 export type FileLabel = Omit<FileOffer, 'size'>;
 
-/** Asks for a token and sends the bytes. A file that has already arrived is not sent again. */
+/** Asks for a token and sends the bytes. A file that has already arrived is not sent again. `stop` cuts it off. */
 export async function sendFile(
   device: Device,
   session: Session,
   file: FileLabel,
   bytes: Bytes,
   onProgress: (done: number) => void,
+  stop: AbortController,
 ): Promise<void> {
-  const stall = new AbortController();
-  const { signal } = stall;
+  const { signal } = stop;
   let timer: ReturnType<typeof setTimeout> | undefined;
   function progress(done: number): void {
     clearTimeout(timer);
-    timer = setTimeout(() => stall.abort(), STALL_MS);
+    timer = setTimeout(() => stop.abort(), STALL_MS);
     onProgress(done);
   }
 

@@ -5,6 +5,7 @@ import { useApi } from '../../data/app-services';
 import { useEdits } from '../../data/shared-edits';
 import { WithSpace } from '../../data/space-gate';
 import { useAction } from '../../data/use-action';
+import { useKept } from '../../data/use-kept';
 import { useServerData } from '../../data/use-server-data';
 import { asInviter } from '../../data/vault/flows/sharing';
 import { useVault } from '../../data/vault/hooks';
@@ -41,14 +42,20 @@ function Invitations({ space: { id: spaceId, title } }: { space: Space }): React
     ),
   );
   // A retry keeps its id, and so makes no second invitation. Any change takes a new one.
-  const [draft, setDraft] = useState(() => ({ id: newId(), forName: '', role: 'editor' as GuestRole }));
+  const [draft, setDraft] = useState(() => ({ id: newId(), role: 'editor' as GuestRole }));
   const change = (fields: Partial<typeof draft>): void => setDraft({ ...draft, ...fields, id: newId() });
+  const [forName = '', keepName] = useKept<string>(`spaces/${spaceId}/invite`);
   const [shown, show] = useState<Invite>();
 
+  function changeName(typed: string): Promise<void> {
+    change({});
+    return keepName(typed || undefined);
+  }
+
   const create = useAction(async () => {
-    const invite = await api.spaces.createInvite({ spaceId, ...draft, ...(await asInviter(vault)) });
+    const invite = await api.spaces.createInvite({ spaceId, forName, ...draft, ...(await asInviter(vault)) });
     await invites.mutate((all = []) => [invite, ...all.filter(({ id }) => id !== invite.id)]);
-    change({ forName: '' });
+    await changeName('');
     show(invite);
   });
 
@@ -72,8 +79,8 @@ function Invitations({ space: { id: spaceId, title } }: { space: Space }): React
         serif
         label="Who is it for?"
         hint="Optional. It only helps you keep track."
-        value={draft.forName}
-        onChangeText={(forName) => change({ forName })}
+        value={forName}
+        onChangeText={changeName}
         autoCapitalize="words"
         autoComplete="off"
       />

@@ -1,16 +1,21 @@
-import type { SpaceFields } from '@grief/shared/contract/spaces';
 import { newId } from '@grief/shared/ids';
+import type { Person } from '@grief/shared/records/person';
 import { useState, type ReactNode } from 'react';
 import { useApi } from '../../data/app-services';
 import { blankPerson, nameOf, usePeople } from '../../data/people';
 import { useUserData } from '../../data/user-data';
 import type { ScreenProps } from '../../routes';
 import { Button } from '../../ui/button';
-import { Choice } from '../../ui/choice';
 import { Screen } from '../../ui/screen';
 import { LoadingScreen } from '../../ui/screen-boundary';
 import { useSpaceMoves } from './space-moves';
-import { SpaceForm } from './space-form';
+import { SpaceForm, type SpaceDraft } from './space-form';
+
+function draftOf({ name, birthDate, deathDate, photoId }: Person, personId: string | null): SpaceDraft {
+  return { personId, name, birthDate, deathDate, photoId, title: '' };
+}
+
+const SOMEONE_ELSE = draftOf(blankPerson(), null);
 
 export function NewSpaceScreen({ navigation }: ScreenProps<'NewSpace'>): ReactNode {
   const api = useApi();
@@ -18,15 +23,19 @@ export function NewSpaceScreen({ navigation }: ScreenProps<'NewSpace'>): ReactNo
   const { records } = useUserData();
   const { enter } = useSpaceMoves();
   const [ids] = useState(() => ({ space: newId(), newPerson: newId() }));
-  const [chosenId, choose] = useState<string>();
   if (!people) return <LoadingScreen />;
 
-  const personId = chosenId ?? people[0]?.id ?? ids.newPerson;
-  const person = people.find(({ id }) => id === personId)?.data;
+  const choices = people.map(({ id, data }) => ({ label: nameOf(data), draft: draftOf(data, id) }));
 
-  async function create({ title, ...fields }: SpaceFields): Promise<() => void> {
-    const space = await api.spaces.create({ ...fields, title, id: ids.space, personId });
-    if (!person) await records.save('person', { id: personId, revs: [] }, { ...blankPerson(), ...fields });
+  async function create({ title, personId, ...fields }: SpaceDraft): Promise<() => void> {
+    const space = await api.spaces.create({
+      ...fields,
+      title,
+      id: ids.space,
+      personId: personId ?? ids.newPerson,
+    });
+    if (!personId)
+      await records.save('person', { id: ids.newPerson, revs: [] }, { ...blankPerson(), ...fields });
     return () => enter(space);
   }
 
@@ -35,22 +44,9 @@ export function NewSpaceScreen({ navigation }: ScreenProps<'NewSpace'>): ReactNo
       title="Start a family space"
       intro="Only the people you invite will see it. Fill in only what you want to."
     >
-      {people.length > 0 && (
-        <Choice
-          weighty
-          chips
-          label="Who is it for?"
-          options={[
-            ...people.map(({ id, data }) => ({ value: id, label: nameOf(data), serif: true })),
-            { value: '', label: 'Someone else' },
-          ]}
-          value={person ? personId : ''}
-          onChange={(id) => choose(id || ids.newPerson)}
-        />
-      )}
       <SpaceForm
-        key={personId}
-        from={{ ...(person ?? blankPerson()), title: '' }}
+        from={choices[0]?.draft ?? SOMEONE_ELSE}
+        people={[...choices, { label: 'Someone else', draft: SOMEONE_ELSE }]}
         action="Create the space"
         onSave={create}
       />

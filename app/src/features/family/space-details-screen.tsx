@@ -1,8 +1,7 @@
-import { SpaceFields, usualTitle, type Space } from '@grief/shared/contract/spaces';
+import { usualTitle, type Space, type SpaceFields } from '@grief/shared/contract/spaces';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useApi } from '../../data/app-services';
-import { changedFields } from '../../data/shared-edits';
 import { WithSpace } from '../../data/space-gate';
 import { useSpace, useSpaces } from '../../data/spaces';
 import type { ScreenProps } from '../../routes';
@@ -24,12 +23,10 @@ function Details({ space }: { space: Space }): ReactNode {
   const { dispatch } = useNavigation();
   const spaces = useSpaces();
   const { mutate } = useSpace(space.id);
-  const [from] = useState(() =>
-    SpaceFields.parse({ ...space, title: space.title === usualTitle(space.name) ? '' : space.title }),
-  );
+  const from = { ...space, title: space.title === usualTitle(space.name) ? '' : space.title };
 
-  async function save(fields: SpaceFields): Promise<() => void> {
-    await mutate(await api.spaces.update({ spaceId: space.id, ...changedFields(from, fields) }));
+  async function save(changed: Partial<SpaceFields>): Promise<() => void> {
+    await mutate(await api.spaces.update({ spaceId: space.id, ...changed }));
     void spaces.mutate();
     return () => dispatch(StackActions.popTo('Space', { spaceId: space.id }));
   }
@@ -39,7 +36,7 @@ function Details({ space }: { space: Space }): ReactNode {
       title={TITLE}
       intro="Everyone in the space sees these. Your own private details of them stay as they are."
     >
-      <SpaceForm from={from} spaceId={space.id} action="Save" onSave={save} />
+      <SpaceForm from={from} spaceId={space.id} action="Save" onSave={(_all, changed) => save(changed)} />
     </Screen>
   );
 }

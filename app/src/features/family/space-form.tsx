@@ -1,48 +1,84 @@
 import { SpaceFields, usualTitle } from '@grief/shared/contract/spaces';
 import { PersonForm } from '@grief/shared/records/person';
+import { Id } from '@grief/shared/text';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
-import { Controller, useForm, useWatch } from 'react-hook-form';
+import { Controller, useWatch } from 'react-hook-form';
 import { FormDateField } from '../../data/form-date-field';
 import { useToday } from '../../data/locale';
 import { blankPerson } from '../../data/people';
 import { PortraitField } from '../../data/portrait-field';
 import { RecentDayField } from '../../data/recent-day-field';
+import { UnsavedNotice } from '../../data/unsaved-notice';
 import { usePhotosSent } from '../../data/uploads/photos';
 import { useAction } from '../../data/use-action';
+import { useKeptForm } from '../../data/use-kept-form';
 import { Button } from '../../ui/button';
+import { Choice } from '../../ui/choice';
 import { FormField } from '../../ui/form-field';
 import { Notice } from '../../ui/notice';
-import { useLeaveGuard } from '../../ui/use-leave-guard';
 
-const Form = PersonForm.safeExtend({ title: SpaceFields.shape.title });
+const Form = PersonForm.safeExtend({ title: SpaceFields.shape.title, personId: Id.nullable() });
+
+/** A space's details, and the user's own Person that they were copied from. */
+export type SpaceDraft = SpaceFields & { personId: string | null };
 
 interface Props {
-  from: SpaceFields;
+  from: SpaceDraft;
+  /** Those whom a new space could be for. Choosing one fills the form with their details. */
+  people?: { label: string; draft: SpaceDraft }[];
   /** Once the space exists. */
   spaceId?: string;
   action: string;
   /** Gives the way out of the screen. */
-  onSave(fields: SpaceFields): Promise<() => void>;
+  onSave(all: SpaceDraft, changed: Partial<SpaceFields>): Promise<() => void>;
 }
 
-export function SpaceForm({ from, spaceId, action, onSave }: Props): ReactNode {
+export function SpaceForm({ from, people = [], spaceId, action, onSave }: Props): ReactNode {
   const today = useToday();
   const [openingPhoto, setOpeningPhoto] = useState(false);
-  const { control, handleSubmit, formState } = useForm({
+  const [blank] = useState(blankPerson);
+  const form = useKeptForm(`spaces/${spaceId ?? 'new'}/details`, {
+    saved: { ...blank, ...from },
     resolver: zodResolver(Form),
-    defaultValues: { ...blankPerson(), ...from },
+    awaiting: openingPhoto,
   });
+  const { control } = form;
+  const personId = useWatch({ control, name: 'personId' });
   const name = useWatch({ control, name: 'name' }).trim();
-  const leave = useLeaveGuard(formState.isDirty || openingPhoto);
   const photosSent = usePhotosSent([useWatch({ control, name: 'photoId' })]);
   const save = useAction(async () => {
     if (!(await photosSent())) return;
-    await handleSubmit(async (fields) => leave(await onSave(SpaceFields.parse(fields))))();
+    await form.handleSubmit(async ({ personId, ...values }) => {
+      const fields = SpaceFields.parse(values);
+      await form.leave(await onSave({ ...fields, personId }, form.onlyChanged(fields)));
+    })();
   });
+
+  function choose(id: string | null): void {
+    const chosen = people.find(({ draft }) => draft.personId === id);
+    if (!chosen || id === personId) return;
+    for (const [field, value] of Object.entries(chosen.draft))
+      form.setValue(field as keyof SpaceDraft, value);
+  }
 
   return (
     <>
+      <UnsavedNotice form={form} />
+      {people.length > 1 && (
+        <Choice
+          weighty
+          chips
+          label="Who is it for?"
+          options={people.map(({ label, draft }) => ({
+            value: draft.personId,
+            label,
+            serif: draft.personId !== null,
+          }))}
+          value={personId}
+          onChange={choose}
+        />
+      )}
       <FormField
         control={control}
         name="name"

@@ -2,8 +2,9 @@ import { Cost } from '@grief/shared/contract/funeral';
 import { newId } from '@grief/shared/ids';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
-import { Controller, useForm, useWatch } from 'react-hook-form';
-import { changedFields } from '../../data/shared-edits';
+import { Controller, useWatch } from 'react-hook-form';
+import { UnsavedNotice } from '../../data/unsaved-notice';
+import { useKeptForm } from '../../data/use-kept-form';
 import type { ScreenProps } from '../../routes';
 import { Checkbox, Choice } from '../../ui/choice';
 import { FormField } from '../../ui/form-field';
@@ -50,18 +51,17 @@ export function CostScreen({ route: { params } }: ScreenProps<'FuneralCost'>): R
 
 function CostForm({ cost, ...planning }: Planning & { cost: Cost | undefined }): ReactNode {
   const { costs, plan, space } = planning;
-  const [from] = useState<Cost>(
-    () => cost ?? { id: newId(), title: '', quote: null, actual: null, paidBy: '', repaid: false },
-  );
+  const [freshId] = useState(newId);
+  const from = cost ?? { id: freshId, title: '', quote: null, actual: null, paidBy: '', repaid: false };
   const amount = typedAmount(plan.currency);
-  const form = useForm({
+  const form = useKeptForm(`spaces/${space.id}/costs/${cost?.id ?? 'new'}`, {
     resolver: zodResolver(Cost.extend({ quote: amount, actual: amount })),
-    defaultValues: { ...from, quote: amountText(from.quote), actual: amountText(from.actual) },
+    saved: { ...from, quote: amountText(from.quote), actual: amountText(from.actual) },
   });
   const { control } = form;
   const [title, paidBy] = useWatch({ control, name: ['title', 'paidBy'] });
   const fill = (name: 'title' | 'paidBy') => (value: string) =>
-    form.setValue(name, value, { shouldDirty: true, shouldValidate: true });
+    form.setValue(name, value, { shouldValidate: true });
 
   const exists = costs.some(({ id }) => id === from.id);
   const unused = USUAL_COSTS.filter(
@@ -72,6 +72,7 @@ function CostForm({ cost, ...planning }: Planning & { cost: Cost | undefined }):
 
   return (
     <Screen eyebrow="Funeral plan" title={cost ? 'Edit cost' : 'Add a cost'}>
+      <UnsavedNotice form={form} />
       <Stack>
         <FormField control={control} name="title" label="What is it for?" autoComplete="off" />
         {!cost && unused.length > 0 && (
@@ -131,7 +132,7 @@ function CostForm({ cost, ...planning }: Planning & { cost: Cost | undefined }):
       <FormButtons<Cost>
         {...planning}
         form={form}
-        toEdit={(saved) => (exists ? updateCost(from.id, changedFields(from, saved)) : createCost(saved))}
+        toEdit={(saved) => (exists ? updateCost(from.id, form.onlyChanged(saved)) : createCost(saved))}
         removal={cost && { noun: 'cost', edit: deleteCost(cost.id) }}
       />
     </Screen>

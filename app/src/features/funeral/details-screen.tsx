@@ -1,9 +1,10 @@
 import { PlanDetails } from '@grief/shared/contract/funeral';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
-import { Controller, useForm, useWatch, type Resolver } from 'react-hook-form';
+import { Controller, useWatch, type Resolver } from 'react-hook-form';
 import { FormDateField } from '../../data/form-date-field';
-import { changedFields } from '../../data/shared-edits';
+import { UnsavedNotice } from '../../data/unsaved-notice';
+import { useKeptForm } from '../../data/use-kept-form';
 import type { ScreenProps } from '../../routes';
 import { Choice, optionsOf } from '../../ui/choice';
 import { Field } from '../../ui/field';
@@ -42,13 +43,15 @@ export function DetailsScreen({ route }: ScreenProps<'FuneralDetails'>): ReactNo
 }
 
 function DetailsForm(planning: Planning): ReactNode {
-  const [from] = useState<PlanDetails>(planning.plan);
-  const form = useForm({ resolver, defaultValues: { ...from, budget: amountText(from.budget) } });
+  const { space, plan } = planning;
+  const saved: Typed = { ...plan, budget: amountText(plan.budget) };
+  const form = useKeptForm(`spaces/${space.id}/service`, { saved, resolver });
   const { control } = form;
   const time = useWatch({ control, name: 'time' });
 
   return (
     <Screen eyebrow="Funeral plan" title="Funeral details" intro="Fill in what you know. The rest can wait.">
+      <UnsavedNotice form={form} />
       <FormDateField control={control} name="date" label="Date" />
       <FormDateField control={control} name="time" mode="time" label="Time" />
       {time !== null && (
@@ -92,7 +95,7 @@ function DetailsForm(planning: Planning): ReactNode {
       <FormButtons<PlanDetails>
         {...planning}
         form={form}
-        toEdit={(saved) => updatePlan(changedFields(from, saved))}
+        toEdit={(details) => updatePlan(form.onlyChanged(details))}
       />
     </Screen>
   );
@@ -105,7 +108,9 @@ interface CurrencyProps {
 }
 
 function CurrencyField({ value, onChange, error }: CurrencyProps): ReactNode {
-  const [other, setOther] = useState(!CURRENCIES[value ?? '']);
+  // A code that is being typed keeps its field, even if it turns out to be one of ours.
+  const [typed, setTyped] = useState<string>();
+  const other = value === typed || !CURRENCIES[value ?? ''];
   return (
     <>
       <Choice
@@ -116,7 +121,7 @@ function CurrencyField({ value, onChange, error }: CurrencyProps): ReactNode {
         options={[...optionsOf(CURRENCIES), { value: '', label: 'Another' }]}
         value={other ? '' : value}
         onChange={(code) => {
-          setOther(code === '');
+          setTyped(undefined);
           onChange(code || null);
         }}
       />
@@ -125,7 +130,10 @@ function CurrencyField({ value, onChange, error }: CurrencyProps): ReactNode {
           label="Currency code"
           hint="Three letters, such as INR."
           value={value ?? ''}
-          onChangeText={(code) => onChange(code || null)}
+          onChangeText={(code) => {
+            setTyped(code);
+            onChange(code || null);
+          }}
           error={error}
           autoCapitalize="characters"
           autoCorrect={false}

@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
 import { useAction } from '../../data/use-action';
+import type { Unsaved } from '../../data/use-kept-form';
 import { Button } from '../../ui/button';
 import { useConfirm } from '../../ui/dialog';
 import { Notice } from '../../ui/notice';
-import { useLeaveGuard } from '../../ui/use-leave-guard';
 import type { PlanEdit } from './edits';
 import type { Planning } from './planning';
 
 interface Props<Values> extends Pick<Planning, 'edit' | 'refusal' | 'backToPlan'> {
-  form: {
-    formState: { isDirty: boolean };
+  form: Unsaved & {
     handleSubmit(onValid: (values: Values) => Promise<void>): () => Promise<unknown>;
   };
   toEdit(values: Values): PlanEdit;
@@ -27,8 +26,7 @@ export function FormButtons<Values>({
   backToPlan,
 }: Props<Values>): ReactNode {
   const confirm = useConfirm();
-  const leave = useLeaveGuard(form.formState.isDirty);
-  const send = useAction(async (change: PlanEdit) => (await edit(change)) && leave(backToPlan));
+  const send = useAction(async (change: PlanEdit) => (await edit(change)) && form.leave(backToPlan));
 
   async function remove(noun: string, change: PlanEdit): Promise<void> {
     const question = { title: `Delete this ${noun}?`, text: 'It will go from the plan for everyone.' };

@@ -34,7 +34,7 @@ function NotesForm({ space, plan, edit, refusal, backToPlan }: Planning): ReactN
 
   const save = useAction(async () => {
     if (!(await edit(saveNotes(notes, notesVersion)))) return;
-    keep(undefined);
+    await keep(undefined);
     backToPlan();
   });
 

@@ -1,6 +1,7 @@
 import type { Space } from '@grief/shared/contract/spaces';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { WithSpace } from '../../data/space-gate';
+import { useLastSeen } from '../../data/use-last-seen';
 import { Loaded } from '../../ui/loaded';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
@@ -36,12 +37,10 @@ interface LineProps<Line> {
   children: (line: Line | undefined) => ReactNode;
 }
 
-/** Holds on to a task or cost as it was first seen, so that a relative who deletes it does not take the form away. */
+/** Gives a form the task or cost that its address names, or nothing for a new one. */
 export function WithLine<Line extends { id: string }>({ id, among, children }: LineProps<Line>): ReactNode {
-  const current = among.find((line) => line.id === id);
-  const [first, setFirst] = useState(current);
-  if (current && !first) setFirst(current);
-  if (first || !id) return children(first);
+  const line = useLastSeen(among.find((each) => each.id === id));
+  if (line || !id) return children(line);
   return (
     <Screen title="Funeral plan">
       <Notice text="This is no longer in the plan. Someone may have deleted it." />

@@ -2,9 +2,10 @@ import { Task } from '@grief/shared/contract/funeral';
 import { newId } from '@grief/shared/ids';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller } from 'react-hook-form';
 import { FormDateField } from '../../data/form-date-field';
-import { changedFields } from '../../data/shared-edits';
+import { UnsavedNotice } from '../../data/unsaved-notice';
+import { useKeptForm } from '../../data/use-kept-form';
 import type { ScreenProps } from '../../routes';
 import { Choice, optionsOf, type Option } from '../../ui/choice';
 import { FormField } from '../../ui/form-field';
@@ -28,10 +29,12 @@ export function TaskScreen({ route: { params } }: ScreenProps<'FuneralTask'>): R
 }
 
 function TaskForm({ task, ...planning }: Planning & { task: Task | undefined }): ReactNode {
-  const [from] = useState<Task>(
-    () => task ?? { id: newId(), title: '', assigneeId: null, due: null, status: 'todo' },
-  );
-  const form = useForm({ resolver: zodResolver(Task), defaultValues: from });
+  const [freshId] = useState(newId);
+  const from: Task = task ?? { id: freshId, title: '', assigneeId: null, due: null, status: 'todo' };
+  const form = useKeptForm(`spaces/${planning.space.id}/tasks/${task?.id ?? 'new'}`, {
+    saved: from,
+    resolver: zodResolver(Task),
+  });
   const exists = planning.tasks.some(({ id }) => id === from.id);
   const people: Option<string | null>[] = [
     { value: null, label: 'Nobody yet' },
@@ -40,6 +43,7 @@ function TaskForm({ task, ...planning }: Planning & { task: Task | undefined }):
 
   return (
     <Screen eyebrow="Funeral plan" title={task ? 'Edit task' : 'Add a task'}>
+      <UnsavedNotice form={form} />
       <FormField control={form.control} name="title" label="What needs doing?" autoComplete="off" />
       <Controller
         control={form.control}
@@ -64,7 +68,7 @@ function TaskForm({ task, ...planning }: Planning & { task: Task | undefined }):
       <FormButtons<Task>
         {...planning}
         form={form}
-        toEdit={(saved) => (exists ? updateTask(from.id, changedFields(from, saved)) : createTask(saved))}
+        toEdit={(saved) => (exists ? updateTask(from.id, form.onlyChanged(saved)) : createTask(saved))}
         removal={task && { noun: 'task', edit: deleteTask(task.id) }}
       />
     </Screen>

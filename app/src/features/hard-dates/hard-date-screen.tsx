@@ -2,10 +2,13 @@ import { newId } from '@grief/shared/ids';
 import { HardDate } from '@grief/shared/records/hard-date';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller } from 'react-hook-form';
 import { useRecords } from '../../data/records/hooks';
 import type { Saved } from '../../data/records/shelf';
+import { UnsavedNotice } from '../../data/unsaved-notice';
 import { useAction } from '../../data/use-action';
+import { useKeptForm } from '../../data/use-kept-form';
+import { useLastSeen } from '../../data/use-last-seen';
 import { useUserData } from '../../data/user-data';
 import { useDevice } from '../../device/context';
 import type { ScreenProps } from '../../routes';
@@ -15,30 +18,26 @@ import { FormField } from '../../ui/form-field';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { LoadingScreen } from '../../ui/screen-boundary';
-import { useLeaveGuard } from '../../ui/use-leave-guard';
 
 export function HardDateScreen({ route }: ScreenProps<'HardDate'>): ReactNode {
   const dates = useRecords('hardDate');
   if (!dates) return <LoadingScreen />;
-  const saved = dates.find(({ id }) => id === route.params?.id);
-  return <Details key={saved?.id} saved={saved} />;
+  const id = route.params?.id ?? 'new';
+  return <Details key={id} keptAs={`hard-dates/${id}`} saved={dates.find((each) => each.id === id)} />;
 }
 
-function Details({ saved }: { saved: Saved<'hardDate'> | undefined }): ReactNode {
+function Details({ keptAs, saved }: { keptAs: string; saved: Saved<'hardDate'> | undefined }): ReactNode {
   const { DateField } = useDevice();
   const { records } = useUserData();
-  const [from] = useState(
-    () => saved ?? { id: newId(), revs: [], data: { label: '', date: '', yearly: true } },
-  );
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(HardDate),
-    defaultValues: from.data,
-  });
-  const leave = useLeaveGuard(formState.isDirty);
+  const [blank] = useState(() => ({ id: newId(), revs: [], data: { label: '', date: '', yearly: true } }));
+  const from = useLastSeen(saved) ?? blank;
+  const form = useKeptForm(keptAs, { saved: from.data, resolver: zodResolver(HardDate) });
+  const { control, handleSubmit, leave } = form;
   const save = useAction((date: HardDate | null) => records.save('hardDate', from, date).then(() => leave()));
 
   return (
     <Screen title={saved ? 'Change this date' : 'Add a date'}>
+      <UnsavedNotice form={form} />
       <FormField
         control={control}
         name="label"

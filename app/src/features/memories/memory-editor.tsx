@@ -10,6 +10,7 @@ import { DiscardChanges } from '../../ui/discard-changes';
 import { Field, Labelled } from '../../ui/field';
 import { Notice } from '../../ui/notice';
 import { OtherVersion, together } from '../../ui/other-version';
+import { useTheme } from '../../ui/theme';
 import { RADIUS } from '../../ui/tokens';
 import { useLeaveGuard } from '../../ui/use-leave-guard';
 import { useMemoryEdits } from './use-memory-edits';
@@ -23,21 +24,22 @@ interface Props {
 
 export function MemoryEditor({ spaceId, memory, refetch, onClose }: Props): ReactNode {
   const api = useApi();
+  const { colors } = useTheme();
   const [edits = {}, keep, loaded] = useMemoryEdits(spaceId, memory.id);
   const [openingPhoto, setOpeningPhoto] = useState(false);
   useLeaveGuard(openingPhoto);
   const { version = memory.version, text = memory.text, photoId = memory.photo?.id } = edits;
   const photosSent = usePhotosSent([photoId]);
 
-  function close(): void {
-    keep(undefined);
+  async function close(): Promise<void> {
+    await keep(undefined);
     onClose();
   }
 
   const save = useAction(async () => {
     if (!(await photosSent())) return;
     await api.memories.update({ ...edits, spaceId, id: memory.id, version }).finally(refetch);
-    close();
+    await close();
   });
 
   if (!loaded) return null;
@@ -73,7 +75,8 @@ export function MemoryEditor({ spaceId, memory, refetch, onClose }: Props): Reac
           <Photo
             id={photoId}
             label="The photo"
-            style={{ aspectRatio: 3 / 2, borderRadius: RADIUS.control }}
+            fit="contain"
+            style={{ height: 200, borderRadius: RADIUS.control, backgroundColor: colors.sunken }}
           />
         )}
         <PhotoSender
@@ -90,7 +93,7 @@ export function MemoryEditor({ spaceId, memory, refetch, onClose }: Props): Reac
       </Labelled>
       <Notice tone="danger" text={save.error} />
       <Button kind="main" label="Save" busy={save.busy || openingPhoto} onPress={save.run} />
-      {text === memory.text ? (
+      {text === memory.text && (photoId ?? undefined) === memory.photo?.id ? (
         <Button kind="quiet" label="Leave it as it was" onPress={close} />
       ) : (
         <DiscardChanges onDiscard={close} />

@@ -2,13 +2,13 @@ import { NewMemory } from '@grief/shared/contract/memories';
 import type { Space } from '@grief/shared/contract/spaces';
 import { newId } from '@grief/shared/ids';
 import { useState, type ReactNode } from 'react';
-import { checked } from '../../data/api';
-import { PhotoButtons } from '../../data/photo-buttons';
+import { checked, PlainError } from '../../data/api';
+import { PhotoSender } from '../../data/photo-sender';
 import { WithSpace } from '../../data/space-gate';
-import { useUploads } from '../../data/uploads/hooks';
+import { useQueue, useUploads } from '../../data/uploads/hooks';
+import { PHOTO_UPLOADS } from '../../data/uploads/photos';
 import { useAction } from '../../data/use-action';
 import { useKept } from '../../data/use-kept';
-import type { Bytes } from '../../device/abilities/photos';
 import type { ScreenProps } from '../../routes';
 import { Button } from '../../ui/button';
 import { Field, Labelled } from '../../ui/field';
@@ -31,17 +31,20 @@ export function NewMemoryScreen({ route: { params }, navigation }: ScreenProps<'
 
 function Form({ space: { id: spaceId, title }, onAdded }: { space: Space; onAdded(): void }): ReactNode {
   const queue = useUploads(MEMORY_UPLOADS);
+  const { bytesOf } = useQueue(PHOTO_UPLOADS);
   const [words = '', keep] = useKept<string>(`memory/${spaceId}`);
-  const [photos, setPhotos] = useState<{ id: string; bytes: Bytes }[]>([]);
+  const [photos = [], keepPhotos] = useKept<string[]>(`memory/${spaceId}/photos`);
+  const setPhotos = (ids: string[]): Promise<void> => keepPhotos(ids.length > 0 ? ids : undefined);
   const [opening, setOpening] = useState(false);
-  const leave = useLeaveGuard(opening || photos.length > 0);
-  const remove = (id?: string): void => setPhotos((all) => all.filter((photo) => photo.id !== id));
+  useLeaveGuard(opening);
 
-  async function enqueue(text: string, photo: (typeof photos)[number] | undefined): Promise<void> {
-    const details = checked(NewMemory, { spaceId, id: newId(), text, photoId: photo?.id });
-    const file = photo ? ({ id: photo.id, purpose: 'photo', spaceId, mime: 'image/jpeg' } as const) : null;
-    await queue.add({ id: details.id, details, file }, photo?.bytes);
-    remove(photo?.id);
+  async function enqueue(text: string, chosenId: string | undefined): Promise<void> {
+    const bytes = chosenId ? await bytesOf(chosenId) : undefined;
+    if (chosenId && !bytes) throw new PlainError('One of these photos is no longer here. Please remove it.');
+    // A new id, because an app that is ended just now offers the photo again, and no two memories can share one.
+    const file = bytes ? ({ id: newId(), purpose: 'photo', spaceId, mime: 'image/jpeg' } as const) : null;
+    const details = checked(NewMemory, { spaceId, id: newId(), text, photoId: file?.id });
+    await queue.add({ id: details.id, details, file }, bytes);
   }
 
   // Each leaves the form as it joins the queue, so trying again after a failure adds nothing twice.
@@ -49,9 +52,12 @@ function Form({ space: { id: spaceId, title }, onAdded }: { space: Space; onAdde
     const [first, ...rest] = photos;
     await enqueue(words, first);
     // Awaited, or closing the app just afterwards would leave the same words waiting in the form.
-    await keep(undefined);
-    for (const photo of rest) await enqueue('', photo);
-    leave(onAdded);
+    await Promise.all([keep(undefined), setPhotos(rest)]);
+    for (const [index, id] of rest.entries()) {
+      await enqueue('', id);
+      await setPhotos(rest.slice(index + 1));
+    }
+    onAdded();
   });
 
   return (
@@ -69,19 +75,24 @@ function Form({ space: { id: spaceId, title }, onAdded }: { space: Space; onAdde
       >
         {photos.length > 0 && (
           <Grid least={150} columns={photos.length > 1 ? [3, 2] : []}>
-            {photos.map(({ id, bytes }, index) => (
-              <ChosenPhoto key={id} bytes={bytes} number={index + 1} onRemove={() => remove(id)} />
+            {photos.map((id, index) => (
+              <ChosenPhoto
+                key={id}
+                id={id}
+                number={index + 1}
+                onRemove={() => setPhotos(photos.filter((each) => each !== id))}
+              />
             ))}
           </Grid>
         )}
-        <PhotoButtons
+        <PhotoSender
           fillsRow
+          spaceId={spaceId}
           label="Choose photos"
           most={MOST_AT_ONCE - photos.length}
           onOpening={setOpening}
-          onPhotos={(chosen) =>
-            setPhotos((all) => [...all, ...chosen.map((bytes) => ({ id: newId(), bytes }))])
-          }
+          ids={photos}
+          onChosen={(chosen) => setPhotos([...photos, ...chosen])}
         />
       </Labelled>
       <Notice tone="danger" text={add.error} />

@@ -32,7 +32,7 @@ export function WholeMemory({ space, memory, onEdit, onDeleted }: Props): ReactN
   const tallest = useWindowDimensions().height * 0.7;
   const { saveFile } = useDevice();
   const { database } = useUserData();
-  const [edits] = useMemoryEdits(space.id, memory.id);
+  const [edits, keep] = useMemoryEdits(space.id, memory.id);
   const session = useSession();
   const confirm = useConfirm();
   const member = { id: useProfile().id, role: space.role };
@@ -55,6 +55,7 @@ export function WholeMemory({ space, memory, onEdit, onDeleted }: Props): ReactN
     };
     if (!(await confirm(question))) return;
     await session.api.memories.delete({ spaceId: space.id, id });
+    await keep(undefined);
     onDeleted();
   });
 

@@ -2,13 +2,18 @@ import { newId } from '@grief/shared/ids';
 import { PersonForm, RELATIONSHIPS, type Person } from '@grief/shared/records/person';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller } from 'react-hook-form';
 import { useToday } from '../../data/locale';
 import { blankPerson, nameOf, usePeople } from '../../data/people';
 import { PortraitField } from '../../data/portrait-field';
 import { RecentDayField } from '../../data/recent-day-field';
 import type { Saved } from '../../data/records/shelf';
+import { UnsavedNotice } from '../../data/unsaved-notice';
+import { useQueue } from '../../data/uploads/hooks';
+import { PHOTO_UPLOADS } from '../../data/uploads/photos';
 import { useAction } from '../../data/use-action';
+import { useKeptForm } from '../../data/use-kept-form';
+import { useLastSeen } from '../../data/use-last-seen';
 import { useUserData } from '../../data/user-data';
 import { useDevice } from '../../device/context';
 import type { ScreenProps } from '../../routes';
@@ -19,31 +24,37 @@ import { FormField } from '../../ui/form-field';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { LoadingScreen } from '../../ui/screen-boundary';
-import { useLeaveGuard } from '../../ui/use-leave-guard';
 
 export function PersonScreen({ route }: ScreenProps<'Person'>): ReactNode {
   const people = usePeople();
   if (!people) return <LoadingScreen />;
-  const saved = people.find(({ id }) => id === route.params?.id);
-  return <Details key={saved?.id} saved={saved} />;
+  const id = route.params?.id ?? 'new';
+  return <Details key={id} keptAs={`people/${id}`} saved={people.find((each) => each.id === id)} />;
 }
 
-function Details({ saved }: { saved: Saved<'person'> | undefined }): ReactNode {
+function Details({ keptAs, saved }: { keptAs: string; saved: Saved<'person'> | undefined }): ReactNode {
   const { DateField } = useDevice();
   const { records } = useUserData();
   const confirm = useConfirm();
   const today = useToday();
-  const [from] = useState(() => saved ?? { id: newId(), revs: [], data: blankPerson() });
-  const { control, handleSubmit, formState, watch } = useForm({
-    resolver: zodResolver(PersonForm),
-    defaultValues: from.data,
-  });
+  const photos = useQueue(PHOTO_UPLOADS);
+  const [blank] = useState(() => ({ id: newId(), revs: [], data: blankPerson() }));
+  const from = useLastSeen(saved) ?? blank;
   const [openingPhoto, setOpeningPhoto] = useState(false);
-  const leave = useLeaveGuard(formState.isDirty || openingPhoto);
+  const form = useKeptForm(keptAs, {
+    saved: from.data,
+    resolver: zodResolver(PersonForm),
+    awaiting: openingPhoto,
+  });
+  const { control, handleSubmit, watch } = form;
 
   const save = useAction(async (person: Person | null) => {
+    const [before, after] = [from.data.photoId, person?.photoId];
+    // First, so that no saved Person can have a portrait that is never sent.
+    if (after) await photos.release(after);
     await records.save('person', from, person);
-    leave();
+    if (before && before !== after) await photos.discard(before);
+    await form.leave();
   });
 
   async function remove(): Promise<void> {
@@ -55,6 +66,7 @@ function Details({ saved }: { saved: Saved<'person'> | undefined }): ReactNode {
 
   return (
     <Screen title={saved ? nameOf(saved.data) : 'Add someone'} intro="Fill in only what you want to.">
+      <UnsavedNotice form={form} />
       <FormField
         control={control}
         name="name"

@@ -1,61 +1,78 @@
 import { FOCUS_AREAS, ProfileFields } from '@grief/shared/contract/profile';
-import { useState, type ReactNode } from 'react';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { Controller } from 'react-hook-form';
 import { useRegion } from '../../data/region';
+import { UnsavedNotice } from '../../data/unsaved-notice';
 import { useAction } from '../../data/use-action';
+import { useKeptForm } from '../../data/use-kept-form';
 import { useProfile } from '../../data/user-data';
 import { Button } from '../../ui/button';
 import { MultiChoice, optionsOf } from '../../ui/choice';
-import { Field, Labelled } from '../../ui/field';
+import { Labelled } from '../../ui/field';
+import { FormField } from '../../ui/form-field';
 import { CountryPicker } from '../../ui/helplines';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
-import { useLeaveGuard } from '../../ui/use-leave-guard';
 import { useSaveProfile } from './save-profile';
+
+const AboutYou = ProfileFields.pick({ displayName: true, focus: true, region: true });
 
 export function ProfileScreen(): ReactNode {
   const saveProfile = useSaveProfile();
-  const [deviceRegion, setDeviceRegion] = useRegion();
-  // Only what was changed is sent, so a change made on another device stands.
-  const [changes, setChanges] = useState<Partial<ProfileFields>>({});
-  const { displayName, focus, region } = { ...useProfile(), region: deviceRegion, ...changes };
-  const nameError = ProfileFields.shape.displayName.safeParse(displayName).error?.issues[0]?.message;
-  const leave = useLeaveGuard(Object.keys(changes).length > 0);
+  const [region, setDeviceRegion] = useRegion();
+  const { displayName, focus } = useProfile();
+  const form = useKeptForm('profile', {
+    saved: { displayName, focus, region },
+    resolver: zodResolver(AboutYou),
+  });
+  const { control } = form;
 
-  const save = useAction(async () => {
-    if (nameError) return;
+  const save = useAction(async (changes: Partial<ProfileFields>) => {
     await saveProfile(changes);
     if (changes.region) setDeviceRegion(undefined);
-    leave();
+    await form.leave();
   });
 
   return (
     <Screen title="About you">
-      <Field
+      <UnsavedNotice form={form} />
+      <FormField
+        control={control}
+        name="displayName"
         serif
         label="Your name"
         hint="Your family sees it beside what you share."
-        value={displayName}
-        onChangeText={(typed) => setChanges({ ...changes, displayName: typed })}
-        error={nameError}
         autoCapitalize="words"
         autoComplete="given-name"
       />
-      <MultiChoice
-        label="What you would like help with"
-        hint="It shapes your care plan, and what comes first on Home."
-        options={optionsOf(FOCUS_AREAS)}
-        value={focus}
-        onChange={(chosen) => setChanges({ ...changes, focus: chosen })}
+      <Controller
+        control={control}
+        name="focus"
+        render={({ field: { value, onChange } }) => (
+          <MultiChoice
+            label="What you would like help with"
+            hint="It shapes your care plan, and what comes first on Home."
+            options={optionsOf(FOCUS_AREAS)}
+            value={value}
+            onChange={onChange}
+          />
+        )}
       />
       <Labelled label="Your country" hint="For helplines, practical steps and distances.">
-        <CountryPicker
-          nameOnly
-          region={region}
-          onChange={(chosen) => setChanges({ ...changes, region: chosen })}
+        <Controller
+          control={control}
+          name="region"
+          render={({ field }) => <CountryPicker nameOnly region={field.value} onChange={field.onChange} />}
         />
       </Labelled>
       <Notice tone="danger" text={save.error} />
-      <Button kind="main" label="Save" busy={save.busy} onPress={save.run} />
+      <Button
+        kind="main"
+        label="Save"
+        busy={save.busy}
+        onPress={form.handleSubmit((fields) => save.run(form.onlyChanged(fields)))}
+      />
     </Screen>
   );
 }

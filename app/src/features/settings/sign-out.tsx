@@ -1,6 +1,7 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState, type ReactNode } from 'react';
 import { useSession } from '../../data/app-services';
+import type { Upload } from '../../data/uploads/queue';
 import { useAction } from '../../data/use-action';
 import { useUserData } from '../../data/user-data';
 import { useVault, useVaultState } from '../../data/vault/hooks';
@@ -27,7 +28,7 @@ export function SignOut(): ReactNode {
     if (!(await database.read((reader) => reader.all('forms'))).some(Boolean)) return true;
     return confirm({
       title: 'Something you began is not finished',
-      text: `It may be a message, a memory or a note that you have not sent or saved yet. It is only on this ${noun}.`,
+      text: `It may be a message, a memory, a note or a form that you have not sent or saved yet. It is only on this ${noun}.`,
       action: 'Discard it and sign out',
       ...OR_STAY,
     });
@@ -38,8 +39,9 @@ export function SignOut(): ReactNode {
     // The first round may only have finished what was already under way.
     if (await records.countUnsynced()) await syncer.syncNow();
     const writing = await records.countUnsynced();
-    const uploads = await database.read((reader) => reader.all('uploads'));
-    if (writing + uploads.length === 0) return mayEraseUnsent();
+    const uploads = await database.read((reader) => reader.all<Upload<unknown>>('uploads'));
+    // A held photo is part of an unfinished form, and staying signed in would not back it up.
+    if (writing === 0 && uploads.every(({ held }) => held)) return mayEraseUnsent();
     return confirm({
       title: writing
         ? 'Some of your writing is not backed up yet'

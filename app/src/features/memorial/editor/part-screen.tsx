@@ -91,7 +91,7 @@ function Editor({ spaceId, part, memorial: { draft: theirs, planned }, mutate, o
     if (merged.clashes.length > 0)
       throw new PlainError('Please choose which version to keep, then save again.');
     await mutate(await api.memorial.update({ ...merged.changes, spaceId, version: newest.version }));
-    keep(undefined);
+    await keep(undefined);
     onDone();
   });
 
