@@ -44,7 +44,7 @@ export function AiGate({ children }: { children?: ReactNode }): ReactNode {
 }
 
 export function describeProgress(progress: AiProgress): string {
-  if (progress.type === 'reading') return 'Please wait while the AI reads this…';
+  if (progress.type === 'reading') return 'The AI is still reading. Your words are safe.';
   if (progress.type === 'writing') return 'The AI is writing…';
   const others = progress.ahead === 1 ? '1 person is' : `${progress.ahead} people are`;
   return `Waiting for your turn. ${others} ahead of you.`;

@@ -62,7 +62,7 @@ export function PictureViewer({ bytes, type, label, onError }: ViewerProps): Rea
         // Any other policy would keep the decrypted picture after the screen has closed.
         cachePolicy="none"
         contentFit="contain"
-        style={{ width: '100%', aspectRatio }}
+        style={{ width: '100%', aspectRatio, backgroundColor: 'white' }}
         onLoad={({ source }) => setAspectRatio(source.width / source.height)}
         onError={onError}
       />
