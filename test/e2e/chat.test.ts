@@ -5,6 +5,7 @@ import { USUAL_REPLY } from '../stand-ins/ai';
 import { ONLY_THE_SERVER_NOTICES } from '../stand-ins/screening';
 import { say, spendMessages } from '../support/chat';
 import { checkScreen, expect, test } from './fixtures';
+import { storedIn } from './kept';
 
 const field = (page) => page.getByRole('textbox', { name: /^Your (message|answer)$/ });
 const card = (page) => page.getByRole('group', { name: 'Crisis help' });
@@ -96,11 +97,15 @@ test('a first message whose answer was lost is sent again into the same conversa
   await page.route('**/api/ai/chat', (route) => route.fetch().then(() => route.abort()), { times: 1 });
   await send(page, 'The house is so quiet.');
   await expect(page.getByText('Your words are still here.')).toBeVisible();
+  await expect.poll(() => storedIn(page, user, 'forms')).toContain('messageId');
 
   await page.reload();
   await expect(field(page)).toHaveValue('The house is so quiet.');
+  const typeOn = () => field(page).fill('The house is so quiet. And cold.');
+  await page.route('**/api/ai/chat', (route) => typeOn().then(() => route.continue()), { times: 1 });
   await button(page, 'Send').click();
   await expect(heard(page)).toHaveText(USUAL_REPLY);
+  await expect(field(page)).toHaveValue('And cold.');
   const { threads } = await user.api.chat.list({ kind: 'free' });
   expect(threads).toHaveLength(1);
   await expect(page).toHaveURL(`/chat/${threads[0].id}`);

@@ -55,11 +55,13 @@ export function useTalk(ref: ThreadRef, thread: OpenThread, onReply: (done: Conv
   const usage = useAiUsage();
   const { live, ask, stop } = useReplies(thread.merge);
   const { database } = useUserData();
-  const [threadKey, firstKey] = [`chat/${ref.threadId}`, `chat/${ref.sessionTemplateId ?? 'new'}`];
-  const [threadDraft, keepInThread] = useKept<Draft>(threadKey);
   // A thread that was never saved cannot be returned to, so its words wait in the next new one.
-  const firstDraft = useKept<Draft>(firstKey);
-  const [draft, keep] = thread.saved ? [threadDraft, keepInThread] : firstDraft;
+  const firstKey = `chat/${ref.sessionTemplateId ?? 'new'}`;
+  const [firstDraft, keepFirst] = useKept<Draft>(firstKey);
+  // Sending them again opens the thread that they were meant for, so whatever is typed meanwhile belongs there.
+  const threadKey = `chat/${(!thread.saved && firstDraft?.threadId) || ref.threadId}`;
+  const [threadDraft, keepInThread] = useKept<Draft>(threadKey);
+  const [draft, keep] = thread.saved ? [threadDraft, keepInThread] : [firstDraft, keepFirst];
   const [sending, setSending] = useState(false);
   const [unsentRisk, setUnsentRisk] = useState<Risk>('none');
   const [problem, setProblem] = useState<Talk['problem']>();
