@@ -155,12 +155,33 @@ test('deleting an account shows what the family would lose, and can save the spa
   ).toBeVisible();
 
   await server.db.updateTable('signIns').set({ provedAt: null }).where('userId', '=', user.id).execute();
-  await button(page, 'Delete my account').click();
-  await button(page, 'Yes, delete everything').click();
+  async function askToDelete() {
+    await button(page, 'Delete my account').click();
+    await button(page, 'Yes, delete everything').click();
+  }
+  await askToDelete();
+  await expect(page.getByText('your account will be deleted for good')).toBeVisible();
   await button(page, 'Email me a code').click();
   await page.getByLabel('Code from that email').waitFor();
   await page.getByLabel('Code from that email').fill(server.codeFor(user.email));
+  await checkScreen(page, 'delete-account-proof');
+
+  // Cancel is pressed while the code is being checked.
+  const deletions = [];
+  page.on('request', (request) => request.method() === 'DELETE' && deletions.push(request));
+  await page.route('**/proof/email', (route) =>
+    button(page, 'Cancel')
+      .click()
+      .then(() => route.continue()),
+  );
+  const proved = page.waitForResponse('**/proof/email');
   await button(page, 'Continue').click();
+  await proved;
+  await button(page, 'Delete my account').click();
+  await button(page, 'No, keep it').click();
+  expect(deletions).toEqual([]);
+
+  await askToDelete();
   await expect(page.getByRole('link', { name: 'Email me a code' })).toBeVisible();
   await expect(page.getByText('You were signed out')).toBeHidden();
   await expect

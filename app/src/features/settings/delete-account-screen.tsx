@@ -49,7 +49,7 @@ function DeleteButton(): ReactNode {
   const remove = useGuardedAction(async () => {
     await session.api.account.delete();
     await session.eraseAccount(id);
-  });
+  }, 'As soon as we have checked, your account will be deleted for good.');
 
   return (
     <>

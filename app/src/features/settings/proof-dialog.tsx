@@ -102,12 +102,18 @@ function ByApple({ apple, onProved }: Way & { apple: AppleSignIn }): ReactNode {
   );
 }
 
-export function ProofDialog({ onProved, onClose }: Way & { onClose(): void }): ReactNode {
+interface Props extends Way {
+  warning?: string;
+  onClose(): void;
+}
+
+export function ProofDialog({ warning, onProved, onClose }: Props): ReactNode {
   const { passkeys, appleSignIn, noun } = useDevice();
   const { email } = useProfile();
   return (
     <Dialog title="First, let us check that it is you" onClose={onClose}>
       <Text color="textSoft">This keeps your account safe if someone else picks up your {noun}.</Text>
+      {warning && <Text variant="label">{warning}</Text>}
       <Stack>
         {email && <ByCode email={email} onProved={onProved} />}
         {passkeys && <ByPasskey passkeys={passkeys} onProved={onProved} />}
