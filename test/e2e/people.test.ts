@@ -4,6 +4,9 @@ import { checkScreen, expect, test } from './fixtures';
 import { reloadForm, restoredNotice, storedIn } from './kept';
 import { choosePhotos, expectDrawn } from './photos';
 
+const filesOf = (server, user) =>
+  server.db.selectFrom('files').select('id').where('userId', '=', user.id).execute();
+
 test('a date of death saved three times in Los Angeles, with the server in Tokyo, stays put', async ({
   server,
   open,
@@ -49,9 +52,7 @@ test('a baby needs no name, and may be born and die on one day', async ({ server
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('button', { name: 'Leave' }).click();
   await expect.poll(() => storedIn(page, user, 'forms', 'uploads', 'bytes')).toBe('');
-  expect(await server.db.selectFrom('files').select('id').where('userId', '=', user.id).execute()).toEqual(
-    [],
-  );
+  expect(await filesOf(server, user)).toEqual([]);
 
   await page.getByRole('link', { name: 'Add someone' }).click();
   await page.getByRole('radio', { name: 'My baby' }).click();
@@ -68,6 +69,23 @@ test('a baby needs no name, and may be born and die on one day', async ({ server
   await expect(page.getByRole('link', { name: 'My baby 2 March 2026', exact: true })).toBeVisible();
   await expect.poll(() => closesFreely(page)).toBe(true);
   await checkScreen(page, 'people');
+});
+
+test('a photo stays for one tab when another discards the same form', async ({ server, open }) => {
+  const user = await server.signUp();
+  const page = await open(user, '/people');
+  await page.getByRole('link', { name: 'Add someone' }).click();
+  await choosePhotos(page, 'Choose a photo', GARDEN_JPEG);
+  await expect.poll(() => storedIn(page, user, 'forms')).toContain('photoId');
+
+  const other = await page.context().newPage();
+  await other.goto('/person');
+  await other.getByRole('button', { name: 'Discard my changes' }).click();
+  await other.getByRole('button', { name: 'Discard them' }).click();
+  await expect.poll(() => storedIn(page, user, 'forms')).toBe('');
+
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect.poll(() => filesOf(server, user)).toHaveLength(1);
 });
 
 test("a portrait chosen offline waits out a restart, and two devices' changes both stand", async ({

@@ -5,7 +5,7 @@ import { Stack } from '../ui/layout';
 import { Text } from '../ui/text';
 import { PhotoButtons } from './photo-buttons';
 import { useUploads } from './uploads/hooks';
-import { PHOTO_UPLOADS, useEraseUnwanted } from './uploads/photos';
+import { PHOTO_UPLOADS, useEraseUnwanted, WantedPhoto } from './uploads/photos';
 import { UploadStatus } from './uploads/upload-status';
 
 interface Props extends Omit<ComponentProps<typeof PhotoButtons>, 'onPhotos'> {
@@ -25,18 +25,11 @@ export function PhotoSender({ spaceId, ids, onChosen, ...buttons }: Props): Reac
   const { uploads, add, retry } = useUploads(PHOTO_UPLOADS);
   const eraseUnwanted = useEraseUnwanted();
   // The user may go on typing while photos are opened, so they must join the form as it is by then, or it may be gone.
-  const form = useRef<Pick<Props, 'ids' | 'onChosen'>>(undefined);
+  const joinForm = useRef<Props['onChosen']>(undefined);
   useEffect(() => {
-    void eraseUnwanted(form.current?.ids.filter((id) => !ids.includes(id)) ?? []);
-    form.current = { ids, onChosen };
+    joinForm.current = onChosen;
+    return () => (joinForm.current = undefined);
   });
-  useEffect(
-    () => () => {
-      void eraseUnwanted(form.current?.ids ?? []);
-      form.current = undefined;
-    },
-    [eraseUnwanted],
-  );
 
   async function hold(photos: Bytes[]): Promise<void> {
     const label = {
@@ -52,8 +45,8 @@ export function PhotoSender({ spaceId, ids, onChosen, ...buttons }: Props): Reac
         held.push(id);
       }
     } finally {
-      if (!form.current) void eraseUnwanted(held);
-      else if (held.length > 0) form.current.onChosen(held);
+      if (!joinForm.current) held.forEach(eraseUnwanted);
+      else if (held.length > 0) joinForm.current(held);
     }
   }
 
@@ -61,6 +54,9 @@ export function PhotoSender({ spaceId, ids, onChosen, ...buttons }: Props): Reac
   const shown = unsent.find(({ error }) => !error) ?? unsent[0];
   return (
     <Stack>
+      {ids.map((id) => (
+        <WantedPhoto key={id} id={id} />
+      ))}
       <PhotoButtons {...buttons} onPhotos={hold} />
       {unsent.length > 1 && <Text color="textSoft">{unsent.length} photos are still to be sent.</Text>}
       {shown && <UploadStatus upload={shown} retry={retry} />}

@@ -17,28 +17,45 @@ export function useIsUnsent(id: string): boolean {
   return useSyncExternalStore(subscribe, () => get().some((upload) => upload.id === id));
 }
 
-/** What it gives erases those of these photos that are held, unless a kept form still has them. It never throws. */
-export function useEraseUnwanted(): (ids: string[]) => Promise<void> {
+const keyOf = (id: string): string => `${PHOTO_UPLOADS.name}/${id}`;
+
+async function isUnwanted(reader: Reader, id: string): Promise<boolean> {
+  const upload = await reader.get<Upload<null>>('uploads', keyOf(id));
+  // Each form has its own shape, but no id can turn up in one by chance.
+  return Boolean(upload?.held) && !JSON.stringify(await reader.all('forms')).includes(id);
+}
+
+/** What it gives erases a held photo once no tab has it in an open form, unless a kept form still has it. */
+export function useEraseUnwanted(): (id: string) => void {
+  const { tabs } = useDevice();
   const { database } = useUserData();
-  const queue = useQueue(PHOTO_UPLOADS);
+  const { discard } = useQueue(PHOTO_UPLOADS);
   return useCallback(
-    async (ids) => {
-      if (ids.length === 0) return;
-      try {
-        for (const id of await database.read((reader) => unwantedAmong(reader, ids))) await queue.discard(id);
-      } catch {
-        // They stay held, and are erased as strays when the app is next opened.
+    (id) => {
+      async function erase(): Promise<void> {
+        if (await database.read((reader) => isUnwanted(reader, id))) await discard(id);
       }
+      // If this fails it stays held, and is erased as a stray when the app is next opened.
+      (tabs?.takeTurn(keyOf(id), erase) ?? erase()).catch(() => undefined);
     },
-    [database, queue],
+    [tabs, database, discard],
   );
 }
 
-async function unwantedAmong(reader: Reader, ids: string[]): Promise<string[]> {
-  // Each form has its own shape, but no id can turn up in one by chance.
-  const kept = JSON.stringify(await reader.all('forms'));
-  const uploads = await reader.all<Upload<null>>('uploads', `${PHOTO_UPLOADS.name}/`);
-  return uploads.flatMap(({ id, held }) => (held && ids.includes(id) && !kept.includes(id) ? id : []));
+/** Holds the photo's turn for as long as it is rendered, since another tab may discard the same kept form. */
+export function WantedPhoto({ id }: { id: string }): null {
+  const { tabs } = useDevice();
+  const eraseUnwanted = useEraseUnwanted();
+  useEffect(() => {
+    let letGo: () => void;
+    const wanted = new Promise<void>((resolve) => (letGo = resolve));
+    void tabs?.takeTurn(keyOf(id), () => wanted);
+    return () => {
+      letGo();
+      eraseUnwanted(id);
+    };
+  }, [tabs, id, eraseUnwanted]);
+  return null;
 }
 
 /** Erases photos that were left without a form, as when the app was ended in the middle of storing them. */
@@ -47,9 +64,9 @@ export function useEraseStrays(): void {
   const eraseUnwanted = useEraseUnwanted();
   useEffect(() => {
     const before = Date.now() - STRAY_AFTER_MS;
-    void reload().then(() =>
-      eraseUnwanted(get().flatMap(({ id, queuedAt }) => (queuedAt < before ? id : []))),
-    );
+    void reload().then(() => {
+      for (const { id, queuedAt } of get()) if (queuedAt < before) eraseUnwanted(id);
+    });
   }, [reload, get, eraseUnwanted]);
 }
 
