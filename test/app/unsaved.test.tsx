@@ -1,16 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { memoryDatabase } from '../stand-ins/memory-database';
 import { photoAbilities } from '../stand-ins/phone-photos';
-import { addPerson } from '../support/clients';
+import { addPerson, ownAddress } from '../support/clients';
 import { createFamily } from '../support/family';
 import { addMemory } from '../support/memories';
 import { openApp, press, server, type } from './phone';
 
 /** A phone whose storage outlasts the app. */
-function phoneOf(user) {
+function phoneOf(user, extra) {
   const database = memoryDatabase();
   const upload = jest.fn(photoAbilities().upload);
-  const abilities = { openDatabase: () => database, upload };
+  const abilities = { openDatabase: () => database, upload, ...extra };
   const count = async (table, prefix) => (await database.read((reader) => reader.all(table, prefix))).length;
   return {
     database,
@@ -56,6 +56,104 @@ test('a new space comes back with its person and photo after the phone ends the 
   await screen.findByRole('heading', { name: 'Remembering Joan' });
   expect(await user.api.spaces.list()).toMatchObject([{ deathDate: null, photoId: expect.any(String) }]);
   await phone.holds({ forms: 0, photos: 0 });
+});
+
+test.each([
+  ['task', '/funeral', 'Add a task', 'What needs doing?', 'Save'],
+  ['cost', '/funeral/SPACE/cost', null, 'What is it for?', 'Save'],
+  ['space', '/family', 'Start a family space', 'Their name', 'Create the space'],
+  ['Person', '/people', 'Add someone', 'Their name', 'Save'],
+  ['hard date', '/hard-dates', 'Add a date', 'What is the day?', 'Save'],
+])(
+  'a new %s that was saved just as the app ended is not offered again',
+  async (noun, at, add, label, save) => {
+    const { spaceId, owner } = await createFamily(server);
+    await addPerson(owner);
+    const path = at.replace('SPACE', spaceId);
+    const phone = phoneOf(owner);
+    const { write } = phone.database;
+    const erase = jest.fn();
+    phone.database.write = (work) =>
+      write((writer) =>
+        work({ ...writer, delete: (table, key) => (table === 'forms' ? erase : writer.delete)(table, key) }),
+      );
+    await phone.open(path);
+    if (add) await press(add);
+    await type(label, 'Rose ');
+    if (noun === 'hard date') await type('When is it?', '1975-06-14');
+    await press(save);
+    await waitFor(() => expect(erase).toHaveBeenCalled());
+    await phone.holds({ forms: 1, photos: 0 });
+
+    phone.database.write = write;
+    await phone.restart(path);
+    if (add) await press(add);
+    await phone.holds({ forms: 0, photos: 0 });
+    expect(screen.getByLabelText(label)).not.toHaveDisplayValue(/Rose/);
+  },
+);
+
+test('a task whose answer was lost is made once, and words typed afterwards never replace it', async () => {
+  const { spaceId, owner } = await createFamily(server);
+  const titles = async () => (await owner.api.funeral.get({ spaceId })).tasks.map(({ title }) => title);
+  const address = ownAddress();
+  let lost;
+  async function lossy(url, init) {
+    const answer = await fetch(url, {
+      ...init,
+      headers: { ...Object.fromEntries(new Headers(init?.headers)), ...address },
+    });
+    if (lost?.test(url)) throw new TypeError('Network request failed');
+    return answer;
+  }
+  const phone = phoneOf(owner, {
+    network: { fetch: lossy, isOnline: () => true, subscribe: () => () => {} },
+  });
+  async function addUnanswered(title) {
+    await press('Add a task');
+    await type('What needs doing?', title);
+    lost = /\/(tasks|funeral)$/;
+    await press('Save');
+    await waitFor(async () => expect(await titles()).toContain(title));
+    await screen.findByRole('button', { name: 'Save', busy: false });
+  }
+
+  await phone.open('/funeral');
+  await addUnanswered('Flowers');
+  lost = /\/funeral$/;
+  await phone.restart('/funeral');
+  await press('Add a task');
+  await screen.findByDisplayValue('Flowers');
+  await press('Save');
+  await phone.holds({ forms: 0, photos: 0 });
+  expect(await titles()).toEqual(['Flowers']);
+
+  await addUnanswered('Cars');
+  await type('What needs doing?', 'Music');
+  lost = undefined;
+  await phone.restart('/funeral');
+  await screen.findByText('Cars');
+  await press('Add a task');
+  await screen.findByDisplayValue('Music');
+  await press('Save');
+  await phone.holds({ forms: 0, photos: 0 });
+  expect(await titles()).toEqual(['Flowers', 'Cars', 'Music']);
+});
+
+test('a new space does not take on the details of a Person who was added after it was begun', async () => {
+  const user = await server.signUp();
+  const phone = phoneOf(user);
+  await phone.open('/family');
+  await press('Start a family space');
+  await type('Their name', 'Joan');
+  await addPerson(user);
+  await phone.restart('/family');
+  await press('Start a family space');
+  await screen.findByRole('radio', { name: 'Tom' });
+  await screen.findByDisplayValue('Joan');
+  await press('Create the space');
+  await screen.findByRole('heading', { name: 'Remembering Joan' });
+  expect(await user.api.spaces.list()).toMatchObject([{ birthDate: null, deathDate: null }]);
 });
 
 test('a photo that is replaced, removed or discarded with its form is erased, and never sent', async () => {

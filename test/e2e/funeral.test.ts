@@ -153,7 +153,7 @@ test('nobody loses words: notes that clash, two edits of a task, and an edit tha
   const task = await addTask(family, 'Flowers');
   const page = await open(editor, 'about:blank');
   // Without its stream, this device learns of the others' changes only when it writes.
-  await page.route('**/api/events', (route) => route.abort());
+  await page.route('**/api/events', (route) => route.fulfill({ status: 502 }));
   await page.goto('/funeral');
 
   await page.getByRole('link', { name: 'Add notes' }).click();
@@ -177,7 +177,7 @@ test('nobody loses words: notes that clash, two edits of a task, and an edit tha
   await reloadForm(page, editor, 'Roses');
   await owner.api.funeral.updateTask({ spaceId, id: task.id, title: 'Lilies', status: 'doing' });
   await page.reload();
-  await expect(page.getByText('Saving will replace it with yours.')).toBeVisible();
+  await expect(page.getByText('What needs doing: Lilies Saving will replace it with yours.')).toBeVisible();
   await expect(title).toHaveValue('Roses');
   await expect(page.getByRole('radio', { name: 'Doing' })).toBeChecked();
   await checkScreen(page, 'funeral-task-overtaken');

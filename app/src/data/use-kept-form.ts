@@ -1,4 +1,5 @@
-import { useEffect, useLayoutEffect, useRef } from 'react';
+import { newId } from '@grief/shared/ids';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -8,14 +9,14 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import { useLeaveGuard } from '../ui/use-leave-guard';
+import { leftOver, same, shown, withEdit, type Begun } from './begun-form';
 import { useKeptUnguarded, type Cipher } from './use-kept';
-
-/** Only the fields that the user has changed, each with what was saved when they began on it. */
-type Edits = Record<string, { mine: unknown; base: unknown }>;
 
 interface Options<Values extends FieldValues, Output> {
   /** The newest that is known, or a blank. Fields that the user has not changed follow it. */
   saved: Values;
+  /** For something new: the list that it will join, which shows whether an earlier try went through. */
+  joins?: { id: string }[];
   resolver?: Resolver<Values, unknown, Output>;
   /** Something is on its way into the form, such as a photo that is being opened. */
   awaiting?: boolean;
@@ -25,29 +26,20 @@ interface Options<Values extends FieldValues, Output> {
 export interface Unsaved {
   /** The changes were begun on an earlier visit. */
   restored: boolean;
-  /** A field that the user has changed was then changed elsewhere too. */
-  overtaken: boolean;
+  /** The fields that the user has changed, and that were then changed elsewhere too. */
+  overtaken: string[];
   discard(): Promise<void>;
   /** Once it is saved: erases the kept copy, and then leaves without a question. */
   leave(go?: () => void): Promise<void>;
 }
 
 export interface KeptForm<Values extends FieldValues, Output>
-  extends UseFormReturn<Values, unknown, Output>, Unsaved {
+  extends Omit<UseFormReturn<Values, unknown, Output>, 'handleSubmit'>, Unsaved {
+  /** For something new. It outlasts the app, so that trying again never makes a second one. */
+  newId: string;
+  handleSubmit(onValid: (values: Output) => Promise<unknown>): () => Promise<void>;
   /** What to send, so that a change made elsewhere to another field stands. */
   onlyChanged<Fields extends object>(fields: Fields): Partial<Fields>;
-}
-
-const same = (a: unknown, b: unknown): boolean => JSON.stringify(a) === JSON.stringify(b);
-
-function shown<Values extends FieldValues>(saved: Values, edits: Edits = {}): Values {
-  return { ...saved, ...Object.fromEntries(Object.entries(edits).map(([name, { mine }]) => [name, mine])) };
-}
-
-function withEdit(saved: FieldValues, edits: Edits = {}, name: string, mine: unknown): Edits | undefined {
-  const { [name]: begun = { base: saved[name] }, ...others } = edits;
-  if (!same(mine, saved[name])) return { ...others, [name]: { mine, base: begun.base } };
-  return Object.keys(others).length > 0 ? others : undefined;
 }
 
 /**
@@ -56,17 +48,27 @@ function withEdit(saved: FieldValues, edits: Edits = {}, name: string, mine: unk
  */
 export function useKeptForm<Values extends FieldValues, Output = Values>(
   key: string,
-  { saved, resolver, awaiting = false, cipher }: Options<Values, Output>,
+  { saved: known, joins, resolver, awaiting = false, cipher }: Options<Values, Output>,
 ): KeptForm<Values, Output> {
-  const form = useForm({ resolver, defaultValues: saved as DefaultValues<Values> });
-  const { subscribe, getValues, setValue, formState } = form;
-  const { value: edits, keep, restored } = useKeptUnguarded<Edits>(key, cipher);
-  const newest = useRef({ saved, edits });
+  const form = useForm({ resolver, defaultValues: known as DefaultValues<Values> });
+  const { subscribe, getValues, setValue } = form;
+  const { isSubmitting } = form.formState;
+  const { value: kept, keep, restored } = useKeptUnguarded<Begun<Values>>(key, cipher);
+  const [freshId] = useState(newId);
+  // A try on this visit has the user waiting on its answer, so the form must not empty before them.
+  const [triedId, setTriedId] = useState<string>();
+
+  const madeEarlier = joins?.some(({ id }) => id === kept?.fresh?.id && id !== triedId);
+  const begun = kept && madeEarlier ? leftOver(kept, freshId) : kept;
+  const fresh = joins && (begun?.fresh ?? { id: freshId, start: known });
+  const [saved, edits] = [fresh?.start ?? known, begun?.edits];
+
+  const newest = useRef({ saved, edits, fresh });
   // A screen is still in view as it slides away, and should not be seen to empty.
   const leaving = useRef(false);
 
   useLayoutEffect(() => {
-    newest.current = { saved, edits };
+    newest.current = { saved, edits, fresh };
     if (leaving.current) return;
     for (const [name, value] of Object.entries(shown(saved, edits)))
       if (!same(getValues(name as Path<Values>), value)) setValue(name as Path<Values>, value);
@@ -77,19 +79,21 @@ export function useKeptForm<Values extends FieldValues, Output = Values>(
       subscribe({
         formState: { values: true },
         callback({ name, values }) {
-          const { saved, edits } = newest.current;
+          const { saved, edits, fresh } = newest.current;
           if (leaving.current || !name || same(values[name], shown(saved, edits)[name])) return;
-          void keep((newest.current.edits = withEdit(saved, edits, name, values[name])));
+          const next = withEdit(saved, edits, name, values[name]);
+          newest.current.edits = next;
+          void keep(next && { edits: next, fresh });
         },
       }),
     [subscribe, keep],
   );
 
   // While it is being sent, `saved` may already show a change that the server will refuse.
-  const settled = formState.isSubmitting ? [] : Object.entries(edits ?? {});
+  const settled = isSubmitting ? [] : Object.entries(edits ?? {});
   const differing = settled.filter(([name, { mine }]) => !same(mine, saved[name]));
   // As when the app was ended just as a save went through.
-  const savedAlready = settled.length > 0 && differing.length === 0;
+  const savedAlready = kept !== undefined && !isSubmitting && differing.length === 0;
   useEffect(() => void (savedAlready && keep(undefined)), [savedAlready, keep]);
 
   function close(): Promise<void> {
@@ -100,8 +104,18 @@ export function useKeptForm<Values extends FieldValues, Output = Values>(
 
   return {
     ...form,
-    restored,
-    overtaken: differing.some(([name, { base }]) => !same(base, saved[name])),
+    newId: fresh?.id ?? freshId,
+    restored: restored && !savedAlready,
+    overtaken: differing.flatMap(([name, { base }]) => (same(base, saved[name]) ? [] : name)),
+    handleSubmit: (onValid) =>
+      form.handleSubmit(async (values) => {
+        // A screen that is sliding away can still be pressed, and has let go of its id.
+        if (leaving.current) return;
+        const { edits, fresh } = newest.current;
+        setTriedId(fresh?.id);
+        if (edits && fresh) void keep({ edits, fresh, sent: true });
+        await onValid(values);
+      }),
     onlyChanged: <Fields extends object>(fields: Fields) =>
       Object.fromEntries(
         Object.entries(fields).filter(([name]) => newest.current.edits?.[name]),

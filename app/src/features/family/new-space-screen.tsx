@@ -1,8 +1,9 @@
-import { newId } from '@grief/shared/ids';
+import { derivedId } from '@grief/shared/ids';
 import type { Person } from '@grief/shared/records/person';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useApi } from '../../data/app-services';
 import { blankPerson, nameOf, usePeople } from '../../data/people';
+import { useSpaces } from '../../data/spaces';
 import { useUserData } from '../../data/user-data';
 import type { ScreenProps } from '../../routes';
 import { Button } from '../../ui/button';
@@ -22,20 +23,23 @@ export function NewSpaceScreen({ navigation }: ScreenProps<'NewSpace'>): ReactNo
   const people = usePeople();
   const { records } = useUserData();
   const { enter } = useSpaceMoves();
-  const [ids] = useState(() => ({ space: newId(), newPerson: newId() }));
+  const spaces = useSpaces().data;
   if (!people) return <LoadingScreen />;
 
   const choices = people.map(({ id, data }) => ({ label: nameOf(data), draft: draftOf(data, id) }));
 
-  async function create({ title, personId, ...fields }: SpaceDraft): Promise<() => void> {
-    const space = await api.spaces.create({
-      ...fields,
-      title,
-      id: ids.space,
-      personId: personId ?? ids.newPerson,
-    });
-    if (!personId)
-      await records.save('person', { id: ids.newPerson, revs: [] }, { ...blankPerson(), ...fields });
+  async function create({
+    id,
+    title,
+    personId,
+    ...fields
+  }: SpaceDraft & { id: string }): Promise<() => void> {
+    const newPerson = { id: derivedId(id, 'person'), revs: [] };
+    // An earlier try may have gone through, and creating it again would ignore whatever was changed since.
+    const space = spaces?.some((each) => each.id === id)
+      ? await api.spaces.update({ ...fields, title, spaceId: id })
+      : await api.spaces.create({ ...fields, title, id, personId: personId ?? newPerson.id });
+    if (!personId) await records.save('person', newPerson, { ...blankPerson(), ...fields });
     return () => enter(space);
   }
 

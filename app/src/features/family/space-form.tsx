@@ -6,9 +6,10 @@ import { useState, type ReactNode } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { FormDateField } from '../../data/form-date-field';
 import { useToday } from '../../data/locale';
-import { blankPerson } from '../../data/people';
+import { blankPerson, lifeInWords } from '../../data/people';
 import { PortraitField } from '../../data/portrait-field';
 import { RecentDayField } from '../../data/recent-day-field';
+import { useSpaces } from '../../data/spaces';
 import { UnsavedNotice } from '../../data/unsaved-notice';
 import { usePhotosSent } from '../../data/uploads/photos';
 import { useAction } from '../../data/use-action';
@@ -31,15 +32,17 @@ interface Props {
   spaceId?: string;
   action: string;
   /** Gives the way out of the screen. */
-  onSave(all: SpaceDraft, changed: Partial<SpaceFields>): Promise<() => void>;
+  onSave(all: SpaceDraft & { id: string }, changed: Partial<SpaceFields>): Promise<() => void>;
 }
 
 export function SpaceForm({ from, people = [], spaceId, action, onSave }: Props): ReactNode {
   const today = useToday();
   const [openingPhoto, setOpeningPhoto] = useState(false);
   const [blank] = useState(blankPerson);
+  const { data: spaces = [] } = useSpaces();
   const form = useKeptForm(`spaces/${spaceId ?? 'new'}/details`, {
     saved: { ...blank, ...from },
+    joins: spaceId ? undefined : spaces,
     resolver: zodResolver(Form),
     awaiting: openingPhoto,
   });
@@ -51,7 +54,8 @@ export function SpaceForm({ from, people = [], spaceId, action, onSave }: Props)
     if (!(await photosSent())) return;
     await form.handleSubmit(async ({ personId, ...values }) => {
       const fields = SpaceFields.parse(values);
-      await form.leave(await onSave({ ...fields, personId }, form.onlyChanged(fields)));
+      const id = spaceId ?? form.newId;
+      await form.leave(await onSave({ ...fields, id, personId }, form.onlyChanged(fields)));
     })();
   });
 
@@ -64,7 +68,7 @@ export function SpaceForm({ from, people = [], spaceId, action, onSave }: Props)
 
   return (
     <>
-      <UnsavedNotice form={form} />
+      <UnsavedNotice form={form} saved={{ ...lifeInWords(from), title: ['The title', from.title] }} />
       {people.length > 1 && (
         <Choice
           weighty

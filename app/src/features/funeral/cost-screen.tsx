@@ -1,7 +1,6 @@
 import { Cost } from '@grief/shared/contract/funeral';
-import { newId } from '@grief/shared/ids';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { UnsavedNotice } from '../../data/unsaved-notice';
 import { useKeptForm } from '../../data/use-kept-form';
@@ -51,11 +50,11 @@ export function CostScreen({ route: { params } }: ScreenProps<'FuneralCost'>): R
 
 function CostForm({ cost, ...planning }: Planning & { cost: Cost | undefined }): ReactNode {
   const { costs, plan, space } = planning;
-  const [freshId] = useState(newId);
-  const from = cost ?? { id: freshId, title: '', quote: null, actual: null, paidBy: '', repaid: false };
+  const from = cost ?? { title: '', quote: null, actual: null, paidBy: '', repaid: false };
   const amount = typedAmount(plan.currency);
   const form = useKeptForm(`spaces/${space.id}/costs/${cost?.id ?? 'new'}`, {
-    resolver: zodResolver(Cost.extend({ quote: amount, actual: amount })),
+    joins: cost ? undefined : costs,
+    resolver: zodResolver(Cost.omit({ id: true }).extend({ quote: amount, actual: amount })),
     saved: { ...from, quote: amountText(from.quote), actual: amountText(from.actual) },
   });
   const { control } = form;
@@ -63,16 +62,23 @@ function CostForm({ cost, ...planning }: Planning & { cost: Cost | undefined }):
   const fill = (name: 'title' | 'paidBy') => (value: string) =>
     form.setValue(name, value, { shouldValidate: true });
 
-  const exists = costs.some(({ id }) => id === from.id);
-  const unused = USUAL_COSTS.filter(
-    (usual) => !costs.some((each) => each.title === usual && each.id !== from.id),
-  );
+  const id = cost?.id ?? form.newId;
+  const exists = costs.some((each) => each.id === id);
+  const unused = USUAL_COSTS.filter((usual) => !costs.some((each) => each.title === usual && each.id !== id));
   const payers = new Set([...space.members.map(({ name }) => name), 'The estate']);
   const inCurrency = plan.currency ? `, in ${plan.currency}` : '';
 
   return (
     <Screen eyebrow="Funeral plan" title={cost ? 'Edit cost' : 'Add a cost'}>
-      <UnsavedNotice form={form} />
+      <UnsavedNotice
+        form={form}
+        saved={{
+          title: ['What it is for', from.title],
+          quote: ['Quote', amountText(from.quote)],
+          actual: ['Actual cost', amountText(from.actual)],
+          paidBy: ['Who paid', from.paidBy],
+        }}
+      />
       <Stack>
         <FormField control={control} name="title" label="What is it for?" autoComplete="off" />
         {!cost && unused.length > 0 && (
@@ -129,10 +135,10 @@ function CostForm({ cost, ...planning }: Planning & { cost: Cost | undefined }):
           )}
         />
       )}
-      <FormButtons<Cost>
+      <FormButtons
         {...planning}
         form={form}
-        toEdit={(saved) => (exists ? updateCost(from.id, form.onlyChanged(saved)) : createCost(saved))}
+        toEdit={(saved) => (exists ? updateCost(id, form.onlyChanged(saved)) : createCost({ ...saved, id }))}
         removal={cost && { noun: 'cost', edit: deleteCost(cost.id) }}
       />
     </Screen>

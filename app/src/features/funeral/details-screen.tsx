@@ -1,4 +1,6 @@
 import { PlanDetails } from '@grief/shared/contract/funeral';
+import { formatDay, formatTime } from '@grief/shared/dates';
+import { placeOfZone } from '@grief/shared/zoned-time';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { Controller, useWatch, type Resolver } from 'react-hook-form';
@@ -51,7 +53,18 @@ function DetailsForm(planning: Planning): ReactNode {
 
   return (
     <Screen eyebrow="Funeral plan" title="Funeral details" intro="Fill in what you know. The rest can wait.">
-      <UnsavedNotice form={form} />
+      <UnsavedNotice
+        form={form}
+        saved={{
+          date: ['Date', saved.date && formatDay(saved.date)],
+          time: ['Time', saved.time && formatTime(saved.time)],
+          timeZone: ['Time zone', placeOfZone(saved.timeZone)],
+          venue: ['Venue', saved.venue],
+          officiant: ['Officiant', saved.officiant],
+          budget: ['Budget', saved.budget],
+          currency: ['Currency', saved.currency],
+        }}
+      />
       <FormDateField control={control} name="date" label="Date" />
       <FormDateField control={control} name="time" mode="time" label="Time" />
       {time !== null && (
@@ -92,11 +105,7 @@ function DetailsForm(planning: Planning): ReactNode {
           <CurrencyField value={value} onChange={onChange} error={error?.message} />
         )}
       />
-      <FormButtons<PlanDetails>
-        {...planning}
-        form={form}
-        toEdit={(details) => updatePlan(form.onlyChanged(details))}
-      />
+      <FormButtons {...planning} form={form} toEdit={(details) => updatePlan(form.onlyChanged(details))} />
     </Screen>
   );
 }

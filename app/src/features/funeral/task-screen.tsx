@@ -1,7 +1,7 @@
 import { Task } from '@grief/shared/contract/funeral';
-import { newId } from '@grief/shared/ids';
+import { formatDay } from '@grief/shared/dates';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { FormDateField } from '../../data/form-date-field';
 import { UnsavedNotice } from '../../data/unsaved-notice';
@@ -16,6 +16,9 @@ import { Editing, WithLine } from './plan-gate';
 import type { Planning } from './planning';
 import { STATUSES } from './words';
 
+const Fields = Task.omit({ id: true });
+const BLANK: Omit<Task, 'id'> = { title: '', assigneeId: null, due: null, status: 'todo' };
+
 export function TaskScreen({ route: { params } }: ScreenProps<'FuneralTask'>): ReactNode {
   return (
     <Editing spaceId={params.spaceId} title="Task">
@@ -29,13 +32,14 @@ export function TaskScreen({ route: { params } }: ScreenProps<'FuneralTask'>): R
 }
 
 function TaskForm({ task, ...planning }: Planning & { task: Task | undefined }): ReactNode {
-  const [freshId] = useState(newId);
-  const from: Task = task ?? { id: freshId, title: '', assigneeId: null, due: null, status: 'todo' };
+  const from = task ?? BLANK;
   const form = useKeptForm(`spaces/${planning.space.id}/tasks/${task?.id ?? 'new'}`, {
     saved: from,
-    resolver: zodResolver(Task),
+    joins: task ? undefined : planning.tasks,
+    resolver: zodResolver(Fields),
   });
-  const exists = planning.tasks.some(({ id }) => id === from.id);
+  const id = task?.id ?? form.newId;
+  const exists = planning.tasks.some((each) => each.id === id);
   const people: Option<string | null>[] = [
     { value: null, label: 'Nobody yet' },
     ...planning.space.members.map(({ userId, name }) => ({ value: userId, label: name, serif: true })),
@@ -43,7 +47,15 @@ function TaskForm({ task, ...planning }: Planning & { task: Task | undefined }):
 
   return (
     <Screen eyebrow="Funeral plan" title={task ? 'Edit task' : 'Add a task'}>
-      <UnsavedNotice form={form} />
+      <UnsavedNotice
+        form={form}
+        saved={{
+          title: ['What needs doing', from.title],
+          assigneeId: ['Who will do it', people.find(({ value }) => value === from.assigneeId)?.label],
+          due: ['Due date', from.due && formatDay(from.due)],
+          status: ['Status', STATUSES[from.status]],
+        }}
+      />
       <FormField control={form.control} name="title" label="What needs doing?" autoComplete="off" />
       <Controller
         control={form.control}
@@ -65,10 +77,10 @@ function TaskForm({ task, ...planning }: Planning & { task: Task | undefined }):
           <Choice chips label="Status" options={optionsOf(STATUSES)} value={value} onChange={onChange} />
         )}
       />
-      <FormButtons<Task>
+      <FormButtons
         {...planning}
         form={form}
-        toEdit={(saved) => (exists ? updateTask(from.id, form.onlyChanged(saved)) : createTask(saved))}
+        toEdit={(saved) => (exists ? updateTask(id, form.onlyChanged(saved)) : createTask({ ...saved, id }))}
         removal={task && { noun: 'task', edit: deleteTask(task.id) }}
       />
     </Screen>

@@ -1,7 +1,7 @@
-import { newId } from '@grief/shared/ids';
+import { formatDay } from '@grief/shared/dates';
 import { HardDate } from '@grief/shared/records/hard-date';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { useRecords } from '../../data/records/hooks';
 import type { Saved } from '../../data/records/shelf';
@@ -19,25 +19,35 @@ import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { LoadingScreen } from '../../ui/screen-boundary';
 
+const BLANK: HardDate = { label: '', date: '', yearly: true };
+
 export function HardDateScreen({ route }: ScreenProps<'HardDate'>): ReactNode {
   const dates = useRecords('hardDate');
   if (!dates) return <LoadingScreen />;
   const id = route.params?.id ?? 'new';
-  return <Details key={id} keptAs={`hard-dates/${id}`} saved={dates.find((each) => each.id === id)} />;
+  return <Details key={id} id={id} dates={dates} />;
 }
 
-function Details({ keptAs, saved }: { keptAs: string; saved: Saved<'hardDate'> | undefined }): ReactNode {
+function Details({ id, dates }: { id: string; dates: Saved<'hardDate'>[] }): ReactNode {
   const { DateField } = useDevice();
   const { records } = useUserData();
-  const [blank] = useState(() => ({ id: newId(), revs: [], data: { label: '', date: '', yearly: true } }));
-  const from = useLastSeen(saved) ?? blank;
-  const form = useKeptForm(keptAs, { saved: from.data, resolver: zodResolver(HardDate) });
+  const saved = useLastSeen(dates.find((each) => each.id === id));
+  const data = saved?.data ?? BLANK;
+  const form = useKeptForm(`hard-dates/${id}`, {
+    saved: data,
+    joins: saved ? undefined : dates,
+    resolver: zodResolver(HardDate),
+  });
+  const from = saved ?? { id: form.newId, revs: [] };
   const { control, handleSubmit, leave } = form;
   const save = useAction((date: HardDate | null) => records.save('hardDate', from, date).then(() => leave()));
 
   return (
     <Screen title={saved ? 'Change this date' : 'Add a date'}>
-      <UnsavedNotice form={form} />
+      <UnsavedNotice
+        form={form}
+        saved={{ label: ['The day', data.label], date: ['When it is', data.date && formatDay(data.date)] }}
+      />
       <FormField
         control={control}
         name="label"

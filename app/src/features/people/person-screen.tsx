@@ -1,10 +1,9 @@
-import { newId } from '@grief/shared/ids';
 import { PersonForm, RELATIONSHIPS, type Person } from '@grief/shared/records/person';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { useToday } from '../../data/locale';
-import { blankPerson, nameOf, usePeople } from '../../data/people';
+import { blankPerson, lifeInWords, nameOf, usePeople } from '../../data/people';
 import { PortraitField } from '../../data/portrait-field';
 import { RecentDayField } from '../../data/recent-day-field';
 import type { Saved } from '../../data/records/shelf';
@@ -29,36 +28,38 @@ export function PersonScreen({ route }: ScreenProps<'Person'>): ReactNode {
   const people = usePeople();
   if (!people) return <LoadingScreen />;
   const id = route.params?.id ?? 'new';
-  return <Details key={id} keptAs={`people/${id}`} saved={people.find((each) => each.id === id)} />;
+  return <Details key={id} id={id} people={people} />;
 }
 
-function Details({ keptAs, saved }: { keptAs: string; saved: Saved<'person'> | undefined }): ReactNode {
+function Details({ id, people }: { id: string; people: Saved<'person'>[] }): ReactNode {
   const { DateField } = useDevice();
   const { records } = useUserData();
   const confirm = useConfirm();
   const today = useToday();
   const photos = useQueue(PHOTO_UPLOADS);
-  const [blank] = useState(() => ({ id: newId(), revs: [], data: blankPerson() }));
-  const from = useLastSeen(saved) ?? blank;
+  const [blank] = useState(blankPerson);
+  const saved = useLastSeen(people.find((each) => each.id === id));
+  const data = saved?.data ?? blank;
   const [openingPhoto, setOpeningPhoto] = useState(false);
-  const form = useKeptForm(keptAs, {
-    saved: from.data,
+  const form = useKeptForm(`people/${id}`, {
+    saved: data,
+    joins: saved ? undefined : people,
     resolver: zodResolver(PersonForm),
     awaiting: openingPhoto,
   });
   const { control, handleSubmit, watch } = form;
 
   const save = useAction(async (person: Person | null) => {
-    const [before, after] = [from.data.photoId, person?.photoId];
+    const [before, after] = [data.photoId, person?.photoId];
     // First, so that no saved Person can have a portrait that is never sent.
     if (after) await photos.release(after);
-    await records.save('person', from, person);
+    await records.save('person', saved ?? { id: form.newId, revs: [] }, person);
     if (before && before !== after) await photos.discard(before);
     await form.leave();
   });
 
   async function remove(): Promise<void> {
-    const title = `Remove ${from.data.name ? `${from.data.name}'s` : 'their'} details from the app?`;
+    const title = `Remove ${data.name ? `${data.name}'s` : 'their'} details from the app?`;
     const text = 'Your letters will stay, and so will any tribute or family space.';
     if (await confirm({ title, text, action: 'Remove details', cancel: 'Keep them', danger: true }))
       await save.run(null);
@@ -66,7 +67,13 @@ function Details({ keptAs, saved }: { keptAs: string; saved: Saved<'person'> | u
 
   return (
     <Screen title={saved ? nameOf(saved.data) : 'Add someone'} intro="Fill in only what you want to.">
-      <UnsavedNotice form={form} />
+      <UnsavedNotice
+        form={form}
+        saved={{
+          ...lifeInWords(data),
+          relationship: ['Who they were to you', data.relationship && RELATIONSHIPS[data.relationship]],
+        }}
+      />
       <FormField
         control={control}
         name="name"

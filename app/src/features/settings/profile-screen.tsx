@@ -11,7 +11,7 @@ import { Button } from '../../ui/button';
 import { MultiChoice, optionsOf } from '../../ui/choice';
 import { Labelled } from '../../ui/field';
 import { FormField } from '../../ui/form-field';
-import { CountryPicker } from '../../ui/helplines';
+import { countryOf, CountryPicker } from '../../ui/helplines';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { useSaveProfile } from './save-profile';
@@ -36,7 +36,14 @@ export function ProfileScreen(): ReactNode {
 
   return (
     <Screen title="About you">
-      <UnsavedNotice form={form} />
+      <UnsavedNotice
+        form={form}
+        saved={{
+          displayName: ['Your name', displayName],
+          focus: ['What you would like help with', focus.map((area) => FOCUS_AREAS[area]).join(', ')],
+          region: ['Your country', countryOf(region)?.name ?? 'Somewhere else'],
+        }}
+      />
       <FormField
         control={control}
         name="displayName"

@@ -49,7 +49,10 @@ function Form({ document, documents }: { document: VaultDocument; documents: Vau
   );
   return (
     <Screen title="Rename or move">
-      <UnsavedNotice form={form} />
+      <UnsavedNotice
+        form={form}
+        saved={{ name: ['Name', document.name], folder: ['Folder', document.folder] }}
+      />
       <FormField control={control} name="name" serif label="Name" autoComplete="off" />
       <FolderField
         documents={documents}
