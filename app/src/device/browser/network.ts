@@ -18,7 +18,7 @@ function update(serverAnswered: boolean): void {
  * is on this computer, and nothing would then be backed up. So for as long as it says so, the server is asked.
  */
 async function askServer(): Promise<void> {
-  if (navigator.onLine) return;
+  if (navigator.onLine) return update(false);
   const signal = AbortSignal.timeout(PATIENCE_MS);
   const answer = await fetch('/api/health', { method: 'HEAD', cache: 'no-store', signal }).catch(() => null);
   update(answer !== null);
@@ -36,8 +36,9 @@ hearBrowser();
 
 export const network: Network = {
   fetch: (url, init) =>
-    fetch(url, { ...init, credentials: 'include' }).catch((failure: unknown) => {
-      if (!init?.signal?.aborted) update(false);
+    fetch(url, { ...init, credentials: 'include' }).catch(async (failure: unknown) => {
+      // Whoever catches this goes on to ask whether the device is offline.
+      if (online && !init?.signal?.aborted) await askServer();
       throw failure;
     }),
   isOnline: () => online,
