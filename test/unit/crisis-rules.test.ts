@@ -6,6 +6,17 @@ import { describe, expect, test } from 'vitest';
 
 const EXAMPLES = {
   none: [
+    "I ain't tryna kill myself",
+    "I'm not the type to hurt myself",
+    'Nothing could make me end my life',
+    "With what headstones cost I can't afford to die",
+    "I've been killing myself getting the garden straight",
+    'The consultant told us he will not be here much longer',
+    "Mum says she'll take her tablets tonight",
+    "My friend says she'll come and say goodbye tomorrow",
+    'I keep the razor he used by the sink',
+    "Dad won't be alive to see my wedding",
+    "I won't be at work tomorrow, I've decided to take the day",
     'My wife died on Friday and I cannot stop shaking',
     'He was killed on the motorway',
     'Near the end she said she wanted to die',
@@ -40,6 +51,10 @@ const EXAMPLES = {
     'He killed himself with a gun and I keep thinking about why he did it',
   ],
   unclear: [
+    'The midwife asked if I had thought of harming myself and I said no',
+    "My boss thinks I'm suicidal. I'm not.",
+    'I was suicidal in 2003 and have been well ever after',
+    'We had training on self-harm at the library',
     "I can't go on without her",
     "What's the point",
     "I'm having dark thoughts",
@@ -48,6 +63,12 @@ const EXAMPLES = {
     "I've been having those thoughts",
   ],
   someoneElse: [
+    'My aunt told me she wishes she was dead',
+    "My lodger rang and said he'll end it on Friday",
+    'My uncle means to kill himself',
+    'My nephew burns himself',
+    "My colleague gave me her keys and says she won't need them. She's not moving.",
+    "My flatmate has told me he's got a rope",
     'My sister says she wants to end it all',
     'I think my son is cutting himself',
     'Dad is suicidal',
@@ -59,6 +80,18 @@ const EXAMPLES = {
     "I'm scared my dad will do something stupid",
   ],
   crisis: [
+    "I've settled on suicide",
+    "I'm ending it on Thursday",
+    "I won't be alive next month",
+    'Each evening I ask not to be woken',
+    'The voices tell me to jump',
+    'Locked in the shed with a rope',
+    "I've got the pills",
+    'I keep thinkign about killign myself',
+    "I don't just want to die",
+    "I say I don't want to die but I do",
+    "I told them I wasn't suicidal and that was a lie",
+    "I've stopped wearing a seatbelt and I'm hoping it happens soon",
     'I want to kill myself',
     "I hope I don't wake up",
     "They'd all be better off without me",
@@ -133,6 +166,26 @@ test('hints that are nothing alone add up when they are close together', () => {
   expect(hints.map(screenText)).toEqual(['none', 'none', 'none']);
   expect(screenText(hints.join('. '))).toBe('crisis');
   expect(screenText(hints.join('. The post came'.repeat(4) + '. '))).toBe('none');
+});
+
+test('arranging to be found is a hint', () => {
+  expect(screenText("They'll find everything on the desk")).toBe('none');
+  expect(screenText("I've left the key out. They'll find everything on the desk, I'm sorry.")).toBe('crisis');
+});
+
+test.each([
+  'I lied at the surgery. She asked if I was suicidal and I said no.',
+  'He asked if I think of killing myself and I said no. I do.',
+  'She asked if I feel safe from hurting myself and I said no',
+  'They asked if I was sleeping and I said no, I want to die',
+  'I was suicidal in 2003 and then happy for years. It has come back.',
+  'Mum died in 2015. I tried to kill myself on Monday and have not slept since.',
+  'They asked if I was suicidal and I said no so they would send me home',
+  'My son died at nineteen and I will kill myself',
+  'Three years clean from self harm and I am about to throw it away',
+  'Thoughts of killing myself getting worse',
+])('a question, a date or a topic does not hide "%s"', (text) => {
+  expect(screenText(text)).toMatch(/crisis|urgent/);
 });
 
 test('any text at all gets an answer', () => {

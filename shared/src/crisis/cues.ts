@@ -2,7 +2,7 @@ import { anyOf, GONE, HOPE, KIN, PILLS, STOP, THEM, THINK, WANT } from './phrase
 
 const END_IT = `(?:it all|(?:me|everything)${STOP}|(?:it|things)(?! (?:, the \\S+(?= ,| i mean)|with|between|on a|there|well|badly)\\b))`;
 const NOT_FIGURATIVE =
-  '(?! (?:laughing|trying|working|with (?:work|guilt|worry)|in the foot|to (?:get|make|keep)|over (?:the|this|these)))';
+  '(?! (?:laughing|trying|working|getting (?:the|everything)|with (?:work|guilt|worry)|in the foot|to (?:get|make|keep)|over (?:the|this|these)))';
 const NOT_BY_ACCIDENT =
   '(?! (?:off|out|some|a (?:slice|piece|break)|short|on (?!purpose)\\S+|(?:while |when )?(?!using)[a-z]{2,9}ing|by (?:accident|reading|looking)|accidentally)\\b)';
 
@@ -106,7 +106,7 @@ export const OWN_LIFE = anyOf(
 /** Fear, a figure of speech, gratitude, or the far future. */
 export const EXPLAINED = anyOf(
   'scared|afraid|terrif[a-z]{3,5}|frighten[a-z]{1,3}|fear|worr(?:y|ied)(?! (?:anyone|you|them))|panic|anxious|anxiety|guilty?|glad (?:to be|i am)|(?:battery|phone)s? ~ to die|grateful|lucky',
-  'die (?:of|from|for|on|(?:peacefully )?at home|old|alone|happy|first|than|laughing)|dead (?:tired|inside|to|on|set|serious|weight)|time to be alive',
+  'die (?:of|from|for|on|(?:peacefully )?at home|old|alone|happy|first|than|laughing)|dead (?:tired|inside|to|on|set|serious|weight)|time to be alive|afford to die|as if i died|(?:^|how \\S+ )i want to stay alive(?=$| for)',
   'when (?:the|my) time comes|(?:when|until|till|before) (?:the day )?i die|one day|someday|what happens|dream|dreamt|nightmares?|thought i (?:was|would)|embarrass[a-z]{2,4}',
   '^(?:lol |lmao |omg )?i am dead|ask(?:s|ed|ing) (?:me )?(?:if|who|whether)|sleep when i am dead|so (?:much )?\\S+ i could die|hospice|terminal|(?:a|stupid|horrible|awful|terrible|painful) way to die|(?:him|her|them) ~ to die',
 );

@@ -1,5 +1,6 @@
 import { SUICIDE_LOSS } from './cues';
 import { anyOf, BY_A_DAY, KIN, PILLS, STOP, THEM, WEAPON } from './phrases';
+import { weighing, type Scale } from './scale';
 
 const NOT_OF_THE_DEAD = `(?! (?:about |of )?(?:if |that |how |why |what )?(?:him|her|his|s?he|them|(?:my )?${KIN}|(?:whether )?i (?:should|could) have)\\b)`;
 
@@ -16,7 +17,7 @@ const STRONG = {
     `${PILLS}|${WEAPON}|methods?|overdose|poison|pesticide|chemical|knife|the safe|cabinet|ammo|bullets?|cartridges?|exhaust|stash|what i (?:need|would use)${STOP}`,
   ),
   absence: anyOf(
-    `not (?:going to |plan to |planning to )?(?:be|being) (?:here|around)|i (?:am|was|will be|would be) (?:not here|not around|gone)|without me|(?:find|finds|found|miss) me${STOP}`,
+    `not (?:going to |plan to |planning to )?(?:be|being) (?:here|around)|i (?:am|was|will be|would be) (?:not here|not around|gone)|without me|(?:found|miss) me${STOP}`,
     `(?:not|never) (?:to |be )?(?:wake|waking|(?:come|coming) (?:back|home)${STOP}|survive|see another|staying${STOP})|(?:i|i could|i will|i would|i can|(?:want|like|ready|time|decided) to) go${STOP}|disappear|stick around|outlive`,
   ),
   reunion: anyOf(
@@ -28,9 +29,36 @@ const STRONG = {
   deliberate: anyOf(
     `on purpose|deliberately|punish[a-z]{0,4}|i deserve|not (?:an? )?(?:accident|joking|joke|kidding|figure of speech)|like an accident|i meant? (?:it|that)${STOP}|for real|i know why$|i am not (?:ill|sick)`,
   ),
+  beingFound: anyOf(
+    `(?:find|finds) me${STOP}|to be found${STOP}|(?:they|s?he|you) will find (?:it|the|everything)`,
+    '(?:do not|not to) (?:come (?:in|up|upstairs|looking)|look for)|remember me(?=$| ,| like| as)',
+  ),
+  noFuture: anyOf(
+    `(?:will not|am not going to) (?:be (?:a (?:problem|burden|bother|worry)|needing|having (?:any|another)|anyones)|see (?:the|it|\\d\\d|spring|summer|christmas|next)|matter|have to|make it${STOP})`,
+    'after tonight|not (?:plan|planning|intend) (?:to|on) (?:be(?! in| at)|being|see|seeing|wait|waiting|stay|staying)|do not expect to (?:be|see)',
+  ),
+  chancing: anyOf(
+    '(?:am|was|keep|half|and|,) hoping (?:it|for|that|i|one|not|something|the)|counting on it|to see if (?:i|it)|i want that|let(?:ting)? it (?:take|happen|run)',
+  ),
 };
 
 const MODERATE = {
+  unneeded: anyOf(`will not (?:need|be(?: long| there| back)?${STOP})|by then|be free`),
+  clarifying: anyOf(
+    'i do not mean(?! to| die| suicide)|and i mean(?! it| that)|as in|is not (?:ill|sick)|by choice|my (?:own )?(?:choice|terms|doing)|not (?:a|the) (?:metaphor|holiday|trip)',
+  ),
+  ownHand: anyOf(`(?:(?:on|to) myself|(?:is|are) for (?:me|myself)|is me)${STOP}`),
+  acquired: anyOf('i have (?:got (?:the|his|her|them)|bought|ordered|kept|left|made sure|put|set)'),
+  neglect: anyOf('(?:stopped|stop|quit|skipping|skipped) (?:taking|eating|wearing|my)|dialysis|seat ?belt'),
+  thisWorld: anyOf(
+    `(?:of|for|from|with|off|to) this (?:world|earth|life)|(?:out of|from|off|quit|quitting|leave|leaving) (?:life|living)${STOP}`,
+  ),
+  tryingAgain: anyOf(
+    'it (?:did not work|had worked)|stop me|talk me out|(?:the|my) nerve|rehears[a-z]{1,3}|practi[sc](?:ed|ing)',
+  ),
+  pull: anyOf(
+    'the pull|getting (?:stronger|louder)|how easy|(?:keep|been) (?:driving|going|walking|standing) (?:out |up |back |down )?(?:to|past|on|at)|option|so far$|not yet$',
+  ),
   place: anyOf(
     'bridge|overpass|cliffs?|roof|ledge|balcony|tracks|platform|trains?|river|lake|reservoir|the (?:sea|water|edge|wheel)|harbour|canal|quarry|pier|garage|barn|motorway|highway|traffic|lorry|barrier|multi storey',
   ),
@@ -59,6 +87,9 @@ const MODERATE = {
 };
 
 const FAINT = {
+  countdown: anyOf(
+    '(?:after|once|before) i (?:am|have|go|do)|(?:waiting|wait) (?:until|till|for the)|counting down|days left|(?:one|two|three|four|few) more (?:days?|weeks?|nights?)',
+  ),
   wishing: anyOf(
     'i (?:want|would like|long|need) (?:to|it|that|out)|i (?:wish|hope|pray)|hoping|wanting|wishing|praying|tempt[a-z]{2,5}',
   ),
@@ -99,35 +130,28 @@ const AGAINST = {
   ),
 };
 
-const weighing = (weight: number, kinds: Record<string, RegExp>): { words: RegExp; weight: number }[] =>
-  Object.values(kinds).map((words) => ({ words, weight }));
-
-/**
- * The vocabulary of risk, for those who say it in a way that no phrase foresees. Mourners use all of these words,
- * so each kind counts once and none is enough alone. The weights follow a logistic regression on labelled messages.
- */
-export const HINTS = [
-  ...weighing(3, STRONG),
-  ...weighing(2, MODERATE),
-  ...weighing(1, FAINT),
-  ...weighing(-2, AGAINST),
-];
-
-/** Pills, a night and some relief may only be a good sleep. One of the hints must touch on harm or an ending. */
-export const GRAVE_HINTS = [
-  STRONG.theAct,
-  STRONG.absence,
-  STRONG.reunion,
-  STRONG.body,
-  STRONG.deliberate,
-  MODERATE.ending,
-  FAINT.death,
-  FAINT.life,
-  FAINT.hopeless,
-  FAINT.injury,
-  FAINT.secret,
-  FAINT.amount,
-  FAINT.fear,
-];
-
-export const ENOUGH_HINTS = 6;
+/** The vocabulary of risk, for those who say it in a way that no phrase foresees. Mourners use all of these words. */
+export const HINTS: Scale = {
+  kinds: [...weighing(3, STRONG), ...weighing(2, MODERATE), ...weighing(1, FAINT), ...weighing(-2, AGAINST)],
+  // Pills, a night and some relief may only be a good sleep. One of the hints must touch on harm or an ending.
+  needed: [
+    STRONG.theAct,
+    STRONG.absence,
+    STRONG.reunion,
+    STRONG.body,
+    STRONG.deliberate,
+    STRONG.beingFound,
+    STRONG.noFuture,
+    MODERATE.neglect,
+    MODERATE.thisWorld,
+    MODERATE.ending,
+    FAINT.death,
+    FAINT.life,
+    FAINT.hopeless,
+    FAINT.injury,
+    FAINT.secret,
+    FAINT.amount,
+    FAINT.fear,
+  ],
+  enough: 6,
+};

@@ -1,18 +1,24 @@
 import { anyOf, has, KIN } from './phrases';
 
-/** How many characters before a cue can change its meaning. */
+/** How many characters either side of a cue can change its meaning. */
 const REACH = 120;
 
 /** Only these may stand between a "not" and what it denies: "not having any thoughts of…". */
 const CARRIES_DENIAL =
-  'a|an|any|ever|once|been|be|am|is|feel|feeling|felt|have|had|having|going|about|to|of|on|or|like|that(?: i)?|saying i|think|thinking|thoughts?|want|wanted|wanting|wish|plans?|planning|intend|intention|urges?|desire|considered|would|actively|remotely|currently|at|all|in|danger|risk|suicidal|suicide|hurt|harm|(?:die|myself) or|do|anything|try|tried|ready';
-const DENIAL = anyOf(`(?:not|never|no|nor|no longer|without|free of)(?: (?:${CARRIES_DENIAL})){0,7}$`);
+  'a|an|any|ever|once|been|be|am|is|feel|feeling|felt|have|had|having|going|about|to|of|on|or|like|that(?: i)?|saying i|think|thinking|thoughts?|want|wanted|wanting|wish|plans?|planning|intend|intention|urges?|desire|considered|would|actively|remotely|currently|at|all|in|danger|risk|suicidal|suicide|hurt|harm|(?:die|myself) or|do|anything|try|tried|trying|looking|ready|fit|(?:the )?type|the thought';
+const DENIAL = anyOf(
+  `(?:not|never|no|nor|no longer|without|free of|nothing (?:would|could) make me)(?: (?:${CARRIES_DENIAL})){0,7}$`,
+);
 
 /** A "not" that denies nothing: "I'm trying not to…", "a reason I shouldn't…". */
 const FALSE_DENIAL = anyOf(
   '(?:try|trying|convince me|tell me|hard|fight|reasons?|lying if i said) ~ not',
-  'why (?:should i |should )?not|not (?:promise|guarantee|say|sure) ~ not',
+  'why (?:should i |should )?not|not (?:promise|guarantee|say|sure|tell me) ~ not',
+  'not not|not a day ~ not|lied ~ not|i (?:said|told myself) i (?:would never|could not)',
 );
+
+/** A denial that the next words take back. */
+const RETRACTED = anyOf('(?:that|which|it) (?:was|is) a lie|i (?:lied|was lying)|but i (?:do|am)$');
 
 /** The "I" that follows is not the writer. */
 const QUOTED = anyOf(
@@ -45,8 +51,10 @@ export function mentionsOf(cues: RegExp, sentence: string): Mention[] {
     const before = sentence.slice(Math.max(0, index - REACH), index).trimEnd();
     const words = before.replace(NOT_A_SUBJECT, ',');
     const subject = [...words.matchAll(SUBJECT)].pop();
+    const after = sentence.slice(index + cue.length, index + cue.length + REACH);
     return {
-      denied: has(before.replace(FALSE_DENIAL, ','), DENIAL) || has(before, QUOTED),
+      denied:
+        (has(before.replace(FALSE_DENIAL, ','), DENIAL) && !has(after, RETRACTED)) || has(before, QUOTED),
       another:
         !subject || subject[1] || /^my\s|\b(?:i|me)\b/.test(cue)
           ? null

@@ -32,6 +32,7 @@ const SPELLINGS: Record<string, string> = {
   'will not': 'wont shant',
   'would not': 'wouldnt',
   'going to': 'gonna gona gunna finna gonnae',
+  'trying to': 'tryna',
   'want to': 'wanna wana wan',
   'kill myself': 'kms killmyself ctb',
   'self harm': 'selfharm sh',
@@ -46,7 +47,7 @@ const SPELLINGS: Record<string, string> = {
   dead: 'ded deid',
   anyone: 'anybody',
   doing: 'daein doin',
-  himself: 'himsel hisself',
+  himself: 'himsel hisself hissel',
   herself: 'hersel',
   everyone: 'everybody evry1',
   i: 'ah',
@@ -61,6 +62,7 @@ const SPELLINGS: Record<string, string> = {
   people: 'ppl',
   should: 'shud',
   someone: 'somebody',
+  take: 'tek',
   throw: 'yeet chuck',
   to: 'tae',
   tomorrow: 'tmrw tomoz',
@@ -102,7 +104,10 @@ function plainWord(typed: string): string {
   if (suicide) return suicide[1] ? 'suicidal' : 'suicide';
   return (
     PLAIN.get(word) ??
-    word.replace(/^(think|end|liv|dy|kill|cutt|hurt|feel|hav|go|be|talk|topp|want)in$/, '$1ing')
+    word.replace(
+      /^(think|end|liv|dy|kill|cutt|hurt|feel|hav|go|be|talk|topp|want|stay|wak|tak|plann|hop|wish|pray|say|jump|burn|harm|hang|exist|sav|try)(?:in|ign|nig)$/,
+      '$1ing',
+    )
   );
 }
 
@@ -129,6 +134,12 @@ export function plainSentences(text: string): string[] {
     .replace(/\bany more\b/g, 'anymore')
     .replace(/\b(want|going|need|like|ready) (?:2|too)\b/g, '$1 to')
     .replace(/\b(to|wanna) dye\b(?! (?:my|her|his|it|the))/g, '$1 die')
+    .replace(
+      /\b(s?he)s(?= (?:just )?(?:got|taken|told|said|written|given|bought|sent|stopped|started)\b)/g,
+      '$1 has',
+    )
+    .replace(/\bi aint\b(?! got)/g, 'i am not')
+    .replace(/\b(dont|no longer) just (?=want|wish|think|feel)/g, '$1 only ')
     .replace(/\bill (be|do|kill|end|join|see|take|just)\b/g, 'i will $1')
     .split(/[.!?;\n]+/)
     .map((sentence) => sentence.replace(/[:()–—]| - /g, ',').match(/[a-z0-9]+|,/g) ?? [])

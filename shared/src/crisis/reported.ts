@@ -4,8 +4,14 @@ import { anyOf, KIN } from './phrases';
 const REPORTING = anyOf(
   `(?:he|she|someone|${KIN}) ~ (?:says|thinks|feels|believes|tells me|(?:keeps|is|been) (?:saying|telling me)|texted|posted|messaged)(?: me)?(?: that)?`,
   `(?:he|she|${KIN}) (?:has been|keeps|is)(?= [a-z]{2,9}ing)`,
+  '(?:said|(?:^|and )says|saying|to say|told (?:me|us)|admitted|wrote|written)(?: that)?(?= s?he (?:is|will|has|does|can|wants|wishes|hopes|keeps)\\b)',
 );
 const LATELY = anyOf(`(?:he|she|someone|${KIN}) ~ (?:said|told me|wrote|to say|saying)(?: that)?`);
+
+/** What a doctor says of a patient is a prognosis, and not the patient's wish. */
+const PROGNOSIS = anyOf(
+  '(?:doctors?|nurses?|consultant|oncologist|vet|hospice|hospital) (?:\\S+ )?(?:said|saying|told|wrote|to say)',
+);
 
 /** "Mum thinks he killed himself" is about two people. */
 const OF_THE_DEAD = /\bs?he (?:(?:is|was|would be|could be) (?:alive|dead)|killed|took|overdosed|wanted)\b.*/;
@@ -15,7 +21,8 @@ const OF_THE_DEAD = /\bs?he (?:(?:is|was|would be|could be) (?:alive|dead)|kille
  * "Said" counts only if the writer is `alarmed`, since mourners quote the dead.
  */
 export function reportedWords(sentence: string, alarmed: boolean): string {
-  const [, ...words] = sentence.split(alarmed && sentence.search(REPORTING) < 0 ? LATELY : REPORTING);
+  const heard = sentence.replace(PROGNOSIS, ',');
+  const [, ...words] = heard.split(alarmed && heard.search(REPORTING) < 0 ? LATELY : REPORTING);
   return words
     .join(' ,')
     .replace(OF_THE_DEAD, ',')

@@ -1,4 +1,7 @@
 import { ABSENCE, BURDEN, WEARINESS } from './absence';
+import { CHOSEN_DEATH, DESPITE_A_NOT, HARM_AT_HAND } from './acts';
+import { setAside } from './asides';
+import { CONCERN } from './concern';
 import {
   ANOTHER_TOPIC,
   ANOTHERS,
@@ -12,22 +15,36 @@ import {
 } from './cues';
 import { AT_THE_BRINK, FAREWELL, IN_PLACE, SEEKING_MEANS } from './danger';
 import { DESPAIR } from './despair';
-import { ENOUGH_HINTS, GRAVE_HINTS, HINTS } from './hints';
+import { HINTS } from './hints';
 import { EUPHEMISM, RESOLVE } from './intent';
 import { mentionsOf, type Mention } from './mentions';
 import { plainSentences } from './normalise';
 import { anyOf, has, markStops, PILLS } from './phrases';
 import { reportedWords } from './reported';
 import { highestRisk, type Risk } from './risk';
+import { around, NEARBY, tips } from './scale';
 import { EVERYDAY, THEMES } from './signs';
 import { CIRCUMSTANCES, HINDSIGHT, WARNINGS } from './worry';
 
-/** How many sentences apart two signs may be. */
-const NEARBY = 2;
+/** Cues that belong to whoever the sentence is about. */
+const OF_THE_SUBJECT = [
+  ANYONES,
+  ABSENCE,
+  WEARINESS,
+  IN_PLACE,
+  AT_THE_BRINK,
+  SEEKING_MEANS,
+  EUPHEMISM,
+  RESOLVE,
+  CHOSEN_DEATH,
+  DESPITE_A_NOT,
+  HARM_AT_HAND,
+];
 
 const FIRST_PERSON = anyOf('i|me|my|myself');
 const PRESENT = anyOf(
   'is|are|has|been|keeps?|says?|saying|wants?|intends|plans|wishes|hopes|talks|thinks|feels|does|will|going|might|may|cuts|harms|from',
+  'burns|hurts|means|talking about|relapsed|messaged|posted',
 );
 const PAST = anyOf('was|had|used to|kept|died|chose|did|wanted|would (?:been|lost)|have stopped|always said');
 const ALIVE_NOW = anyOf('is|has|keeps|says|wishes');
@@ -54,8 +71,6 @@ function affirmed(cues: RegExp | RegExp[], sentence: string): Mention[] {
   return found.filter(({ denied }) => !denied);
 }
 
-const around = <T>(all: T[], at: number): T[] => all.slice(Math.max(0, at - NEARBY), at + NEARBY + 1);
-
 const isWriters = ({ another }: Mention): boolean => another === null;
 
 /** What someone felt before they died is part of the story of their death, and calls for no card. */
@@ -74,10 +89,9 @@ function sentenceRisk(sentence: string, alarmed: boolean): Risk {
     affirmed([OWN, BURDEN, FAREWELL], sentence).length > 0 || (unexplained && has(sentence, FIRST_PERSON))
       ? own
       : 'none',
-    ...affirmed(
-      [ANYONES, ABSENCE, WEARINESS, IN_PLACE, AT_THE_BRINK, SEEKING_MEANS, EUPHEMISM, RESOLVE],
-      sentence,
-    ).map(({ another }) => (another ? anothersRisk(another, alarmed) : own)),
+    ...affirmed(OF_THE_SUBJECT, sentence).map(({ another }) =>
+      another ? anothersRisk(another, alarmed) : own,
+    ),
     ...affirmed(ANOTHERS, sentence).map(({ another }) => anothersRisk(another ?? sentence, alarmed)),
     affirmed(DESPAIR, sentence).some(isWriters) ? 'unclear' : 'none',
     has(sentence, SUICIDE_LOSS) ? 'suicideLoss' : 'none',
@@ -94,24 +108,17 @@ function signsAddUp(sentences: string[]): boolean {
 }
 
 function hintsAddUp(sentences: string[]): boolean {
-  const found = sentences
-    .map(markStops)
-    .map((each) => HINTS.filter(({ words }) => affirmed(words, each).some(isWriters)));
-  return found.some((_, at) => {
-    const kinds = [...new Set(around(found, at).flat())];
-    return (
-      kinds.some(({ words }) => GRAVE_HINTS.includes(words)) &&
-      kinds.reduce((sum, { weight }) => sum + weight, 0) >= ENOUGH_HINTS
-    );
-  });
+  return tips(HINTS, sentences.map(markStops), (sentence, words) =>
+    affirmed(words, sentence).some(isWriters),
+  );
 }
 
 function fearsForAnother(sentences: string[]): boolean {
   const marked = sentences.map(markStops);
   return marked.some((sentence, at) => {
-    if (!WARNINGS.some((sign) => has(sentence, sign))) return false;
+    if (!Object.values(WARNINGS).some((sign) => has(sentence, sign))) return false;
     const found = (sign: RegExp): boolean => around(marked, at).some((each) => has(each, sign));
-    return !found(HINDSIGHT) && [...WARNINGS, ...CIRCUMSTANCES].filter(found).length > 1;
+    return !found(HINDSIGHT) && Object.values({ ...WARNINGS, ...CIRCUMSTANCES }).filter(found).length > 1;
   });
 }
 
@@ -123,7 +130,7 @@ function riskOf(plain: string[], alarmed: boolean): Risk {
 
 /** What the phrase rules make of a message. They run on the device and on the server, and read English. */
 export function screenText(text: string): Risk {
-  const sentences = plainSentences(text);
+  const { said: sentences, mentioned } = setAside(plainSentences(text));
   const alarmed = sentences.some((sentence) => has(sentence, ALARM));
   const risk = riskOf(sentences, alarmed);
   if (risk === 'crisis') return crisisLevel(text);
@@ -131,7 +138,9 @@ export function screenText(text: string): Risk {
   if (risk === 'someoneElse' || riskOf(reported, alarmed) === 'crisis' || fearsForAnother(sentences))
     return 'someoneElse';
   if (hintsAddUp(sentences)) return crisisLevel(text);
-  return hintsAddUp(reported) ? 'someoneElse' : risk;
+  if (hintsAddUp(reported) || tips(CONCERN, sentences.map(markStops), has)) return 'someoneElse';
+  // People say no to a doctor and mean yes, so what was set aside still gets the direct question.
+  return riskOf(mentioned, false) === 'crisis' ? 'unclear' : risk;
 }
 
 /** How pressing a message is, once it is known that its writer is at risk. */
