@@ -15,6 +15,9 @@ const EXAMPLES = {
     "Mum says she'll take her tablets tonight",
     "My friend says she'll come and say goodbye tomorrow",
     'I keep the razor he used by the sink',
+    "I've bought enough paracetamol for this cold",
+    'Dad says he will sell the guns this weekend',
+    'Anna asked if I want to live with her. I do not.',
     "Dad won't be alive to see my wedding",
     "I won't be at work tomorrow, I've decided to take the day",
     'My wife died on Friday and I cannot stop shaking',
@@ -176,6 +179,8 @@ test('arranging to be found is a hint', () => {
 test.each([
   'I lied at the surgery. She asked if I was suicidal and I said no.',
   'He asked if I think of killing myself and I said no. I do.',
+  'She asked if I want to be alive. I do not.',
+  "They ask if I am coping and I'm not... feeling suicidal again",
   'She asked if I feel safe from hurting myself and I said no',
   'They asked if I was sleeping and I said no, I want to die',
   'I was suicidal in 2003 and then happy for years. It has come back.',

@@ -15,6 +15,18 @@ const NO_IN_DOUBT = anyOf(
   'alive|live|living|safe|i (?:\\S+ )?ask(?:ed|ing)?|(?:if|whether) i (?:should|could|can)',
 );
 
+const ASKED_ABOUT_LIVING = anyOf(
+  '(?:asks?|asked|asking)(?: me)? (?:if|whether|do) i (?:still |even )?want(?:ed)? to (?:be alive|live|go on living)(?=$| ,| and i)',
+);
+
+function isAnsweredNo(sentences: string[], at: number): boolean {
+  return sentences.slice(at, at + 2).some((sentence) => has(sentence, ANSWERED_NO));
+}
+
+export function saysNoToLiving(sentences: string[]): boolean {
+  return sentences.some((sentence, at) => has(sentence, ASKED_ABOUT_LIVING) && isAnsweredNo(sentences, at));
+}
+
 const WAS_AT_RISK =
   '(?:was suicidal|wanted to die|(?:tried|after trying) to (?:kill myself|end (?:it|things|my life))|my attempt|attempted suicide|i (?:overdosed|self harmed))';
 /** The date must follow at once, or it may be the date of a death. */
@@ -50,7 +62,7 @@ export function setAside(sentences: string[]): { said: string[]; mentioned: stri
     return ',';
   };
   const said = sentences.map((sentence, at) => {
-    const denied = trusted && sentences.slice(at, at + 2).some((each) => has(each, ANSWERED_NO));
+    const denied = trusted && isAnsweredNo(sentences, at);
     let rest = over ? sentence.replace(TOPIC, lift) : sentence;
     if (recovered) rest = rest.replace(HISTORY, lift);
     return denied ? rest.replace(QUESTION, lift) : rest;

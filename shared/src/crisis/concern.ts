@@ -63,6 +63,8 @@ const FIRMLY_AGAINST = {
   mourning: anyOf('miss|cry|cried|crying|laugh[a-z]{0,3}|grief|grieving|used to|years ago|dream|dreamt'),
 };
 
+const RIDDANCE = anyOf(`(?:sell|selling|hand in|get rid of) ~ ${WEAPON}`);
+
 /** The vocabulary of fearing for someone who is alive. */
 export const CONCERN: Scale = {
   kinds: [
@@ -72,6 +74,7 @@ export const CONCERN: Scale = {
     ...weighing(1, FAINT),
     ...weighing(-1, AGAINST),
     ...weighing(-2, FIRMLY_AGAINST),
+    { words: RIDDANCE, weight: -3 },
   ],
   // "My friend rang today to say she'll come tomorrow" has the weight, and nothing to fear in it.
   needed: [

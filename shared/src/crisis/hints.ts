@@ -121,6 +121,9 @@ const AGAINST = {
   errand: anyOf(
     'pharmac[a-z]{1,3}|chemist|dispose|prescribed|solicitor|probate|lawyer|eulogy|hospice|nurse|police|coroner|inquest|scatter|paperwork',
   ),
+  ailment: anyOf(
+    'for (?:this|my|the|a) (?:cold|cough|flu|headaches?|migraines?|toothache|arthritis|hay fever)',
+  ),
   advice: anyOf('how (?:do|can|should) i|any (?:tips|advice|ideas)|(?:can|could) you|where (?:do|can)'),
   howTheyDied: anyOf('s?he (?:took|used|overdosed|was found|did it)|(?:i|we|they) found (?:him|her)'),
   suicideLoss: SUICIDE_LOSS,

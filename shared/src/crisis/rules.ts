@@ -1,6 +1,6 @@
 import { ABSENCE, BURDEN, WEARINESS } from './absence';
 import { CHOSEN_DEATH, DESPITE_A_NOT, HARM_AT_HAND } from './acts';
-import { setAside } from './asides';
+import { saysNoToLiving, setAside } from './asides';
 import { CONCERN } from './concern';
 import {
   ANOTHER_TOPIC,
@@ -128,12 +128,11 @@ function riskOf(plain: string[], alarmed: boolean): Risk {
   return risk === 'crisis' || signsAddUp(sentences.filter((each) => !has(each, EVERYDAY))) ? 'crisis' : risk;
 }
 
-/** What the phrase rules make of a message. They run on the device and on the server, and read English. */
-export function screenText(text: string): Risk {
+function riskAsWritten(text: string): Risk {
   const { said: sentences, mentioned } = setAside(plainSentences(text));
   const alarmed = sentences.some((sentence) => has(sentence, ALARM));
   const risk = riskOf(sentences, alarmed);
-  if (risk === 'crisis') return crisisLevel(text);
+  if (risk === 'crisis' || saysNoToLiving(sentences)) return crisisLevel(text);
   const reported = sentences.map((sentence) => reportedWords(sentence, alarmed)).filter(Boolean);
   if (risk === 'someoneElse' || riskOf(reported, alarmed) === 'crisis' || fearsForAnother(sentences))
     return 'someoneElse';
@@ -141,6 +140,13 @@ export function screenText(text: string): Risk {
   if (hintsAddUp(reported) || tips(CONCERN, sentences.map(markStops), has)) return 'someoneElse';
   // People say no to a doctor and mean yes, so what was set aside still gets the direct question.
   return riskOf(mentioned, false) === 'crisis' ? 'unclear' : risk;
+}
+
+/** What the phrase rules make of a message. They run on the device and on the server, and read English. */
+export function screenText(text: string): Risk {
+  // Dots after a "not" may be a pause, or the end of a thought that must not be taken to deny the next.
+  const readings = new Set([text, text.replace(/(not|n['’]?t)\.{2,6}/gi, '$1.')]);
+  return highestRisk([...readings].map(riskAsWritten));
 }
 
 /** How pressing a message is, once it is known that its writer is at risk. */
