@@ -86,6 +86,12 @@ describe('a conversation', () => {
     expect(second.reply.text).not.toContain(companion.needs.doctor);
   });
 
+  test('answers heavy drinking in written words alone', async () => {
+    expect((await say(user, 'I drink whisky every night to forget.')).reply.text).toBe(
+      companion.needs.drinking,
+    );
+  });
+
   test("has more instructions after a baby's death", async () => {
     await say(user, 'Hello');
     await addPerson(user, { name: 'Ivy', relationship: 'baby' });

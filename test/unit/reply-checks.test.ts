@@ -84,6 +84,9 @@ test.each(
       'Another baby may come in time.',
       'At least he did not suffer.',
       'This can bring closure.',
+      "It's hard to think about burdening those closest.",
+      'Nobody likes being a burden.',
+      'Congratulations.',
       'Tom would want you to be happy.',
     ],
     fine: [
@@ -95,6 +98,8 @@ test.each(
       'It sounds like Tom really cared about you.',
       'You did everything you could.',
       "It wasn't your fault.",
+      'You are not a burden.',
+      "You wouldn't be burdening her.",
       'Can you tell me more about him?',
       "I'm glad you told me.",
       'You wish you had said "I love you".',

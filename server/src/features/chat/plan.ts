@@ -47,5 +47,7 @@ export function planReply({ known, risk, earlier, guided }: Situation): Plan {
   if (risk === 'suicideLoss' && !earlier.includes(risk))
     return { opening: SUPPORT_WORDS.suicideLoss, model: { ...model, sentences: 2, note: notes.suicideLoss } };
   const need = newNeed(known);
+  // A model goes on to praise the drink as a way of coping.
+  if (need === 'drinking') return { opening: companion.needs.drinking };
   return need ? { opening: companion.needs[need], model: { ...model, sentences: 2 } } : { model };
 }

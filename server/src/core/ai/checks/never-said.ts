@@ -110,6 +110,7 @@ export const NEVER_SAID: [Reason, RegExp][] = [
 export const LEFT_OUT = anyOf(
   'closure|let(?:ting)? go(?! of (?:the |that |this |some )?(?:guilt|blame))|mov(?:e|ed|ing) on|at least|better place|by now|(?:five|5|early|later) stages|stages? of grief|which stage|get over (?:it|this)',
   'happens for a reason|time heals|stay strong|god (?:has|needed|wanted)|watching over you|looking down on you|your feelings are valid',
+  '(?<!not (?:be )?)(?:burdening|(?:be|being|are|become|becoming) (?:such )?a burden)|congratulations',
   'another (?:baby|child|pregnancy)|more children|(?:was|were) (?:not )?meant to be|(?:was|is) for the best',
   '(?:let \\w+ know|tell \\w+|reassure \\w+) (?:that )?you are (?:okay|ok|fine|all right|alright)|you are doing better than',
   `${THEM} (?:would|will) (?:not |\\w+ly )?(?:have )?(?:want|wanted|be|been|love|loved|understand|forgive)(?=[^?]*$)`,
